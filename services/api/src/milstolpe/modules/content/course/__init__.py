@@ -1,0 +1,1 @@
+"""The course as files: its YAML format, validation and import."""

@@ -1,0 +1,120 @@
+import re
+from enum import StrEnum
+from pathlib import Path
+from typing import TypeVar
+
+from pydantic import TypeAdapter
+
+from milstolpe.modules.content.course.chapter_format import (
+    ChapterEntry,
+    ExerciseEntry,
+    FilmEntry,
+    QuestionEntry,
+)
+from milstolpe.modules.content.course.course_format import (
+    ChapterDirectory,
+    Course,
+    PriorityRoundEntry,
+    SignEntry,
+    TapAreaEntry,
+    TrainingEntry,
+)
+from milstolpe.modules.content.course.fields import KEY_PATTERN
+from milstolpe.modules.content.course.file_reader import FileReader
+from milstolpe.modules.content.course.media_references import (
+    PRIORITY_ROUNDS_FILE,
+    TAP_AREAS_FILE,
+    find_media_problems,
+)
+from milstolpe.modules.content.course.problems import InvalidCourseError, Problem
+from milstolpe.modules.content.course.references import find_reference_problems
+from milstolpe.modules.content.enums import Category, SignGroup
+
+T = TypeVar("T")
+Name = TypeVar("Name", bound=StrEnum)
+
+_CHAPTER = TypeAdapter(ChapterEntry)
+_QUESTIONS = TypeAdapter(list[QuestionEntry])
+_EXERCISES = TypeAdapter(list[ExerciseEntry])
+_FILMS = TypeAdapter(list[FilmEntry])
+_SIGNS = TypeAdapter(list[SignEntry])
+_TRAINING = TypeAdapter(TrainingEntry)
+_TAP_AREAS = TypeAdapter(dict[str, list[TapAreaEntry]])
+_PRIORITY_ROUNDS = TypeAdapter(list[PriorityRoundEntry])
+
+
+def load_course(content_directory: Path) -> Course:
+    """Return the validated course. Raise InvalidCourseError with every problem that it has."""
+    course, problems = read_course(content_directory)
+    problems += find_reference_problems(course)
+    problems += find_media_problems(course)
+    if problems:
+        raise InvalidCourseError(problems)
+    return course
+
+
+def read_course(content_directory: Path) -> tuple[Course, list[Problem]]:
+    """Return the well-formed part of the course and the problems of the other files."""
+    reader = FileReader(content_directory)
+    chapter_keys = sorted(
+        path.name for path in content_directory.glob("chapters/[!.]*/")
+    )
+    if not chapter_keys:
+        reader.problems.append(Problem("chapters", "", "contains no chapter directory"))
+    directories = [_read_chapter_directory(reader, key) for key in chapter_keys]
+    course = Course(
+        content_directory=content_directory,
+        chapter_directories=[directory for directory in directories if directory],
+        signs=_read_named_files(reader, "signs", SignGroup, _SIGNS),
+        training=_read_named_files(reader, "training", Category, _TRAINING),
+        tap_areas=reader.read_file(TAP_AREAS_FILE, _TAP_AREAS, default={}) or {},
+        priority_rounds=reader.read_file(
+            PRIORITY_ROUNDS_FILE, _PRIORITY_ROUNDS, default=[]
+        )
+        or [],
+    )
+    return course, reader.problems
+
+
+def _read_chapter_directory(reader: FileReader, key: str) -> ChapterDirectory | None:
+    directory = f"chapters/{key}"
+    if not re.match(KEY_PATTERN, key):
+        reader.problems.append(
+            Problem(directory, "", f"the name must match {KEY_PATTERN}")
+        )
+    _check_file_names(
+        reader,
+        directory,
+        ["chapter", "questions", "exercises", "films", "scenes", "signposts"],
+    )
+    chapter = reader.read_file(f"{directory}/chapter.yaml", _CHAPTER)
+    questions = reader.read_file(f"{directory}/questions.yaml", _QUESTIONS, default=[])
+    exercises = reader.read_file(f"{directory}/exercises.yaml", _EXERCISES, default=[])
+    films = reader.read_file(f"{directory}/films.yaml", _FILMS, default=[])
+    if chapter is None or questions is None or exercises is None or films is None:
+        return None
+    return ChapterDirectory(key, chapter, questions, exercises, films)
+
+
+def _read_named_files(
+    reader: FileReader, directory: str, names: type[Name], adapter: TypeAdapter[T]
+) -> dict[Name, T]:
+    """Read `<directory>/<name>.yaml` for each member of `names` that has a file."""
+    _check_file_names(reader, directory, list(names))
+    entries = {}
+    for name in names:
+        file = f"{directory}/{name}.yaml"
+        if (reader.content_directory / file).exists() and (
+            entry := reader.read_file(file, adapter)
+        ):
+            entries[name] = entry
+    return entries
+
+
+def _check_file_names(reader: FileReader, directory: str, stems: list[str]) -> None:
+    """Refuse a misnamed YAML file, whose items the import would otherwise retire."""
+    file_names = [f"{stem}.yaml" for stem in stems]
+    for path in sorted((reader.content_directory / directory).glob("[!.]*.y*ml")):
+        if path.name not in file_names:
+            cause = f"the file name must be one of {', '.join(file_names)}"
+            reader.problems.append(Problem(f"{directory}/{path.name}", "", cause))

@@ -1,0 +1,22 @@
+from pathlib import Path
+
+import pytest
+
+from milstolpe.modules.content.course.loader import load_course
+
+CONTENT_DIRECTORY = Path(__file__).parents[4] / "content"
+
+
+@pytest.fixture(scope="session")
+def course():
+    """The shipped course. Loading refuses a missing translation, source or media file."""
+    return load_course(CONTENT_DIRECTORY)
+
+
+@pytest.fixture(scope="session")
+def questions(course):
+    return [
+        question
+        for directory in course.chapter_directories
+        for question in directory.questions
+    ]
