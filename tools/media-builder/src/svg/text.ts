@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
 import opentype, { type Font } from 'opentype.js';
@@ -7,9 +8,8 @@ import { roundNumber } from './drawing';
 const require = createRequire(import.meta.url);
 
 function loadFont(style: string): Font {
-  return opentype.loadSync(
-    require.resolve(`@expo-google-fonts/barlow/${style}/Barlow_${style}.ttf`),
-  );
+  const file = require.resolve(`@expo-google-fonts/barlow/${style}/Barlow_${style}.ttf`);
+  return opentype.parse(new Uint8Array(readFileSync(file)).buffer);
 }
 
 const FONTS = {
