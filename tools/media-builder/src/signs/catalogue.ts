@@ -1,11 +1,42 @@
 import type { Drawing } from '../svg/drawing';
+import { DEVICES, LEVEL_CROSSING_DEVICES } from './groups/device';
+import { DIRECTION_SIGNS } from './groups/direction';
+import { FACILITY_SIGNS, INFORMATION_SIGNS, TOURIST_SIGNS } from './groups/facility';
+import { INSTRUCTION_SIGNS } from './groups/instruction';
+import { LANE_SIGNS } from './groups/lane';
+import { MANDATORY_SIGNS } from './groups/mandatory';
+import { MARKINGS } from './groups/marking';
+import { PARKING_SIGNS } from './groups/parking';
+import { PLATES, SYMBOLS } from './groups/plate';
+import { GUARD_SIGNALS, POLICE_SIGNALS } from './groups/police';
 import { PRIORITY_SIGNS } from './groups/priority';
+import { PROHIBITORY_SIGNS } from './groups/prohibitory';
+import { SERVICE_SIGNS } from './groups/service';
+import { SIGNALS } from './groups/signal';
 import { WARNING_SIGNS } from './groups/warning';
 
 const SIGNS = new Map(
   Object.entries({
     ...WARNING_SIGNS,
     ...PRIORITY_SIGNS,
+    ...PROHIBITORY_SIGNS,
+    ...PARKING_SIGNS,
+    ...MANDATORY_SIGNS,
+    ...INSTRUCTION_SIGNS,
+    ...DIRECTION_SIGNS,
+    ...LANE_SIGNS,
+    ...FACILITY_SIGNS,
+    ...SERVICE_SIGNS,
+    ...TOURIST_SIGNS,
+    ...INFORMATION_SIGNS,
+    ...SYMBOLS,
+    ...PLATES,
+    ...SIGNALS,
+    ...MARKINGS,
+    ...DEVICES,
+    ...LEVEL_CROSSING_DEVICES,
+    ...POLICE_SIGNALS,
+    ...GUARD_SIGNALS,
   }),
 );
 

@@ -12,10 +12,12 @@ import {
 } from './colors';
 import {
   applyColor,
+  drawArrow,
   drawCircle,
   drawPath,
   drawRect,
   drawRing,
+  drawRoundLine,
   embedDrawing,
   mirrorShapes,
   repeatShape,
@@ -80,7 +82,7 @@ export function createPanel(
 }
 
 /** Adds the red diagonal that ends what a rectangular `sign` began. */
-export function addEndStripe({ width, height, body }: Drawing, cornerInset = 4): Drawing {
+export function addEndStripe({ width, height, body }: Drawing, cornerInset = 3): Drawing {
   const [right, bottom] = [width - 3, height - 3];
   const stripe = `M3 ${bottom}v${-cornerInset}L${right - cornerInset} 3H${right}v${cornerInset}L${3 + cornerInset} ${bottom}Z`;
   return { width, height, body: body + drawPath(stripe, RED) };
@@ -112,4 +114,16 @@ export function stackDrawings(...drawings: Drawing[]): Drawing {
     height: stack.height + drawing.height,
     body: stack.body + embedDrawing(drawing, 0, stack.height),
   }));
+}
+
+/** 170 × 66, with a slanted right edge and an arrow along it. */
+export function createExitPanel(schemeName: ColorSchemeName, ...shapes: string[]): Drawing {
+  const { background, border, foreground } = COLOR_SCHEMES[schemeName];
+  return createDrawing(
+    170,
+    66,
+    drawPath('M0 0H170L132 66H0Z', background),
+    drawRoundLine('M2 2H166.5L130.8 64H2Z', 2.2, border),
+    applyColor(foreground, drawArrow('M121 55L141 20', 5), ...shapes),
+  );
 }

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-import opentype, { type Font } from 'opentype.js';
+import opentype, { type Font, type PathCommand } from 'opentype.js';
 
 import { roundNumber } from './drawing';
 
@@ -35,6 +35,16 @@ export interface TextOptions extends FontOptions {
   maxWidth?: number;
 }
 
+/** Replaces opentype.js's `toPathData`, which writes NaN for a coordinate just above an integer. */
+function serializeCommand(command: PathCommand): string {
+  const coordinates = [
+    ...('x1' in command ? [command.x1, command.y1] : []),
+    ...('x2' in command ? [command.x2, command.y2] : []),
+    ...('x' in command ? [command.x, command.y] : []),
+  ];
+  return command.type + coordinates.map((coordinate) => roundNumber(coordinate)).join(' ');
+}
+
 /** Returns the advance width of `text`. */
 export function measureText(text: string, { size, weight = 'semibold' }: FontOptions): number {
   return FONTS[weight].getAdvanceWidth(text, size);
@@ -50,7 +60,8 @@ export function renderText(text: string, options: TextOptions): string {
   }
 
   const width = measureText(text, options);
-  const pathData = font.getPath(text, -width * ANCHOR_OFFSETS[anchor], 0, size).toPathData(2);
+  const { commands } = font.getPath(text, -width * ANCHOR_OFFSETS[anchor], 0, size);
+  const pathData = commands.map(serializeCommand).join('');
   const scale = width > maxWidth ? ` scale(${roundNumber(maxWidth / width, 3)} 1)` : '';
   const transform = `translate(${roundNumber(x)} ${roundNumber(y)})${scale}`;
   return `<path transform="${transform}" fill="${fill}" d="${pathData}"/>`;
