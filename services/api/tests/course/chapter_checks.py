@@ -47,16 +47,11 @@ def check_completeness(directory):
             "a picture": any(block.type == "text" and block.image for block in blocks),
             "a film or an image series": "videoRef" in types or "imageSeries" in types,
             "two exercises": types.count("exerciseRef") >= 2,
-            "a summary as its last block": types[-1:] == ["text"]
-            and blocks[-1].style == "summary",
-            "questions": any(
-                category in question.categories for question in directory.questions
-            ),
+            "a summary as its last block": types[-1:] == ["text"] and blocks[-1].style == "summary",
+            "questions": any(category in question.categories for question in directory.questions),
         }
         defects += [
-            f"{category} lacks {name}"
-            for name, is_met in requirements.items()
-            if not is_met
+            f"{category} lacks {name}" for name, is_met in requirements.items() if not is_met
         ]
     return defects
 
@@ -71,9 +66,7 @@ def check_placement(directory):
 
 
 def check_sources(directory):
-    sources = [
-        (entry.key, entry.source) for entry in directory.questions + directory.exercises
-    ]
+    sources = [(entry.key, entry.source) for entry in directory.questions + directory.exercises]
     sources += [
         (f"blocks.{index}", block.source)
         for index, block in enumerate(directory.chapter.blocks)

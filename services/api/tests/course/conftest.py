@@ -16,7 +16,5 @@ def course():
 @pytest.fixture(scope="session")
 def questions(course):
     return [
-        question
-        for directory in course.chapter_directories
-        for question in directory.questions
+        question for directory in course.chapter_directories for question in directory.questions
     ]

@@ -48,9 +48,7 @@ def extract_words(wording):
 
 def find_near_duplicates(questions, locale):
     """Return the key pairs whose words reach NEAR_DUPLICATE_SIMILARITY (Jaccard index)."""
-    words = {
-        question.key: extract_words(getattr(question, locale)) for question in questions
-    }
+    words = {question.key: extract_words(getattr(question, locale)) for question in questions}
     return sorted(
         (first, second)
         for first, second in find_candidate_pairs(words)
@@ -64,11 +62,7 @@ def find_candidate_pairs(words_by_key):
     frequencies = Counter(word for words in words_by_key.values() for word in words)
     keys_by_word = defaultdict(list)
     for key, words in words_by_key.items():
-        prefix_length = (
-            len(words) - math.floor(NEAR_DUPLICATE_SIMILARITY * len(words)) + 1
-        )
-        for word in sorted(words, key=lambda word: (frequencies[word], word))[
-            :prefix_length
-        ]:
+        prefix_length = len(words) - math.floor(NEAR_DUPLICATE_SIMILARITY * len(words)) + 1
+        for word in sorted(words, key=lambda word: (frequencies[word], word))[:prefix_length]:
             keys_by_word[word].append(key)
     return {pair for keys in keys_by_word.values() for pair in combinations(keys, 2)}

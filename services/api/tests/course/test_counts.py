@@ -63,16 +63,12 @@ def test_car_questions_follow_the_official_split(course, subject_area):
     counts = count_questions_by_area(course, Category.CAR)
 
     expected_share = OFFICIAL_CAR_SPLIT[subject_area] / sum(OFFICIAL_CAR_SPLIT.values())
-    assert counts[subject_area] / counts.total() == pytest.approx(
-        expected_share, abs=0.05
-    )
+    assert counts[subject_area] / counts.total() == pytest.approx(expected_share, abs=0.05)
 
 
 @pytest.mark.parametrize("category", Category)
 def test_30_percent_of_questions_have_a_picture(questions, category):
-    images = [
-        question.image for question in questions if category in question.categories
-    ]
+    images = [question.image for question in questions if category in question.categories]
 
     assert sum(image is not None for image in images) / len(images) >= 0.3
 
@@ -84,9 +80,7 @@ def test_150_questions_are_free(course, category):
 
 @pytest.mark.parametrize("category", Category)
 def test_free_questions_cover_every_subject_area(course, category):
-    assert set(count_questions_by_area(course, category, only_free=True)) == set(
-        SubjectArea
-    )
+    assert set(count_questions_by_area(course, category, only_free=True)) == set(SubjectArea)
 
 
 def test_car_has_26_chapters(course):
@@ -100,10 +94,7 @@ def test_other_category_has_7_exclusive_chapters(course, category):
 
 @pytest.mark.parametrize("category", Category)
 def test_three_chapters_are_free(course, category):
-    assert (
-        sum(directory.chapter.free for directory in list_directories(course, category))
-        == 3
-    )
+    assert sum(directory.chapter.free for directory in list_directories(course, category)) == 3
 
 
 @pytest.mark.parametrize(
@@ -113,10 +104,7 @@ def test_three_chapters_are_free(course, category):
 def test_course_has_enough_visual_material(course, attribute, min_count):
     directories = course.chapter_directories
 
-    assert (
-        sum(len(getattr(directory, attribute)) for directory in directories)
-        >= min_count
-    )
+    assert sum(len(getattr(directory, attribute)) for directory in directories) >= min_count
 
 
 @pytest.mark.parametrize("attribute", ["films", "image_series", "exercises"])

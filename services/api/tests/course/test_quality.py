@@ -33,12 +33,8 @@ def test_no_option_refers_to_the_other_options(questions):
 
 @pytest.mark.parametrize("locale", LOCALES)
 @pytest.mark.parametrize("category", Category)
-def test_no_strategy_that_ignores_the_question_exceeds_35_percent(
-    questions, category, locale
-):
-    category_questions = [
-        question for question in questions if category in question.categories
-    ]
+def test_no_strategy_that_ignores_the_question_exceeds_35_percent(questions, category, locale):
+    category_questions = [question for question in questions if category in question.categories]
 
     scores = score_strategies(category_questions, locale)
 

@@ -1,0 +1,17 @@
+"""Fictional development data, one module per area."""
+
+from dev.api.seed.access_codes import seed_access_codes
+from dev.api.seed.accounts import seed_accounts
+from dev.api.seed.schools import TEST_SCHOOL_ID, seed_schools
+from milstolpe.core.database import Database
+from milstolpe.modules.schools.models import School
+
+
+async def seed_database(database: Database) -> None:
+    """Seed in one transaction, unless the database has been seeded before."""
+    async with database.begin_transaction() as db_session:
+        if await db_session.get(School, TEST_SCHOOL_ID) is not None:
+            return
+        await seed_schools(db_session)
+        accounts = await seed_accounts(db_session)
+        await seed_access_codes(db_session, accounts)

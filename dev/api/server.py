@@ -1,0 +1,55 @@
+"""What the development entry points share: loading data, CORS and running uvicorn."""
+
+import asyncio
+import signal
+from collections.abc import Coroutine
+from contextlib import suppress
+
+import uvicorn
+from fastapi import FastAPI
+from starlette.middleware.cors import CORSMiddleware
+
+from dev.api.seed import seed_database
+from dev.api.startup_summary import print_startup_summary
+from milstolpe.app import create_app
+from milstolpe.core.database import Database, create_database_engine
+from milstolpe.core.events import PostgresEventBus
+from milstolpe.core.mail import Mailer
+from milstolpe.core.settings import DatabaseSettings, Settings
+from milstolpe.migrations import upgrade_database
+
+# Phones on the same network reach the development server.
+ALL_INTERFACES = "0.0.0.0"
+
+
+def create_migrated_app(
+    settings: Settings, database_settings: DatabaseSettings, mailer: Mailer
+) -> FastAPI:
+    upgrade_database(database_settings.database_url)
+    engine = create_database_engine(database_settings)
+    return create_app(settings, engine, PostgresEventBus(engine.url), mailer)
+
+
+async def load_development_data(app: FastAPI) -> None:
+    database: Database = app.state.database
+    await seed_database(database)
+
+
+async def serve_app(app: FastAPI, *, host: str, port: int) -> None:
+    await load_development_data(app)
+    await print_startup_summary(app.state.database, port=port)
+    # The browser preview runs on another origin. Phones need no CORS, so production has none.
+    app_with_cors = CORSMiddleware(
+        app, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"], expose_headers=["ETag"]
+    )
+    config = uvicorn.Config(
+        app_with_cors, host=host, port=port, log_level="warning", timeout_graceful_shutdown=2
+    )
+    await uvicorn.Server(config).serve()
+
+
+def run_until_signal(coroutine: Coroutine[None, None, None]) -> None:
+    """Return normally on SIGINT or SIGTERM, so that the caller's cleanup runs."""
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
+    with suppress(KeyboardInterrupt):
+        asyncio.run(coroutine)

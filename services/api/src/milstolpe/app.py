@@ -1,0 +1,103 @@
+"""Assembles the application from its modules and the infrastructure that an entry point passes."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import timedelta
+from functools import partial
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from milstolpe.core.body_limit import register_body_limit
+from milstolpe.core.database import Database
+from milstolpe.core.error_handlers import register_error_handlers
+from milstolpe.core.errors import describe_errors
+from milstolpe.core.events import EventBus
+from milstolpe.core.health import router as health_router
+from milstolpe.core.log_redaction import install_log_redaction
+from milstolpe.core.mail import Mailer, delete_undeliverable_mail, deliver_due_mail
+from milstolpe.core.openapi import add_component_schemas, get_operation_id
+from milstolpe.core.scheduler import PeriodicJob, run_scheduler
+from milstolpe.core.settings import Settings
+from milstolpe.core.throttle import delete_expired_counters
+from milstolpe.modules.account.router import router as account_router
+from milstolpe.modules.auth import service as auth_service
+from milstolpe.modules.auth.passwords import PasswordHasher
+from milstolpe.modules.auth.router import router as auth_router
+from milstolpe.modules.grants.router import router as grants_router
+from milstolpe.modules.membership.router import router as membership_router
+from milstolpe.modules.notifications import service as notification_service
+from milstolpe.modules.notifications.router import router as notifications_router
+from milstolpe.modules.notifications.schemas import SOCKET_FRAME_MODELS
+from milstolpe.modules.notifications.socket_hub import SocketHub
+from milstolpe.modules.schools.router import router as schools_router
+
+ROUTERS = (
+    health_router,
+    auth_router,
+    notifications_router,
+    schools_router,
+    grants_router,
+    membership_router,
+    account_router,
+)
+
+
+def create_socket_hub() -> SocketHub:
+    return SocketHub(
+        frame_handlers={},
+        frame_loaders={
+            notification_service.NOTIFICATION_TOPIC: notification_service.load_notification_frame,
+        },
+    )
+
+
+def list_periodic_jobs(mailer: Mailer) -> list[PeriodicJob]:
+    return [
+        PeriodicJob(partial(deliver_due_mail, mailer=mailer), timedelta(seconds=2)),
+        PeriodicJob(delete_undeliverable_mail, timedelta(hours=1)),
+        PeriodicJob(delete_expired_counters, timedelta(hours=1)),
+        PeriodicJob(auth_service.delete_expired_credentials, timedelta(hours=6)),
+        PeriodicJob(notification_service.delete_old_notifications, timedelta(hours=6)),
+    ]
+
+
+def create_app(
+    settings: Settings, engine: AsyncEngine, event_bus: EventBus, mailer: Mailer
+) -> FastAPI:
+    """Build the application. It connects on startup and disposes of `engine` on shutdown."""
+    database = Database(engine, event_bus)
+    socket_hub = create_socket_hub()
+
+    @asynccontextmanager
+    async def run_background_services(_app: FastAPI) -> AsyncIterator[None]:
+        install_log_redaction()
+        async with (
+            event_bus.attach_subscriber(socket_hub),
+            run_scheduler(database, list_periodic_jobs(mailer)),
+        ):
+            yield
+        await engine.dispose()
+
+    app = FastAPI(
+        title="Milstolpe API",
+        version=version("milstolpe"),
+        lifespan=run_background_services,
+        generate_unique_id_function=get_operation_id,
+        responses=describe_errors(401, 413, 422, 503),
+        # The documentation pages load scripts from a third-party CDN.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.settings = settings
+    app.state.database = database
+    app.state.socket_hub = socket_hub
+    app.state.password_hasher = PasswordHasher(settings.bcrypt_rounds)
+
+    register_error_handlers(app)
+    register_body_limit(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    add_component_schemas(app, SOCKET_FRAME_MODELS)
+    return app

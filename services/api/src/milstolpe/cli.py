@@ -1,0 +1,53 @@
+"""The `milstolpe` command."""
+
+from typing import Annotated
+
+import typer
+import uvicorn
+from sqlalchemy.exc import OperationalError
+
+from milstolpe.core.commands import load_settings
+from milstolpe.core.settings import DatabaseSettings
+from milstolpe.main import ProductionSettings
+from milstolpe.migrations import upgrade_database
+
+MAX_WEBSOCKET_MESSAGE_BYTES = 1024 * 1024
+
+app = typer.Typer(
+    help="Run and administer the Milstolpe server.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+
+
+@app.command("migrate")
+def migrate_database() -> None:
+    """Upgrade the database at DATABASE_URL to the latest schema."""
+    settings = load_settings(DatabaseSettings)
+    try:
+        upgrade_database(settings.database_url)
+    except OperationalError as error:
+        raise SystemExit(f"Cannot migrate the database at DATABASE_URL: {error.orig}") from None
+    typer.echo("The database schema is up to date.")
+
+
+@app.command("serve")
+def serve_api(
+    host: Annotated[str, typer.Option(help="Address to listen on.")] = "127.0.0.1",
+    port: Annotated[int, typer.Option(envvar="API_PORT", min=1, max=65535)] = 8000,
+    worker_count: Annotated[int, typer.Option("--workers", min=1)] = 1,
+) -> None:
+    """Serve the API."""
+    # Report invalid settings once, rather than from every worker.
+    load_settings(ProductionSettings)
+    uvicorn.run(
+        "milstolpe.main:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=worker_count,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        # Frames are small, and a compressor for each socket would dominate memory use.
+        ws_per_message_deflate=False,
+    )

@@ -1,0 +1,106 @@
+"""Keyset pagination: a cursor holds the sort values of the previous page's last row."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Annotated, Any, Generic, TypeVar
+from uuid import UUID
+
+from pydantic import Field, JsonValue, TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy import Date, Integer, LargeBinary, Select, String, Uuid, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
+
+from milstolpe.core.errors import FieldReason, InvalidFieldError
+from milstolpe.core.models import UtcDateTime
+from milstolpe.core.schemas import ApiModel, CalendarDate, Instant, Text
+
+ItemT = TypeVar("ItemT")
+SortColumn = InstrumentedAttribute[Any]
+ColumnSelect = Select[*tuple[Any, ...]]
+
+PageLimit = Annotated[int, Field(ge=1, le=500)]
+
+CURSOR_ADAPTER = TypeAdapter(list[JsonValue])
+VALUE_ADAPTER_BY_COLUMN_TYPE: dict[type, TypeAdapter[Any]] = {
+    Uuid: TypeAdapter(UUID),
+    UtcDateTime: TypeAdapter(Instant),
+    Date: TypeAdapter(CalendarDate),
+    Integer: TypeAdapter(Annotated[int, Field(ge=0, lt=2**31)]),
+    String: TypeAdapter(Text),
+    LargeBinary: TypeAdapter(bytes),
+}
+
+
+class PageQuery(ApiModel):
+    """Query parameters of a list route. Subclass it to add filters."""
+
+    cursor: Text | None = None
+    limit: PageLimit = 50
+
+
+class Page(ApiModel, Generic[ItemT]):
+    """Subclass it to name the schema: `class SchoolPage(Page[SchoolSummary])`."""
+
+    items: list[ItemT]
+    next_cursor: str | None
+
+
+@dataclass(frozen=True)
+class RowPage:
+    """Rows keyed by column name, ready for `Page.model_validate`."""
+
+    items: list[dict[str, Any]]
+    next_cursor: str | None
+
+
+def parse_sort_value(column: SortColumn, value: JsonValue) -> object:
+    for column_type, adapter in VALUE_ADAPTER_BY_COLUMN_TYPE.items():
+        if isinstance(column.type, column_type):
+            return adapter.validate_python(value)
+    raise TypeError(f"Sort column {column.key} has the unsupported type {column.type!r}")
+
+
+def decode_cursor(cursor: str, columns: Sequence[SortColumn]) -> tuple[object, ...]:
+    try:
+        values = CURSOR_ADAPTER.validate_json(urlsafe_b64decode(cursor))
+        return tuple(
+            parse_sort_value(column, value) for column, value in zip(columns, values, strict=True)
+        )
+    except ValueError as error:
+        raise InvalidFieldError(
+            "cursor", FieldReason.INVALID, "cursor is not a nextCursor value of this route"
+        ) from error
+
+
+def encode_cursor(row: dict[str, Any], columns: Sequence[SortColumn]) -> str:
+    return urlsafe_b64encode(to_json([row[column.key] for column in columns])).decode()
+
+
+async def fetch_page(
+    db_session: AsyncSession,
+    statement: ColumnSelect,
+    *,
+    query: PageQuery,
+    order_by: Sequence[SortColumn],
+    descending: bool = False,
+) -> RowPage:
+    """Fetch one page with one SQL statement.
+
+    `statement` must select the `order_by` columns, which are not null and together unique.
+    """
+    if query.cursor:
+        sort_values = tuple_(*order_by)
+        boundary = decode_cursor(query.cursor, order_by)
+        statement = statement.where(
+            sort_values < boundary if descending else sort_values > boundary
+        )
+    ordering = [column.desc() if descending else column.asc() for column in order_by]
+    result = await db_session.execute(statement.order_by(*ordering).limit(query.limit + 1))
+
+    column_names = list(result.keys())
+    rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
+    items = rows[: query.limit]
+    has_next_page = len(rows) > query.limit
+    return RowPage(items, encode_cursor(items[-1], order_by) if has_next_page else None)

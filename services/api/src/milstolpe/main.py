@@ -1,0 +1,20 @@
+"""The production entry point, which `milstolpe serve` starts in each worker."""
+
+from fastapi import FastAPI
+
+from milstolpe.app import create_app
+from milstolpe.core.commands import load_settings
+from milstolpe.core.database import create_database_engine
+from milstolpe.core.events import PostgresEventBus
+from milstolpe.core.settings import DatabaseSettings, Settings, SmtpSettings
+from milstolpe.core.smtp import SmtpMailer
+
+
+class ProductionSettings(Settings, DatabaseSettings, SmtpSettings):
+    pass
+
+
+def create_production_app() -> FastAPI:
+    settings = load_settings(ProductionSettings)
+    engine = create_database_engine(settings)
+    return create_app(settings, engine, PostgresEventBus(engine.url), SmtpMailer(settings))

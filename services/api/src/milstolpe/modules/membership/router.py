@@ -1,0 +1,6 @@
+from fastapi import APIRouter
+
+from milstolpe.modules.membership import link_router
+
+router = APIRouter(tags=["membership"])
+router.include_router(link_router.router)

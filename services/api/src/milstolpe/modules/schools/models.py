@@ -1,0 +1,74 @@
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, event, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from milstolpe.core.models import Base, CreatedAt, UuidPrimaryKey
+from milstolpe.core.search import build_search_text, build_sort_key
+from milstolpe.modules.users.models import User
+
+
+class School(Base):
+    __tablename__ = "schools"
+    __table_args__ = (Index(None, "sort_key", "id"),)
+
+    id: Mapped[UuidPrimaryKey]
+    name: Mapped[str]
+    town: Mapped[str]
+    address: Mapped[str]
+    phone: Mapped[str]
+    email: Mapped[str]
+    opening_hours: Mapped[str]
+    is_member: Mapped[bool] = mapped_column(default=True)
+    search_text: Mapped[str]
+    sort_key: Mapped[bytes]
+
+
+@event.listens_for(School, "before_insert")
+@event.listens_for(School, "before_update")
+def update_search_columns(_mapper: object, _connection: object, school: School) -> None:
+    school.search_text = build_search_text(school.name, school.town)
+    school.sort_key = build_sort_key(school.name)
+
+
+class StaffMember(Base):
+    """Exists for exactly the users whose role is instructor or school admin."""
+
+    __tablename__ = "staff_members"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    school_id: Mapped[UUID] = mapped_column(ForeignKey("schools.id"), index=True)
+    created_at: Mapped[CreatedAt]
+
+
+class LinkStatus(StrEnum):
+    PENDING = auto()
+    ACTIVE = auto()
+    ENDED = auto()
+
+
+class SchoolLink(Base):
+    """A student's enrolment. Each student has at most one link that has not ended."""
+
+    __tablename__ = "school_links"
+    __table_args__ = (
+        Index(None, "school_id", "status"),
+        Index(
+            "uq_school_links_current_user_id",
+            "user_id",
+            unique=True,
+            postgresql_where=text("status <> 'ended'"),
+        ).ddl_if(dialect="postgresql"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    school_id: Mapped[UUID] = mapped_column(ForeignKey("schools.id"))
+    status: Mapped[LinkStatus]
+    created_at: Mapped[CreatedAt]
+
+    user: Mapped[User] = relationship(lazy="raise")
+    school: Mapped[School] = relationship(lazy="raise")

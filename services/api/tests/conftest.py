@@ -1,0 +1,5 @@
+pytest_plugins = [
+    "tests.fixtures.application",
+    "tests.fixtures.accounts",
+    "tests.fixtures.sockets",
+]

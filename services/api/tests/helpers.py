@@ -1,0 +1,35 @@
+"""Functions that shorten assertions on responses and frames."""
+
+import asyncio
+import json
+
+FRAME_TIMEOUT_SEC = 10
+
+
+def get_error(response):
+    """Return the status code and the error's reason."""
+    return response.status_code, response.json().get("reason")
+
+
+def list_values(response, field_name):
+    """Return one field of every item of a list response."""
+    return [item[field_name] for item in response.raise_for_status().json()["items"]]
+
+
+async def list_notification_kinds(client):
+    return list_values(await client.get("/notifications"), "kind")
+
+
+async def receive_frame(websocket):
+    return json.loads(await asyncio.wait_for(websocket.recv(), FRAME_TIMEOUT_SEC))
+
+
+async def exchange_frame(websocket, frame):
+    """Send `frame` and return the next frame received."""
+    await websocket.send(json.dumps(frame))
+    return await receive_frame(websocket)
+
+
+async def wait_for_close_code(websocket):
+    await asyncio.wait_for(websocket.wait_closed(), FRAME_TIMEOUT_SEC)
+    return websocket.close_code

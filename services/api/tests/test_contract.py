@@ -1,0 +1,70 @@
+"""The error contract, on PostgreSQL and on the in-memory stand-in."""
+
+import pytest
+
+from dev.api.in_memory import create_in_memory_app
+from milstolpe.core.body_limit import DEFAULT_MAX_BODY_BYTES
+from tests.helpers import get_error
+
+
+@pytest.fixture(params=["postgresql", "in_memory"])
+async def app(request, app):
+    if request.param == "postgresql":
+        yield app
+    else:
+        async with create_in_memory_app() as in_memory_app:
+            yield in_memory_app
+
+
+async def test_health_is_200(anonymous_client):
+    response = await anonymous_client.get("/health")
+
+    assert response.status_code == 200
+
+
+async def test_missing_token_is_401(anonymous_client):
+    response = await anonymous_client.get("/me")
+
+    assert get_error(response) == (401, "unauthenticated")
+
+
+async def test_wrong_role_is_403(student_client):
+    response = await student_client.get("/grants")
+
+    assert get_error(response) == (403, "forbidden")
+
+
+async def test_unknown_path_is_404(anonymous_client):
+    response = await anonymous_client.get("/unknown")
+
+    assert get_error(response) == (404, "not_found")
+
+
+async def test_duplicate_username_is_409(student_client, classmate):
+    response = await student_client.patch("/me", json={"username": classmate.username})
+
+    assert get_error(response) == (409, "username_taken")
+
+
+async def test_oversized_body_is_413(anonymous_client):
+    response = await anonymous_client.post("/auth/signin", json="x" * DEFAULT_MAX_BODY_BYTES)
+
+    assert get_error(response) == (413, "payload_too_large")
+
+
+async def test_used_code_is_422(trial_client, create_grant):
+    grant = await create_grant()
+    await trial_client.post("/grants/redeem", json={"code": grant.code})
+
+    response = await trial_client.post("/grants/redeem", json={"code": grant.code})
+
+    assert get_error(response) == (422, "used")
+
+
+async def test_eleventh_wrong_code_is_429(trial_client):
+    for _ in range(10):
+        await trial_client.post("/grants/redeem", json={"code": "AAAAAAAAAA"})
+
+    response = await trial_client.post("/grants/redeem", json={"code": "AAAAAAAAAA"})
+
+    assert get_error(response) == (429, "throttled")
