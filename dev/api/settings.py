@@ -7,6 +7,7 @@ from pydantic import SecretStr
 from milstolpe.core.settings import DatabaseSettings, DatabaseUrl, Settings
 
 REPOSITORY_DIRECTORY = Path(__file__).resolve().parents[2]
+CONTENT_DIRECTORY = REPOSITORY_DIRECTORY / "content"
 DATA_DIRECTORY = REPOSITORY_DIRECTORY / "dev" / ".data"
 
 SIGNING_KEY = SecretStr("development-signing-key-that-is-not-secret")

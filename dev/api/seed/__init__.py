@@ -3,6 +3,7 @@
 from dev.api.seed.access_codes import seed_access_codes
 from dev.api.seed.accounts import seed_accounts
 from dev.api.seed.schools import TEST_SCHOOL_ID, seed_schools
+from dev.api.seed.study_history import seed_study_history
 from milstolpe.core.database import Database
 from milstolpe.modules.schools.models import School
 
@@ -15,3 +16,4 @@ async def seed_database(database: Database) -> None:
         await seed_schools(db_session)
         accounts = await seed_accounts(db_session)
         await seed_access_codes(db_session, accounts)
+        await seed_study_history(db_session, accounts)

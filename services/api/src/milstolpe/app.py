@@ -7,6 +7,7 @@ from functools import partial
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from milstolpe.core.body_limit import register_body_limit
@@ -22,10 +23,15 @@ from milstolpe.core.scheduler import PeriodicJob, run_scheduler
 from milstolpe.core.settings import Settings
 from milstolpe.core.throttle import delete_expired_counters
 from milstolpe.modules.account.router import router as account_router
+from milstolpe.modules.attempts.router import router as attempts_router
 from milstolpe.modules.auth import service as auth_service
 from milstolpe.modules.auth.passwords import PasswordHasher
 from milstolpe.modules.auth.router import router as auth_router
+from milstolpe.modules.content.cache import ContentCache
+from milstolpe.modules.content.router import router as content_router
 from milstolpe.modules.grants.router import router as grants_router
+from milstolpe.modules.media.router import router as media_router
+from milstolpe.modules.media_access.router import router as media_access_router
 from milstolpe.modules.membership.router import router as membership_router
 from milstolpe.modules.notifications import service as notification_service
 from milstolpe.modules.notifications.router import router as notifications_router
@@ -39,6 +45,10 @@ ROUTERS = (
     notifications_router,
     schools_router,
     grants_router,
+    content_router,
+    attempts_router,
+    media_router,
+    media_access_router,
     membership_router,
     account_router,
 )
@@ -94,9 +104,12 @@ def create_app(
     app.state.database = database
     app.state.socket_hub = socket_hub
     app.state.password_hasher = PasswordHasher(settings.bcrypt_rounds)
+    app.state.bundle_cache = ContentCache()
+    app.state.media_usage_cache = ContentCache()
 
     register_error_handlers(app)
     register_body_limit(app)
+    app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=3)
     for router in ROUTERS:
         app.include_router(router)
     add_component_schemas(app, SOCKET_FRAME_MODELS)

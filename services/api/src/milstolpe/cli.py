@@ -10,6 +10,7 @@ from milstolpe.core.commands import load_settings
 from milstolpe.core.settings import DatabaseSettings
 from milstolpe.main import ProductionSettings
 from milstolpe.migrations import upgrade_database
+from milstolpe.modules.content.commands import import_content
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 1024 * 1024
 
@@ -30,6 +31,9 @@ def migrate_database() -> None:
     except OperationalError as error:
         raise SystemExit(f"Cannot migrate the database at DATABASE_URL: {error.orig}") from None
     typer.echo("The database schema is up to date.")
+
+
+app.command("import-content")(import_content)
 
 
 @app.command("serve")

@@ -1,10 +1,7 @@
-from pathlib import Path
-
 import pytest
 
+from dev.api.settings import CONTENT_DIRECTORY
 from milstolpe.modules.content.course.loader import load_course
-
-CONTENT_DIRECTORY = Path(__file__).parents[4] / "content"
 
 
 @pytest.fixture(scope="session")

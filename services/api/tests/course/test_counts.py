@@ -2,7 +2,8 @@ from collections import Counter
 
 import pytest
 
-from milstolpe.modules.content.enums import Category, Game, SubjectArea
+from milstolpe.core.enums import Category
+from milstolpe.modules.content.enums import Game, SubjectArea
 
 OTHER_CATEGORIES = [Category.TRUCK, Category.MOTORCYCLE, Category.MOPED]
 OFFICIAL_CAR_SPLIT = {

@@ -1,6 +1,6 @@
 import pytest
 
-from milstolpe.modules.content.enums import Category
+from milstolpe.core.enums import Category
 from tests.course.chapter_checks import CHAPTER_CHECKS
 from tests.course.question_checks import (
     LOCALES,

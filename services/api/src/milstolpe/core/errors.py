@@ -37,6 +37,12 @@ class ErrorReason(StrEnum):
     USED = auto()
     WRONG_CATEGORY = auto()
 
+    # Content, attempts and photos
+    CONTENT_LOCKED = auto()
+    ATTEMPT_ID_TAKEN = auto()
+    UNSUPPORTED_PHOTO = auto()
+    TOO_MANY_PIXELS = auto()
+
     # Schools
     SCHOOL_NOT_MEMBER = auto()
     LINK_NOT_PENDING = auto()

@@ -2,12 +2,59 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
 
 
 def upgrade() -> None:
+    op.create_table(
+        "checklist_steps",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_role", sa.String(length=32), nullable=False),
+        sa.Column("category", sa.String(length=32), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("title_sv", sa.Text(), nullable=False),
+        sa.Column("title_en", sa.Text(), nullable=False),
+        sa.Column("help_sv", sa.Text(), nullable=False),
+        sa.Column("help_en", sa.Text(), nullable=False),
+        sa.Column("review_status", sa.String(length=32), nullable=False),
+        sa.Column("reviewer_name", sa.Text(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_retired", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checklist_steps")),
+        sa.UniqueConstraint("category", "key", name=op.f("uq_checklist_steps_category_key")),
+    )
+
+    op.create_table(
+        "content_version",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("value", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_content_version")),
+    )
+
+    op.create_table(
+        "driving_steps",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("category", sa.String(length=32), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("title_sv", sa.Text(), nullable=False),
+        sa.Column("title_en", sa.Text(), nullable=False),
+        sa.Column("help_sv", sa.Text(), nullable=False),
+        sa.Column("help_en", sa.Text(), nullable=False),
+        sa.Column("review_status", sa.String(length=32), nullable=False),
+        sa.Column("reviewer_name", sa.Text(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_retired", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_driving_steps")),
+        sa.UniqueConstraint("category", "key", name=op.f("uq_driving_steps_category_key")),
+    )
+
     op.create_table(
         "outbox_mails",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -98,6 +145,35 @@ def upgrade() -> None:
     op.create_index(op.f("ix_access_grants_user_id"), "access_grants", ["user_id"], unique=False)
 
     op.create_table(
+        "attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.String(length=32), nullable=False),
+        sa.Column("category", sa.String(length=32), nullable=False),
+        sa.Column("question_ids", postgresql.JSONB(), nullable=False),
+        sa.Column("answers", postgresql.JSONB(), nullable=False),
+        sa.Column("correctness", postgresql.JSONB(), nullable=False),
+        sa.Column("chapter_ids", postgresql.JSONB(), nullable=False),
+        sa.Column("subject_areas", postgresql.JSONB(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("time_limit_min", sa.Integer(), nullable=True),
+        sa.Column("score", sa.Integer(), nullable=False),
+        sa.Column("passed", sa.Boolean(), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_attempts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attempts")),
+    )
+    op.create_index(
+        op.f("ix_attempts_user_id_finished_at_id"),
+        "attempts",
+        ["user_id", "finished_at", "id"],
+        unique=False,
+    )
+
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -109,6 +185,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+
+    op.create_table(
+        "media_assets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(length=32), nullable=False),
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("byte_size", sa.Integer(), nullable=False),
+        sa.Column("duration_sec", sa.Integer(), nullable=True),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_media_assets_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media_assets")),
+        sa.UniqueConstraint("path", name=op.f("uq_media_assets_path")),
+    )
+    op.create_index(op.f("ix_media_assets_owner_id"), "media_assets", ["owner_id"], unique=False)
 
     op.create_table(
         "notifications",
@@ -200,15 +294,305 @@ def upgrade() -> None:
         op.f("ix_staff_members_school_id"), "staff_members", ["school_id"], unique=False
     )
 
+    op.create_table(
+        "chapters",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("subject_area", sa.String(length=32), nullable=False),
+        sa.Column("categories", postgresql.JSONB(), nullable=False),
+        sa.Column("is_free", sa.Boolean(), nullable=False),
+        sa.Column("icon_path", sa.Text(), nullable=False),
+        sa.Column("title_sv", sa.Text(), nullable=False),
+        sa.Column("title_en", sa.Text(), nullable=False),
+        sa.Column("review_status", sa.String(length=32), nullable=False),
+        sa.Column("reviewer_name", sa.Text(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_retired", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["icon_path"], ["media_assets.path"], name=op.f("fk_chapters_icon_path")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chapters")),
+        sa.UniqueConstraint("key", name=op.f("uq_chapters_key")),
+    )
+
+    op.create_table(
+        "priority_rounds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("level", sa.Integer(), nullable=False),
+        sa.Column("background_path", sa.Text(), nullable=False),
+        sa.Column("road_users", postgresql.JSONB(), nullable=False),
+        sa.Column("answer_ids", postgresql.JSONB(), nullable=False),
+        sa.Column("explanation_sv", sa.Text(), nullable=False),
+        sa.Column("explanation_en", sa.Text(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("review_status", sa.String(length=32), nullable=False),
+        sa.Column("reviewer_name", sa.Text(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_retired", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["background_path"],
+            ["media_assets.path"],
+            name=op.f("fk_priority_rounds_background_path"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_priority_rounds")),
+        sa.UniqueConstraint("key", name=op.f("uq_priority_rounds_key")),
+    )
+
+    op.create_table(
+        "road_signs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("group", sa.String(length=32), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("name_sv", sa.Text(), nullable=False),
+        sa.Column("name_en", sa.Text(), nullable=False),
+        sa.Column("meaning_sv", sa.Text(), nullable=False),
+        sa.Column("meaning_en", sa.Text(), nullable=False),
+        sa.Column("image_path", sa.Text(), nullable=False),
+        sa.Column("audio_path_sv", sa.Text(), nullable=True),
+        sa.Column("audio_path_en", sa.Text(), nullable=True),
+        sa.Column("review_status", sa.String(length=32), nullable=False),
+        sa.Column("reviewer_name", sa.Text(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_retired", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["audio_path_en"], ["media_assets.path"], name=op.f("fk_road_signs_audio_path_en")
+        ),
+        sa.ForeignKeyConstraint(
+            ["audio_path_sv"], ["media_assets.path"], name=op.f("fk_road_signs_audio_path_sv")
+        ),
+        sa.ForeignKeyConstraint(
+            ["image_path"], ["media_assets.path"], name=op.f("fk_road_signs_image_path")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_road_signs")),
+        sa.UniqueConstraint("code", name=op.f("uq_road_signs_code")),
+    )
+
+    op.create_table(
+        "chapter_completions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("chapter_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["chapter_id"], ["chapters.id"], name=op.f("fk_chapter_completions_chapter_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_chapter_completions_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "chapter_id", name=op.f("pk_chapter_completions")),
+    )
+
+    op.create_table(
+        "exercises",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("chapter_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(length=32), nullable=False),
+        sa.Column("prompt_sv", sa.Text(), nullable=False),
+        sa.Column("prompt_en", sa.Text(), nullable=False),
+        sa.Column("explanation_sv", sa.Text(), nullable=False),
+        sa.Column("explanation_en", sa.Text(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("image_path", sa.Text(), nullable=True),
+        sa.Column("audio_path_sv", sa.Text(), nullable=True),
+        sa.Column("audio_path_en", sa.Text(), nullable=True),
+        sa.Column("tap_areas", postgresql.JSONB(), nullable=False),
+        sa.Column("answer_ids", postgresql.JSONB(), nullable=False),
+        sa.Column("steps_sv", postgresql.JSONB(), nullable=False),
+        sa.Column("steps_en", postgresql.JSONB(), nullable=False),
+        sa.Column("pairs", postgresql.JSONB(), nullable=False),
+        sa.Column("review_status", sa.String(length=32), nullable=False),
+        sa.Column("reviewer_name", sa.Text(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_retired", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["audio_path_en"], ["media_assets.path"], name=op.f("fk_exercises_audio_path_en")
+        ),
+        sa.ForeignKeyConstraint(
+            ["audio_path_sv"], ["media_assets.path"], name=op.f("fk_exercises_audio_path_sv")
+        ),
+        sa.ForeignKeyConstraint(
+            ["chapter_id"], ["chapters.id"], name=op.f("fk_exercises_chapter_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["image_path"], ["media_assets.path"], name=op.f("fk_exercises_image_path")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_exercises")),
+        sa.UniqueConstraint("key", name=op.f("uq_exercises_key")),
+    )
+
+    op.create_table(
+        "films",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("chapter_id", sa.Uuid(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("title_sv", sa.Text(), nullable=False),
+        sa.Column("title_en", sa.Text(), nullable=False),
+        sa.Column("video_path", sa.Text(), nullable=False),
+        sa.Column("poster_path", sa.Text(), nullable=False),
+        sa.Column("duration_sec", sa.Integer(), nullable=False),
+        sa.Column("captions", postgresql.JSONB(), nullable=False),
+        sa.Column("review_status", sa.String(length=32), nullable=False),
+        sa.Column("reviewer_name", sa.Text(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_retired", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["chapter_id"], ["chapters.id"], name=op.f("fk_films_chapter_id")),
+        sa.ForeignKeyConstraint(
+            ["poster_path"], ["media_assets.path"], name=op.f("fk_films_poster_path")
+        ),
+        sa.ForeignKeyConstraint(
+            ["video_path"], ["media_assets.path"], name=op.f("fk_films_video_path")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_films")),
+        sa.UniqueConstraint("key", name=op.f("uq_films_key")),
+    )
+
+    op.create_table(
+        "questions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("is_latest_version", sa.Boolean(), nullable=False),
+        sa.Column("chapter_id", sa.Uuid(), nullable=False),
+        sa.Column("categories", postgresql.JSONB(), nullable=False),
+        sa.Column("is_free", sa.Boolean(), nullable=False),
+        sa.Column("text_sv", sa.Text(), nullable=False),
+        sa.Column("text_en", sa.Text(), nullable=False),
+        sa.Column("options_sv", postgresql.JSONB(), nullable=False),
+        sa.Column("options_en", postgresql.JSONB(), nullable=False),
+        sa.Column("correct_index", sa.Integer(), nullable=False),
+        sa.Column("explanation_sv", sa.Text(), nullable=False),
+        sa.Column("explanation_en", sa.Text(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("image_path", sa.Text(), nullable=True),
+        sa.Column("audio_path_sv", sa.Text(), nullable=True),
+        sa.Column("audio_path_en", sa.Text(), nullable=True),
+        sa.Column("review_status", sa.String(length=32), nullable=False),
+        sa.Column("reviewer_name", sa.Text(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_retired", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["audio_path_en"], ["media_assets.path"], name=op.f("fk_questions_audio_path_en")
+        ),
+        sa.ForeignKeyConstraint(
+            ["audio_path_sv"], ["media_assets.path"], name=op.f("fk_questions_audio_path_sv")
+        ),
+        sa.ForeignKeyConstraint(
+            ["chapter_id"], ["chapters.id"], name=op.f("fk_questions_chapter_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["image_path"], ["media_assets.path"], name=op.f("fk_questions_image_path")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_questions")),
+        sa.UniqueConstraint("key", "version", name=op.f("uq_questions_key_version")),
+    )
+    op.create_index(op.f("ix_questions_chapter_id"), "questions", ["chapter_id"], unique=False)
+
+    op.create_table(
+        "chapter_blocks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("chapter_id", sa.Uuid(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("type", sa.String(length=32), nullable=False),
+        sa.Column("categories", postgresql.JSONB(), nullable=False),
+        sa.Column("heading_sv", sa.Text(), nullable=True),
+        sa.Column("heading_en", sa.Text(), nullable=True),
+        sa.Column("style", sa.String(length=32), nullable=False),
+        sa.Column("body_sv", sa.Text(), nullable=True),
+        sa.Column("body_en", sa.Text(), nullable=True),
+        sa.Column("image_path", sa.Text(), nullable=True),
+        sa.Column("caption_sv", sa.Text(), nullable=True),
+        sa.Column("caption_en", sa.Text(), nullable=True),
+        sa.Column("audio_path_sv", sa.Text(), nullable=True),
+        sa.Column("audio_path_en", sa.Text(), nullable=True),
+        sa.Column("source", sa.Text(), nullable=True),
+        sa.Column("steps", postgresql.JSONB(), nullable=False),
+        sa.Column("film_id", sa.Uuid(), nullable=True),
+        sa.Column("exercise_id", sa.Uuid(), nullable=True),
+        sa.Column("game", sa.String(length=32), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["audio_path_en"], ["media_assets.path"], name=op.f("fk_chapter_blocks_audio_path_en")
+        ),
+        sa.ForeignKeyConstraint(
+            ["audio_path_sv"], ["media_assets.path"], name=op.f("fk_chapter_blocks_audio_path_sv")
+        ),
+        sa.ForeignKeyConstraint(
+            ["chapter_id"], ["chapters.id"], name=op.f("fk_chapter_blocks_chapter_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["exercise_id"], ["exercises.id"], name=op.f("fk_chapter_blocks_exercise_id")
+        ),
+        sa.ForeignKeyConstraint(["film_id"], ["films.id"], name=op.f("fk_chapter_blocks_film_id")),
+        sa.ForeignKeyConstraint(
+            ["image_path"], ["media_assets.path"], name=op.f("fk_chapter_blocks_image_path")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chapter_blocks")),
+    )
+    op.create_index(
+        op.f("ix_chapter_blocks_chapter_id"), "chapter_blocks", ["chapter_id"], unique=False
+    )
+
+    op.create_table(
+        "question_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("question_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["question_id"], ["questions.id"], name=op.f("fk_question_reports_question_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"],
+            ["users.id"],
+            name=op.f("fk_question_reports_reporter_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_question_reports")),
+    )
+    op.create_index(
+        op.f("ix_question_reports_question_id"), "question_reports", ["question_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_question_reports_reporter_id"), "question_reports", ["reporter_id"], unique=False
+    )
+
 
 def downgrade() -> None:
+    op.drop_table("question_reports")
+    op.drop_table("chapter_blocks")
+    op.drop_table("questions")
+    op.drop_table("films")
+    op.drop_table("exercises")
+    op.drop_table("chapter_completions")
+    op.drop_table("road_signs")
+    op.drop_table("priority_rounds")
+    op.drop_table("chapters")
     op.drop_table("staff_members")
     op.drop_table("school_links")
     op.drop_table("password_reset_codes")
     op.drop_table("notifications")
+    op.drop_table("media_assets")
     op.drop_table("auth_sessions")
+    op.drop_table("attempts")
     op.drop_table("access_grants")
     op.drop_table("users")
     op.drop_table("throttle_counters")
     op.drop_table("schools")
     op.drop_table("outbox_mails")
+    op.drop_table("driving_steps")
+    op.drop_table("content_version")
+    op.drop_table("checklist_steps")

@@ -1,11 +1,25 @@
 from enum import StrEnum
 
 
-class Category(StrEnum):
-    CAR = "car"
-    TRUCK = "truck"
-    MOTORCYCLE = "motorcycle"
-    MOPED = "moped"
+class ReviewStatus(StrEnum):
+    UNREVIEWED = "unreviewed"
+    APPROVED = "approved"
+    CHANGES_REQUESTED = "changesRequested"
+
+
+class BlockType(StrEnum):
+    TEXT = "text"
+    IMAGE_SERIES = "imageSeries"
+    VIDEO_REF = "videoRef"
+    EXERCISE_REF = "exerciseRef"
+    GAME_REF = "gameRef"
+
+
+class ExerciseKind(StrEnum):
+    TAP_ORDER = "tapOrder"
+    FIND_HAZARD = "findHazard"
+    ORDER_STEPS = "orderSteps"
+    MATCH_PAIRS = "matchPairs"
 
 
 class SubjectArea(StrEnum):

@@ -13,6 +13,7 @@ from milstolpe.modules.content.course.fields import (
     Text,
     Translations,
 )
+from milstolpe.modules.content.editing import RequiredText
 from milstolpe.modules.content.enums import Game, SubjectArea, TextStyle
 
 
@@ -65,11 +66,7 @@ class GameBlockEntry(FileModel):
 
 
 BlockEntry = Annotated[
-    TextBlockEntry
-    | ImageSeriesBlockEntry
-    | VideoBlockEntry
-    | ExerciseBlockEntry
-    | GameBlockEntry,
+    TextBlockEntry | ImageSeriesBlockEntry | VideoBlockEntry | ExerciseBlockEntry | GameBlockEntry,
     Field(discriminator="type"),
 ]
 
@@ -86,10 +83,10 @@ class ChapterEntry(FileModel):
 
 
 class QuestionWording(FileModel):
-    text: Text
-    correct: Text
-    wrong: list[Text] = Field(min_length=1, max_length=3)
-    explanation: Text
+    text: RequiredText
+    correct: RequiredText
+    wrong: list[RequiredText] = Field(min_length=1, max_length=3)
+    explanation: RequiredText
 
     @property
     def options(self) -> list[str]:
@@ -109,7 +106,7 @@ class QuestionEntry(FileModel):
     categories: Categories
     free: bool | None = None
     image: PictureReference | None = None
-    source: Text
+    source: RequiredText
     sv: QuestionWording
     en: QuestionWording
 
@@ -117,9 +114,7 @@ class QuestionEntry(FileModel):
     def option_order(self) -> list[int]:
         """Indexes into `options` in display order, which a hash of the key decides."""
         indexes = range(len(self.sv.options))
-        return sorted(
-            indexes, key=lambda index: sha256(f"{self.key}:{index}".encode()).digest()
-        )
+        return sorted(indexes, key=lambda index: sha256(f"{self.key}:{index}".encode()).digest())
 
     @property
     def correct_index(self) -> int:
@@ -153,6 +148,10 @@ class TapOrderEntry(SceneExerciseEntry):
     kind: Literal["tapOrder"]
     order: list[Text] = Field(min_length=2)
 
+    @property
+    def answer_ids(self) -> list[str]:
+        return self.order
+
     @model_validator(mode="after")
     def check_ids_differ(self) -> Self:
         if len(set(self.order)) < len(self.order):
@@ -163,6 +162,10 @@ class TapOrderEntry(SceneExerciseEntry):
 class FindHazardEntry(SceneExerciseEntry):
     kind: Literal["findHazard"]
     target: Text
+
+    @property
+    def answer_ids(self) -> list[str]:
+        return [self.target]
 
 
 class OrderStepsEntry(BaseExerciseEntry):
@@ -213,7 +216,5 @@ class FilmEntry(FileModel):
     def check_caption_order(self) -> Self:
         times = [*(caption.at for caption in self.captions), self.duration_sec]
         if times != sorted(set(times)):
-            raise ValueError(
-                "each caption's at must be after the previous and before durationSec"
-            )
+            raise ValueError("each caption's at must be after the previous and before durationSec")
         return self

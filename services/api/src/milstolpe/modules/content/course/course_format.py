@@ -5,6 +5,7 @@ from pathlib import Path
 
 from pydantic import Field
 
+from milstolpe.core.enums import Category
 from milstolpe.modules.content.course.chapter_format import (
     ChapterEntry,
     ExerciseEntry,
@@ -19,7 +20,7 @@ from milstolpe.modules.content.course.fields import (
     Text,
     Translations,
 )
-from milstolpe.modules.content.enums import Category, SignGroup, StepOwnerRole
+from milstolpe.modules.content.enums import SignGroup, StepOwnerRole
 
 
 class SignEntry(FileModel):

@@ -5,7 +5,7 @@ from typing import Annotated
 from pydantic import BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
-from milstolpe.modules.content.enums import Category
+from milstolpe.core.enums import Category
 
 KEY_PATTERN = r"^[a-z0-9]+(-[a-z0-9]+)*$"
 
@@ -18,9 +18,7 @@ Text = Annotated[
 ]
 PictureReference = Annotated[
     str,
-    StringConstraints(
-        pattern=r"^(signs|signposts|scenes|diagrams|games)(/[\w-][\w.,@-]*)+$"
-    ),
+    StringConstraints(pattern=r"^(signs|signposts|scenes|diagrams|games)(/[\w-][\w.,@-]*)+$"),
 ]
 Categories = Annotated[list[Category], Field(min_length=1)]
 

@@ -52,18 +52,14 @@ class FileReader:
         if default is not None and not path.exists():
             return default
         try:
-            document = _parse_file(path)
+            document = parse_file(path)
             return adapter.validate_python(default if document is None else document)
         except OSError as error:
             self.problems.append(Problem(file, "", str(error.strerror)))
         except UnicodeDecodeError as error:
-            self.problems.append(
-                Problem(file, f"byte {error.start}", "save the file as UTF-8")
-            )
+            self.problems.append(Problem(file, f"byte {error.start}", "save the file as UTF-8"))
         except yaml.MarkedYAMLError as error:
-            location = (
-                f"line {error.problem_mark.line + 1}" if error.problem_mark else ""
-            )
+            location = f"line {error.problem_mark.line + 1}" if error.problem_mark else ""
             self.problems.append(Problem(file, location, str(error.problem)))
         except (yaml.YAMLError, json.JSONDecodeError) as error:
             self.problems.append(Problem(file, "", str(error)))
@@ -71,22 +67,22 @@ class FileReader:
             self.problems.extend(
                 Problem(
                     file,
-                    _describe_location(details, document),
-                    _describe_cause(details),
+                    describe_location(details, document),
+                    describe_cause(details),
                 )
                 for details in error.errors()
             )
         return None
 
 
-def _parse_file(path: Path) -> object:
+def parse_file(path: Path) -> object:
     text = path.read_text(encoding="utf-8-sig")
     if path.suffix == ".json":
         return json.loads(text)
-    return yaml.load(text, CourseYamlLoader)  # noqa: S506 (a base loader constructs no objects)
+    return yaml.load(text, CourseYamlLoader)
 
 
-def _describe_location(details: ErrorDetails, document: object) -> str:
+def describe_location(details: ErrorDetails, document: object) -> str:
     """Join the error's path with dots, naming a top-level list item by its key or code."""
     parts = list(details["loc"])
     if isinstance(document, list) and parts and isinstance(parts[0], int):
@@ -96,14 +92,10 @@ def _describe_location(details: ErrorDetails, document: object) -> str:
     return ".".join(map(str, parts))
 
 
-def _describe_cause(details: ErrorDetails) -> str:
+def describe_cause(details: ErrorDetails) -> str:
     if details["type"] == "extra_forbidden":
         has_value = details["input"] != ""
-        return (
-            "unknown field"
-            if has_value
-            else "unknown field; quote a text that has a comma"
-        )
+        return "unknown field" if has_value else "unknown field; quote a text that has a comma"
     if details["type"] == "string_type" and isinstance(details["input"], dict):
         return "expected text, found a mapping; quote a text that has a colon"
     if isinstance(details["input"], str):

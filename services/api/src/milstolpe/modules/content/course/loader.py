@@ -5,6 +5,7 @@ from typing import TypeVar
 
 from pydantic import TypeAdapter
 
+from milstolpe.core.enums import Category
 from milstolpe.modules.content.course.chapter_format import (
     ChapterEntry,
     ExerciseEntry,
@@ -28,19 +29,19 @@ from milstolpe.modules.content.course.media_references import (
 )
 from milstolpe.modules.content.course.problems import InvalidCourseError, Problem
 from milstolpe.modules.content.course.references import find_reference_problems
-from milstolpe.modules.content.enums import Category, SignGroup
+from milstolpe.modules.content.enums import SignGroup
 
 T = TypeVar("T")
 Name = TypeVar("Name", bound=StrEnum)
 
-_CHAPTER = TypeAdapter(ChapterEntry)
-_QUESTIONS = TypeAdapter(list[QuestionEntry])
-_EXERCISES = TypeAdapter(list[ExerciseEntry])
-_FILMS = TypeAdapter(list[FilmEntry])
-_SIGNS = TypeAdapter(list[SignEntry])
-_TRAINING = TypeAdapter(TrainingEntry)
-_TAP_AREAS = TypeAdapter(dict[str, list[TapAreaEntry]])
-_PRIORITY_ROUNDS = TypeAdapter(list[PriorityRoundEntry])
+CHAPTER_ADAPTER = TypeAdapter(ChapterEntry)
+QUESTIONS_ADAPTER = TypeAdapter(list[QuestionEntry])
+EXERCISES_ADAPTER = TypeAdapter(list[ExerciseEntry])
+FILMS_ADAPTER = TypeAdapter(list[FilmEntry])
+SIGNS_ADAPTER = TypeAdapter(list[SignEntry])
+TRAINING_ADAPTER = TypeAdapter(TrainingEntry)
+TAP_AREAS_ADAPTER = TypeAdapter(dict[str, list[TapAreaEntry]])
+PRIORITY_ROUNDS_ADAPTER = TypeAdapter(list[PriorityRoundEntry])
 
 
 def load_course(content_directory: Path) -> Course:
@@ -56,51 +57,45 @@ def load_course(content_directory: Path) -> Course:
 def read_course(content_directory: Path) -> tuple[Course, list[Problem]]:
     """Return the well-formed part of the course and the problems of the other files."""
     reader = FileReader(content_directory)
-    chapter_keys = sorted(
-        path.name for path in content_directory.glob("chapters/[!.]*/")
-    )
+    chapter_keys = sorted(path.name for path in content_directory.glob("chapters/[!.]*/"))
     if not chapter_keys:
         reader.problems.append(Problem("chapters", "", "contains no chapter directory"))
-    directories = [_read_chapter_directory(reader, key) for key in chapter_keys]
+    directories = [read_chapter_directory(reader, key) for key in chapter_keys]
     course = Course(
         content_directory=content_directory,
         chapter_directories=[directory for directory in directories if directory],
-        signs=_read_named_files(reader, "signs", SignGroup, _SIGNS),
-        training=_read_named_files(reader, "training", Category, _TRAINING),
-        tap_areas=reader.read_file(TAP_AREAS_FILE, _TAP_AREAS, default={}) or {},
-        priority_rounds=reader.read_file(
-            PRIORITY_ROUNDS_FILE, _PRIORITY_ROUNDS, default=[]
-        )
+        signs=read_named_files(reader, "signs", SignGroup, SIGNS_ADAPTER),
+        training=read_named_files(reader, "training", Category, TRAINING_ADAPTER),
+        tap_areas=reader.read_file(TAP_AREAS_FILE, TAP_AREAS_ADAPTER, default={}) or {},
+        priority_rounds=reader.read_file(PRIORITY_ROUNDS_FILE, PRIORITY_ROUNDS_ADAPTER, default=[])
         or [],
     )
     return course, reader.problems
 
 
-def _read_chapter_directory(reader: FileReader, key: str) -> ChapterDirectory | None:
+def read_chapter_directory(reader: FileReader, key: str) -> ChapterDirectory | None:
     directory = f"chapters/{key}"
     if not re.match(KEY_PATTERN, key):
-        reader.problems.append(
-            Problem(directory, "", f"the name must match {KEY_PATTERN}")
-        )
-    _check_file_names(
+        reader.problems.append(Problem(directory, "", f"the name must match {KEY_PATTERN}"))
+    check_file_names(
         reader,
         directory,
         ["chapter", "questions", "exercises", "films", "scenes", "signposts"],
     )
-    chapter = reader.read_file(f"{directory}/chapter.yaml", _CHAPTER)
-    questions = reader.read_file(f"{directory}/questions.yaml", _QUESTIONS, default=[])
-    exercises = reader.read_file(f"{directory}/exercises.yaml", _EXERCISES, default=[])
-    films = reader.read_file(f"{directory}/films.yaml", _FILMS, default=[])
+    chapter = reader.read_file(f"{directory}/chapter.yaml", CHAPTER_ADAPTER)
+    questions = reader.read_file(f"{directory}/questions.yaml", QUESTIONS_ADAPTER, default=[])
+    exercises = reader.read_file(f"{directory}/exercises.yaml", EXERCISES_ADAPTER, default=[])
+    films = reader.read_file(f"{directory}/films.yaml", FILMS_ADAPTER, default=[])
     if chapter is None or questions is None or exercises is None or films is None:
         return None
     return ChapterDirectory(key, chapter, questions, exercises, films)
 
 
-def _read_named_files(
+def read_named_files(
     reader: FileReader, directory: str, names: type[Name], adapter: TypeAdapter[T]
 ) -> dict[Name, T]:
     """Read `<directory>/<name>.yaml` for each member of `names` that has a file."""
-    _check_file_names(reader, directory, list(names))
+    check_file_names(reader, directory, list(names))
     entries = {}
     for name in names:
         file = f"{directory}/{name}.yaml"
@@ -111,7 +106,7 @@ def _read_named_files(
     return entries
 
 
-def _check_file_names(reader: FileReader, directory: str, stems: list[str]) -> None:
+def check_file_names(reader: FileReader, directory: str, stems: list[str]) -> None:
     """Refuse a misnamed YAML file, whose items the import would otherwise retire."""
     file_names = [f"{stem}.yaml" for stem in stems]
     for path in sorted((reader.content_directory / directory).glob("[!.]*.y*ml")):

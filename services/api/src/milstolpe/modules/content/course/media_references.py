@@ -32,45 +32,39 @@ def get_film_file(film_key: str) -> str:
 
 
 def list_media_references(course: Course) -> Iterator[MediaReference]:
-    for file, location, picture in _list_pictures(course):
+    for file, location, picture in list_pictures(course):
         if picture:
             yield MediaReference(file, location, get_picture_file(picture))
     for directory in course.chapter_directories:
         for film in directory.films:
-            yield MediaReference(
-                directory.get_file("films"), film.key, get_film_file(film.key)
-            )
+            yield MediaReference(directory.get_file("films"), film.key, get_film_file(film.key))
 
 
 def find_media_problems(course: Course) -> Iterator[Problem]:
     for reference in list_media_references(course):
         if not (course.content_directory / reference.media_file).is_file():
-            script = (
-                "media:films"
-                if reference.media_file.endswith(".mp4")
-                else "media:build"
-            )
+            script = "media:films" if reference.media_file.endswith(".mp4") else "media:build"
             cause = f"{reference.media_file} is missing; `npm run {script}` creates it"
             yield Problem(reference.file, reference.location, cause)
     for directory in course.chapter_directories:
-        yield from _check_tap_areas(course, directory)
+        yield from check_tap_areas(course, directory)
 
 
-def _list_pictures(course: Course) -> Iterator[tuple[str, str, str | None]]:
+def list_pictures(course: Course) -> Iterator[tuple[str, str, str | None]]:
     """Yield (file, location, picture) for every field that can hold a picture."""
     for group, signs in course.signs.items():
         for sign in signs:
             yield f"signs/{group}.yaml", sign.code, sign.image
     for directory in course.chapter_directories:
-        yield from _list_block_pictures(directory)
-        yield from _list_item_pictures(directory)
+        yield from list_block_pictures(directory)
+        yield from list_item_pictures(directory)
     for priority_round in course.priority_rounds:
         yield PRIORITY_ROUNDS_FILE, priority_round.key, priority_round.background
         for road_user in priority_round.road_users:
             yield PRIORITY_ROUNDS_FILE, priority_round.key, road_user.sprite
 
 
-def _list_block_pictures(
+def list_block_pictures(
     directory: ChapterDirectory,
 ) -> Iterator[tuple[str, str, str | None]]:
     file = directory.get_file("chapter")
@@ -83,7 +77,7 @@ def _list_block_pictures(
             yield file, series.key, step.image
 
 
-def _list_item_pictures(
+def list_item_pictures(
     directory: ChapterDirectory,
 ) -> Iterator[tuple[str, str, str | None]]:
     for question in directory.questions:
@@ -98,16 +92,11 @@ def _list_item_pictures(
         yield directory.get_file("films"), film.key, film.poster
 
 
-def _check_tap_areas(course: Course, directory: ChapterDirectory) -> Iterator[Problem]:
+def check_tap_areas(course: Course, directory: ChapterDirectory) -> Iterator[Problem]:
     for exercise in directory.exercises:
         if not isinstance(exercise, TapOrderEntry | FindHazardEntry):
             continue
         area_ids = {area.id for area in course.tap_areas.get(exercise.scene, [])}
-        answer_ids = (
-            exercise.order if exercise.kind == "tapOrder" else [exercise.target]
-        )
-        if unknown_ids := [
-            answer_id for answer_id in answer_ids if answer_id not in area_ids
-        ]:
+        if unknown_ids := sorted(set(exercise.answer_ids) - area_ids):
             cause = f"scene {exercise.scene!r} lacks the ids {unknown_ids} in {TAP_AREAS_FILE}"
             yield Problem(directory.get_file("exercises"), exercise.key, cause)

@@ -10,9 +10,7 @@ class Problem:
     cause: str
 
     def __str__(self) -> str:
-        return ": ".join(
-            part for part in (self.file, self.location, self.cause) if part
-        )
+        return ": ".join(part for part in (self.file, self.location, self.cause) if part)
 
 
 class InvalidCourseError(Exception):

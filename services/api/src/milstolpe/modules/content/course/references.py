@@ -8,23 +8,16 @@ from milstolpe.modules.content.course.problems import Problem
 
 
 def find_reference_problems(course: Course) -> Iterator[Problem]:
-    yield from _find_duplicate_keys(_list_keys(course))
+    yield from find_duplicate_keys(list_keys(course))
     for directory in course.chapter_directories:
-        yield from _check_questions(directory)
-        yield from _check_blocks(directory)
+        yield from check_questions(directory)
+        yield from check_blocks(directory)
 
 
-def _list_keys(course: Course) -> Iterator[tuple[str, str, str]]:
+def list_keys(course: Course) -> Iterator[tuple[str, str, str]]:
     """Yield (namespace, key, file) for every keyed item."""
     for directory in course.chapter_directories:
-        for series in directory.image_series:
-            yield "image series", series.key, directory.get_file("chapter")
-        for question in directory.questions:
-            yield "question", question.key, directory.get_file("questions")
-        for exercise in directory.exercises:
-            yield "exercise", exercise.key, directory.get_file("exercises")
-        for film in directory.films:
-            yield "film", film.key, directory.get_file("films")
+        yield from list_chapter_keys(directory)
     for group, signs in course.signs.items():
         for sign in signs:
             yield "sign", sign.code, f"signs/{group}.yaml"
@@ -45,18 +38,27 @@ def _list_keys(course: Course) -> Iterator[tuple[str, str, str]]:
         yield "priority round", priority_round.key, PRIORITY_ROUNDS_FILE
 
 
-def _find_duplicate_keys(keys: Iterable[tuple[str, str, str]]) -> Iterator[Problem]:
+def list_chapter_keys(directory: ChapterDirectory) -> Iterator[tuple[str, str, str]]:
+    for series in directory.image_series:
+        yield "image series", series.key, directory.get_file("chapter")
+    for question in directory.questions:
+        yield "question", question.key, directory.get_file("questions")
+    for exercise in directory.exercises:
+        yield "exercise", exercise.key, directory.get_file("exercises")
+    for film in directory.films:
+        yield "film", film.key, directory.get_file("films")
+
+
+def find_duplicate_keys(keys: Iterable[tuple[str, str, str]]) -> Iterator[Problem]:
     first_files: dict[tuple[str, str], str] = {}
     for namespace, key, file in keys:
         if first_file := first_files.get((namespace, key)):
-            yield Problem(
-                file, key, f"duplicate {namespace} key, first used in {first_file}"
-            )
+            yield Problem(file, key, f"duplicate {namespace} key, first used in {first_file}")
         else:
             first_files[namespace, key] = file
 
 
-def _check_questions(directory: ChapterDirectory) -> Iterator[Problem]:
+def check_questions(directory: ChapterDirectory) -> Iterator[Problem]:
     file = directory.get_file("questions")
     for question in directory.questions:
         if question.learning_point not in directory.chapter.learning_points:
@@ -64,12 +66,10 @@ def _check_questions(directory: ChapterDirectory) -> Iterator[Problem]:
             yield Problem(file, question.key, cause)
         for category in question.categories:
             if category not in directory.chapter.categories:
-                yield Problem(
-                    file, question.key, f"the chapter lacks the category {category}"
-                )
+                yield Problem(file, question.key, f"the chapter lacks the category {category}")
 
 
-def _check_blocks(directory: ChapterDirectory) -> Iterator[Problem]:
+def check_blocks(directory: ChapterDirectory) -> Iterator[Problem]:
     file = directory.get_file("chapter")
     film_keys = {film.key for film in directory.films}
     exercise_keys = {exercise.key for exercise in directory.exercises}
@@ -78,11 +78,7 @@ def _check_blocks(directory: ChapterDirectory) -> Iterator[Problem]:
         if block.type == "videoRef" and block.film not in film_keys:
             yield Problem(file, location, f"film {block.film!r} is not in films.yaml")
         if block.type == "exerciseRef" and block.exercise not in exercise_keys:
-            yield Problem(
-                file, location, f"exercise {block.exercise!r} is not in exercises.yaml"
-            )
+            yield Problem(file, location, f"exercise {block.exercise!r} is not in exercises.yaml")
         for category in block.categories or []:
             if category not in directory.chapter.categories:
-                yield Problem(
-                    file, location, f"the chapter lacks the category {category}"
-                )
+                yield Problem(file, location, f"the chapter lacks the category {category}")

@@ -1,0 +1,71 @@
+"""Converts an uploaded photo to an upright, scaled-down JPEG without metadata."""
+
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
+from io import BytesIO
+
+from PIL import Image, ImageOps
+from pillow_heif import register_heif_opener
+
+from milstolpe.core.errors import ErrorReason, UnprocessableError
+
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
+MAX_PHOTO_BYTES = 10 * 1024 * 1024
+MAX_PIXEL_COUNT = 70_000_000
+MAX_STORED_SIZE = (2048, 2048)
+JPEG_QUALITY = 85
+
+register_heif_opener()
+
+# A decoded photo takes 4 bytes a pixel, so the thread count bounds memory use.
+conversion_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="photo")
+
+
+class UnsupportedPhotoError(UnprocessableError):
+    def __init__(self) -> None:
+        super().__init__(
+            ErrorReason.UNSUPPORTED_PHOTO, "file is not a complete JPEG, PNG, WebP or HEIC image"
+        )
+
+
+class TooManyPixelsError(UnprocessableError):
+    def __init__(self) -> None:
+        super().__init__(ErrorReason.TOO_MANY_PIXELS, f"file exceeds {MAX_PIXEL_COUNT} pixels")
+
+
+async def convert_photo(content: bytes) -> bytes:
+    """Detect the format from `content`. Raise UnsupportedPhotoError or TooManyPixelsError."""
+    loop = asyncio.get_running_loop()
+    return await loop.run_in_executor(
+        conversion_executor, lambda: encode_jpeg(decode_photo(content))
+    )
+
+
+def decode_photo(content: bytes) -> Image.Image:
+    """Return an upright RGBA image within MAX_STORED_SIZE."""
+    try:
+        image: Image.Image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
+        if image.width * image.height > MAX_PIXEL_COUNT:
+            raise TooManyPixelsError
+        if image.mode == "I;16":
+            # `convert` clips 16-bit greyscale to white instead of scaling it.
+            image = image.point(lambda value: value / 256).convert("L")
+        elif image.mode in ("1", "P"):
+            # Pillow resizes these modes without interpolation.
+            image = image.convert("RGBA")
+        image.thumbnail(MAX_STORED_SIZE)
+        return ImageOps.exif_transpose(image).convert("RGBA")
+    except Image.DecompressionBombError as error:
+        raise TooManyPixelsError from error
+    # The decoders report corrupt data with each of these types.
+    except (OSError, EOFError, RuntimeError, SyntaxError, ValueError) as error:
+        raise UnsupportedPhotoError from error
+
+
+def encode_jpeg(image: Image.Image) -> bytes:
+    """Copy the pixels to a new white image, which drops transparency and all metadata."""
+    canvas = Image.new("RGB", image.size, "white")
+    canvas.paste(image, mask=image)
+    output = BytesIO()
+    canvas.save(output, "JPEG", quality=JPEG_QUALITY)
+    return output.getvalue()

@@ -1,0 +1,5 @@
+from milstolpe.core.schemas import ApiModel
+
+
+class UploadRead(ApiModel):
+    path: str

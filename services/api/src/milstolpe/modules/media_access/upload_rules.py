@@ -1,0 +1,11 @@
+"""Who may read a photo that a user has uploaded."""
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from milstolpe.modules.media import service as media_service
+from milstolpe.modules.users.models import User
+
+
+async def can_read_upload(db_session: AsyncSession, *, path: str, user: User) -> bool:
+    asset = await media_service.find_asset(db_session, path=path)
+    return asset is not None and asset.owner_id == user.id
