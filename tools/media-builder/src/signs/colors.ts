@@ -1,8 +1,6 @@
 export const BLACK = '#1a171b';
 export const WHITE = '#ffffff';
 export const RED = '#e8202c';
-/** Red text on a dark plate. */
-export const LIGHT_RED = '#ff5a52';
 export const YELLOW = '#ffd900';
 export const BLUE = '#0a4f9c';
 export const NAVY = '#06245a';
@@ -26,6 +24,7 @@ export const COLOR_SCHEMES = {
   red: { background: RED, border: WHITE, foreground: WHITE },
   black: { background: BLACK, border: WHITE, foreground: WHITE },
   white: { background: WHITE, border: BLACK, foreground: BLACK },
+  borderless: { background: WHITE, border: WHITE, foreground: BLACK },
   whiteBlue: { background: WHITE, border: BLUE, foreground: BLUE },
   whiteRed: { background: WHITE, border: RED, foreground: RED },
   yellow: { background: YELLOW, border: RED, foreground: BLACK },

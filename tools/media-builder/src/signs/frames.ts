@@ -70,7 +70,7 @@ export function createPanel(
 ): Drawing {
   const { background, border, foreground } = COLOR_SCHEMES[schemeName];
   // A white border needs a coloured edge to be visible on a white page.
-  const edgeColor = border === WHITE ? background : border;
+  const edgeColor = [border, background].find((color) => color !== WHITE) ?? GREY;
   return createDrawing(
     width,
     height,
@@ -90,11 +90,10 @@ export function addEndStripe({ width, height, body }: Drawing, cornerInset = 3):
 
 /** A white panel with grey `shapes` under four black diagonals. */
 export function createEndPanel(width: number, height: number, ...shapes: string[]): Drawing {
-  return createDrawing(
+  return createPanel(
+    'borderless',
     width,
     height,
-    drawRect(0, 0, width, height, GREY, 3),
-    drawRect(0.75, 0.75, width - 1.5, height - 1.5, WHITE, 2.4),
     applyColor(GREY, ...shapes),
     repeatShape(4, (index) =>
       drawPath(`M${2 + index * 6} ${height}h3L${width - 20 + index * 6} 0h-3Z`),

@@ -1,6 +1,6 @@
 import type { Drawing } from '../svg/drawing';
 import { FIGURE_COLOR, measureFigure } from '../svg/figure';
-import { COLOR_SCHEMES, LIGHT_RED, RED, WHITE, type ColorSchemeName } from './colors';
+import { COLOR_SCHEMES, RED, WHITE, type ColorSchemeName } from './colors';
 import { PLATE_ARROWS, PLATE_SYMBOLS } from './figures/symbols';
 import { createPanel } from './frames';
 import { applyTransform, drawFigure, drawLabel, embedDrawing } from './shapes';
@@ -41,6 +41,16 @@ function createTextRow(text: string, maxWidth: number, fill = FIGURE_COLOR): Pla
   };
 }
 
+/** Red text needs a white contour to be legible on a dark plate. */
+function createRedTextRow(text: string, maxWidth: number, schemeName: ColorSchemeName): PlateRow {
+  const row = createTextRow(text, maxWidth, RED);
+  if (COLOR_SCHEMES[schemeName].foreground !== WHITE) {
+    return row;
+  }
+  const contour = `<g stroke="${WHITE}" stroke-width="2.6" stroke-linejoin="round">${row.body}</g>`;
+  return { ...row, body: contour + row.body };
+}
+
 /** Lays out a plate from top to bottom: symbol, text lines, arrow. */
 export function createPlate(
   schemeName: ColorSchemeName,
@@ -48,13 +58,12 @@ export function createPlate(
 ): Drawing {
   const left = inset ? PADDING + INSET_SIZE + 3 : PADDING;
   const rowWidth = PLATE_WIDTH - PADDING - left;
-  const red = COLOR_SCHEMES[schemeName].foreground === WHITE ? LIGHT_RED : RED;
   const rows = [
     ...(symbol ? [createSymbolRow(symbol, rowWidth)] : []),
     ...lines.map((line) =>
       typeof line === 'string'
         ? createTextRow(line, rowWidth)
-        : createTextRow(line.red, rowWidth, red),
+        : createRedTextRow(line.red, rowWidth, schemeName),
     ),
     ...(arrow ? [PLATE_ARROWS[arrow]] : []),
   ];

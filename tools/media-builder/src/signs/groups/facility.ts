@@ -1,12 +1,10 @@
 import type { Drawing } from '../../svg/drawing';
-import { BLACK, BROWN, RED, WHITE } from '../colors';
-import { LIGHTNING } from '../figures/objects';
+import { BLACK, RED, WHITE } from '../colors';
 import { AEROPLANE, PASSENGER_FERRY } from '../figures/vehicles';
 import { createPanel, createServiceSign } from '../frames';
 import {
   applyColor,
   drawCircle,
-  drawEllipse,
   drawFigure,
   drawLabel,
   drawLine,
@@ -15,7 +13,6 @@ import {
   drawRing,
   drawRoundLine,
   joinShapes,
-  repeatAround,
 } from '../shapes';
 import type { SignGroup } from '../types';
 
@@ -86,72 +83,4 @@ export const FACILITY_SIGNS: SignGroup = {
     drawLine('M38 34V50M68 35V55', 1.3),
   ),
   G12: createServiceSign(drawFigure(PASSENGER_FERRY, 50, 50, 56)),
-};
-
-const GLASSBLOWER = joinShapes(
-  drawCircle(63, 22, 4.3),
-  drawRoundLine('M65 32V46', 11),
-  drawRoundLine('M62 48L59 68H55M68 48L71 69', 5),
-  drawRoundLine('M61 31L54 40L47 37M62 31L54 30', 3.4),
-  drawLine('M60 24L35 48', 1.4),
-  drawRoundLine('M33 51L27 60', 9),
-  drawRoundLine('M33 51L27 60', 6.4, WHITE),
-);
-const STATUE = drawPath(
-  'M48 20Q52 15 55 21L59 34L57 56L59 63H66L74 55L78 58V72H31L35 67L43 65L45 38L37 33L38 30L46 31Z',
-);
-
-export const TOURIST_SIGNS: SignGroup = {
-  I1: createPanel(
-    'brown',
-    100,
-    100,
-    repeatAround(7, 50, 50, drawEllipse(50, 28, 6.8, 14)),
-    drawCircle(50, 50, 12),
-    drawCircle(50, 50, 8.5, BROWN),
-  ),
-  I2: createPanel(
-    'brown',
-    100,
-    106,
-    drawRect(19, 14, 62, 62),
-    applyColor(BROWN, GLASSBLOWER),
-    drawLabel('Glasriket', 50, 96, 20),
-  ),
-  I3: createPanel(
-    'brown',
-    100,
-    134,
-    drawRect(19, 14, 62, 62),
-    applyColor(BROWN, STATUE),
-    drawLabel('Heliga', 50, 98, 22),
-    drawLabel('Birgitta', 50, 121, 22),
-  ),
-  I4: createPanel(
-    'brown',
-    100,
-    100,
-    drawRoundLine(
-      'M45 82V68L27 50L50 27L73 50L55 68V82Q55 85 59 83.5A34.5 34.5 0 1 0 41 83.5Q45 85 45 82Z',
-      5,
-    ),
-  ),
-};
-
-export const INFORMATION_SIGNS: SignGroup = {
-  J2: createPanel(
-    'yellowBlack',
-    160,
-    56,
-    drawLabel('VÄGSALTNING', 80, 25, 21),
-    drawLabel('UPPHÖR', 80, 47, 21),
-  ),
-  J3: createPanel(
-    'yellow',
-    130,
-    64,
-    drawFigure(LIGHTNING, 23, 32, 48),
-    drawLabel('Livsfarlig', 82, 28, 19),
-    drawLabel('ledning', 82, 51, 19),
-  ),
 };

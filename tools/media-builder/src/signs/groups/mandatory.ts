@@ -35,7 +35,7 @@ const STRAIGHT_OR_LEFT = createMandatorySign(
   drawBranch('M58 76Q58 58 40 58L31 58'),
 );
 const LEFT_BRANCH = drawBranch('M50 84L50 62Q50 44 32 44L27 44');
-const PASS_LEFT = drawBranch('M47 34L27 58');
+const PASS_LEFT = drawBranch('M44 32L27 58');
 const CYCLE_PATH = drawFigure(BICYCLE, 50, 47, 76);
 const BUS_LANE = drawFigure(BUS, 50, 52, 70);
 const END_STRIPE = drawLine('M16.8 83.2L83.2 16.8', 7.5, RED);

@@ -16,6 +16,7 @@ import {
   drawRing,
   joinShapes,
   mirrorShapes,
+  repeatAround,
   repeatShape,
 } from '../shapes';
 import type { SignGroup } from '../types';
@@ -67,7 +68,7 @@ function drawRoadText(text: string, y = 80): string {
 
 /** Lane arrows start at (0, 104). */
 const STRAIGHT_ARROW = drawArrow('M0 104L0 50', 4, { headWidth: 16, headLength: 34 });
-const RIGHT_ARROW = drawPath('M-2 104V76L9 63V52L18 68L9 86V74L2 82V104Z');
+const RIGHT_ARROW = drawPath('M-2 104V82L13 67V55L22 71L13 89V77L2 88V104Z');
 const LEFT_ARROW = mirrorShapes(0, RIGHT_ARROW);
 
 function createLaneArrow(...arrows: string[]): Drawing {
@@ -87,7 +88,10 @@ export const MARKINGS: SignGroup = {
   M1: createRoad(drawDashedLine(60, 10, 30)),
   M2: createRoad(drawDashedLine(18, 5, 10), drawDashedLine(102, 5, 10)),
   M3: createRoad(drawDashedLine(60, 30, 10)),
-  M4: createSurface(drawDashedLine(60, 6, 6, 2.4)),
+  M4: createSurface(
+    repeatAround(4, 60, 60, drawPath('M0 0H16V6Q16 16 6 16H0Z', PAVEMENT)),
+    drawDashedLine(60, 6, 6, 2.4),
+  ),
   M5: createStreet(drawDashedLine(80, 4, 4, 4), drawFigure(BICYCLE, 97, 60, 22)),
   M6: createStreet(
     drawDashedLine(62, 12, 12, 6),
@@ -98,8 +102,8 @@ export const MARKINGS: SignGroup = {
   'M8-double': createRoad(drawSolidLine(56.5), drawSolidLine(63.5)),
   M9: createRoad(
     drawLine('M42 0V120M42 116Q50 56 90 0', 2.6),
-    drawPath('M42 116V74L47 80L54 74Z'),
-    drawLine('M42 0L61 19L86 5M42 20L56 35L74 25M42 39L52 51L65 42M42 57L49 65L58 58', 4),
+    drawPath('M42 116V74L46 79L51 74Z'),
+    drawLine('M42 3L60 20L84 7M42 22L55 36L72 26M42 40L51 51L63 43M42 57L49 65L56 59', 4),
   ),
   M10: createRoad(drawDashedLine(56.5, 10, 30), drawSolidLine(63.5)),
   M11: createRoad(drawDashedLine(56.5, 30, 10), drawSolidLine(63.5)),
@@ -123,9 +127,9 @@ export const MARKINGS: SignGroup = {
   M19: createSurface(
     drawDashedLine(40, 15, 15, 2),
     drawDashedLine(80, 15, 15, 2),
-    applyTransform('translate(27 0)', LEFT_ARROW),
+    applyTransform('translate(30 0)', LEFT_ARROW),
     applyTransform('translate(60 0)', STRAIGHT_ARROW),
-    applyTransform('translate(95 0)', STRAIGHT_ARROW, RIGHT_ARROW),
+    applyTransform('translate(94 0)', STRAIGHT_ARROW, RIGHT_ARROW),
   ),
   'M19-straight': createLaneArrow(STRAIGHT_ARROW),
   'M19-left': createLaneArrow(LEFT_ARROW),

@@ -1,21 +1,7 @@
-import type { Drawing } from '../../svg/drawing';
-import { GREY, WHITE } from '../colors';
+import type { ColorSchemeName } from '../colors';
 import { CHARGING_CAR } from '../figures/objects';
-import { ADULT_WITH_CHILD, WHEELCHAIR } from '../figures/people';
-import {
-  BICYCLE,
-  BUS,
-  CAR,
-  CAR_WITH_TRAILER,
-  CARAVAN,
-  MOTORCYCLE,
-  MOTORHOME,
-  PASSENGER_FERRY,
-  TRACTOR,
-  TRUCK,
-  TRUCK_WITH_TRAILER,
-} from '../figures/vehicles';
-import { createDrawing, createPanel, mirrorDrawing } from '../frames';
+import { WHEELCHAIR } from '../figures/people';
+import { createPanel, mirrorDrawing } from '../frames';
 import { createPlate } from '../plate-layout';
 import {
   drawArrow,
@@ -32,12 +18,6 @@ import {
 } from '../shapes';
 import type { SignGroup } from '../types';
 
-const DIRECTION_RIGHT = createPanel(
-  'yellow',
-  80,
-  80,
-  drawArrow('M20 68L20 35L44 35', 12, { headWidth: 46, headLength: 24 }),
-);
 const BROAD_ROAD_RIGHT = createPanel(
   'yellow',
   100,
@@ -51,9 +31,35 @@ const PARKING_DISC = joinShapes(
   drawLabel('P', 21.7, 40, 9),
 );
 
+/** Returns the plates that take the colours of the sign above them. */
+export function createInheritingPlates(schemeName: ColorSchemeName): SignGroup {
+  const directionRight = createPanel(
+    schemeName,
+    80,
+    80,
+    drawArrow('M20 68L20 35L44 35', 12, { headWidth: 46, headLength: 24 }),
+  );
+  return {
+    T1: createPlate(schemeName, { lines: ['200 –', '800 m'] }),
+    T2: (metres = '100') => createPlate(schemeName, { lines: [`${metres} m`] }),
+    T5: (tonnes = '3,5') =>
+      createPanel(schemeName, 100, 46, drawLabel(`${tonnes} t`, 50, 34, 34, { maxWidth: 84 })),
+    T6: createPlate(schemeName, { lines: ['8-17', '(8-14)', { red: '8-13' }] }),
+    T8: createPlate(schemeName, { symbol: 'truck' }),
+    T11: createPlate(schemeName, { arrow: 'left-right' }),
+    'T11-left': createPlate(schemeName, { arrow: 'left' }),
+    'T11-right': createPlate(schemeName, { arrow: 'right' }),
+    'T11-down': createPlate(schemeName, { arrow: 'down' }),
+    'T11-up-down': createPlate(schemeName, { arrow: 'up-down' }),
+    T12: directionRight,
+    'T12-right': directionRight,
+    'T12-left': mirrorDrawing(directionRight),
+    T22: createPlate(schemeName, { lines: ['Gäller', 'genomfart'] }),
+  };
+}
+
 export const PLATES: SignGroup = {
-  T1: createPlate('yellow', { lines: ['200 –', '800 m'] }),
-  T2: (metres = '100') => createPlate('yellow', { lines: [`${metres} m`] }),
+  ...createInheritingPlates('yellow'),
   T3: (metres = '200') => createPlate('yellow', { lines: ['STOPP', `${metres} m`] }),
   T4: (metres = '3,5') =>
     createPanel(
@@ -63,11 +69,7 @@ export const PLATES: SignGroup = {
       drawPath('M3 9L14 19L3 29ZM97 9L86 19L97 29Z'),
       drawLabel(`${metres} m`, 50, 28, 27, { maxWidth: 68 }),
     ),
-  T5: (tonnes = '3,5') =>
-    createPanel('yellow', 100, 46, drawLabel(`${tonnes} t`, 50, 34, 34, { maxWidth: 84 })),
-  T6: createPlate('yellow', { lines: ['8-17', '(8-14)', { red: '8-13' }] }),
   T7: createPanel('blue', 80, 80, drawFigure(WHEELCHAIR, 41, 40, 62)),
-  T8: createPlate('blue', { symbol: 'truck' }),
   T9: createPanel(
     'yellow',
     100,
@@ -83,14 +85,6 @@ export const PLATES: SignGroup = {
     drawCircle(48, 35, 6.5),
     drawCircle(40, 50, 6.5),
   ),
-  T11: createPlate('white', { arrow: 'left-right' }),
-  'T11-left': createPlate('white', { arrow: 'left' }),
-  'T11-right': createPlate('white', { arrow: 'right' }),
-  'T11-down': createPlate('yellow', { arrow: 'down' }),
-  'T11-up-down': createPlate('yellow', { arrow: 'up-down' }),
-  T12: DIRECTION_RIGHT,
-  'T12-right': DIRECTION_RIGHT,
-  'T12-left': mirrorDrawing(DIRECTION_RIGHT),
   T13: createPlate('yellow', { lines: ['Flervägs-', 'väjning'] }),
   T14: createPlate('red', { lines: ['Flervägs-', 'stopp'] }),
   T15: createPanel(
@@ -120,7 +114,6 @@ export const PLATES: SignGroup = {
     50,
     repeatShape(4, (index) => drawRect(15 + index * 20, 12, 10, 26)),
   ),
-  T22: createPlate('yellow', { lines: ['Gäller', 'genomfart'] }),
   T23: createPanel('yellow', 70, 70, drawLabel('B', 35, 53, 52)),
   T24: createPanel('blue', 80, 80, drawFigure(CHARGING_CAR, 40, 41, 75)),
   T25: createPanel(
@@ -132,30 +125,4 @@ export const PLATES: SignGroup = {
     drawLabel('24', 40, 41, 30),
     drawLabel('tim', 40, 59, 19),
   ),
-};
-
-function createSymbolSign(figure: string, size: number): Drawing {
-  return createDrawing(
-    120,
-    84,
-    drawRect(0, 0, 120, 84, GREY, 5),
-    drawRect(1, 1, 118, 82, WHITE, 4),
-    drawFigure(figure, 60, 42, size),
-  );
-}
-
-export const SYMBOLS: SignGroup = {
-  S1: createSymbolSign(TRUCK, 96),
-  S2: createSymbolSign(TRUCK_WITH_TRAILER, 108),
-  S3: createSymbolSign(CAR, 100),
-  S4: createSymbolSign(CAR_WITH_TRAILER, 110),
-  S5: createSymbolSign(BUS, 100),
-  S6: createSymbolSign(TRACTOR, 66),
-  S7: createSymbolSign(MOTORCYCLE, 96),
-  S8: createSymbolSign(BICYCLE, 96),
-  S9: createSymbolSign(CARAVAN + drawRect(0, 44, 100, 6), 94),
-  S10: createSymbolSign(ADULT_WITH_CHILD, 70),
-  S11: createSymbolSign(WHEELCHAIR, 66),
-  S12: createSymbolSign(MOTORHOME, 98),
-  S13: createSymbolSign(PASSENGER_FERRY, 102),
 };

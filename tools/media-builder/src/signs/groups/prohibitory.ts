@@ -1,4 +1,5 @@
 import type { Drawing } from '../../svg/drawing';
+import { measureText } from '../../svg/text';
 import { GREY, RED, YELLOW } from '../colors';
 import { HORSE_AND_CART, PEDESTRIAN, RIDER } from '../figures/people';
 import {
@@ -55,6 +56,15 @@ function drawSpeed(speed: string): string {
     : drawLabel(speed, 50, 71, 60, { maxWidth: 64 });
 }
 
+function drawHeight(metres: string): string {
+  const numberWidth = Math.min(measureText(metres, { size: 36 }), 48);
+  const numberEnd = 41 + numberWidth / 2;
+  return joinShapes(
+    drawLabel(metres, numberEnd, 62, 36, { anchor: 'end', maxWidth: numberWidth }),
+    drawLabel('m', numberEnd + 1, 62, 23, { anchor: 'start' }),
+  );
+}
+
 export function createSpeedLimitSign(speed = '50'): Drawing {
   return createProhibitorySign(drawSpeed(speed));
 }
@@ -83,8 +93,8 @@ function createStopForSign(heading: string, reason: string): Drawing {
 }
 
 const TURN_LEFT = drawArrow('M65 81L65 48Q65 39 56 39L29 39', 11, {
-  headWidth: 20,
-  headLength: 12,
+  headWidth: 24,
+  headLength: 13,
 });
 const OVERTAKING_CAR = drawFigure(CAR_REAR, 32, 48, 31);
 const OVERTAKING_TRUCK = drawFigure(TRUCK_REAR, 34, 42, 38);
@@ -136,8 +146,7 @@ export const PROHIBITORY_SIGNS: SignGroup = {
   C17: (metres = '3,5') =>
     createProhibitorySign(
       drawPath('M29 13L50 6L71 13L50 33ZM29 87L50 94L71 87L50 68Z'),
-      drawLabel(metres, 65, 62, 36, { anchor: 'end', maxWidth: 48 }),
-      drawLabel('m', 76, 62, 23),
+      drawHeight(metres),
     ),
   C18: (metres = '20') =>
     createProhibitorySign(
@@ -154,7 +163,7 @@ export const PROHIBITORY_SIGNS: SignGroup = {
       drawArrow('M51 74L42 74', 5),
       drawArrow('M49 74L58 74', 5),
       drawPath(
-        'M9 39H15L21 46L35 48V58H9ZM9 41V46H18L14 41ZM91 39H85L77 46L64 48V58H91ZM91 41H86L80 46H91Z',
+        'M9 38H18L25 46L35 48V58H9ZM9 40V46H22L17 40ZM91 38H82L75 46L64 48V58H91ZM91 40H83L78 46H91Z',
       ),
       drawCircle(21, 58, 5),
       drawCircle(73, 58, 5),
@@ -183,7 +192,7 @@ export const PROHIBITORY_SIGNS: SignGroup = {
   'C25-left': NO_LEFT_TURN,
   'C25-right': mirrorDrawing(NO_LEFT_TURN),
   C26: createBanSign(
-    drawArrow('M63 79L63 42C63 24 37 24 37 42L37 68', 11.5, { headWidth: 20, headLength: 11 }),
+    drawArrow('M63 79L63 42C63 24 37 24 37 42L37 68', 11.5, { headWidth: 24, headLength: 12 }),
     34,
   ),
   C27: createProhibitorySign(applyColor(RED, OVERTAKING_CAR), OVERTAKEN_CAR),

@@ -85,7 +85,7 @@ const CHANGE_LANE_RIGHT = createLaneSignal(
   YELLOW,
   drawArrow('M24 24L57 57', 18, { headWidth: 60, headLength: 30 }),
 );
-const SMALL_ARROW_RIGHT = drawArrow('M54 36L74 56', 11, { headWidth: 34, headLength: 17 });
+const SMALL_ARROW_RIGHT = drawArrow('M56 36L74 54', 11, { headWidth: 34, headLength: 17 });
 
 export const SIGNALS: SignGroup = {
   ...createVehicleSignals('SIG1', LAMP_RED, LAMP_OFF, LAMP_OFF),

@@ -91,11 +91,8 @@ const CROSSBUCK = joinShapes(
 );
 
 function drawQueuedCar(x: number, y: number): string {
-  return (
-    drawFigure(CAR_REAR, x - 0.5, y - 0.5, 27, YELLOW) +
-    drawRect(x - 8, y - 9, 16, 8, YELLOW) +
-    drawFigure(CAR_REAR, x, y, 24)
-  );
+  const clearance = drawPath(`M${x - 8} ${y - 11}h16l5 10v12h-26v-12Z`, YELLOW);
+  return clearance + drawFigure(CAR_REAR, x, y, 24);
 }
 
 export const WARNING_SIGNS: SignGroup = {
@@ -166,12 +163,12 @@ export const WARNING_SIGNS: SignGroup = {
   'A19-deer': createWarningSign(drawFigure(DEER, 51, 56, 42)),
   'A19-reindeer': createWarningSign(drawFigure(REINDEER, 52, 59, 46)),
   'A19-sheep': createWarningSign(drawFigure(SHEEP, 50, 62, 40)),
-  A20: createWarningSign(drawFigure(ROAD_WORKER, 46, 54, 52)),
+  A20: createWarningSign(drawFigure(ROAD_WORKER, 50, 54, 61)),
   A21: createDrawing(
     110,
     80,
     drawRect(0, 0, 110, 80, YELLOW),
-    drawFigure(ROAD_WORKER, 48, 40, 82),
+    drawFigure(ROAD_WORKER, 55, 40, 98),
     drawPath('M0 0H13L110 71V80H97L0 9Z'),
   ),
   A22: createWarningSign(
@@ -210,7 +207,7 @@ export const WARNING_SIGNS: SignGroup = {
   ),
   A32: createWarningSign(drawFigure(HORSE_AND_CART, 50, 63, 52)),
   A33: createWarningSign(drawFigure(SNOWMOBILE, 50, 57, 47)),
-  A34: createWarningSign(drawQueuedCar(44, 52), drawQueuedCar(53, 58), drawQueuedCar(62, 64)),
+  A34: createWarningSign(drawQueuedCar(41, 52), drawQueuedCar(52, 58), drawQueuedCar(63, 64)),
   A35: createWarningSign(
     repeatShape(5, (index) => drawPath(`M${32 + index * 8} 76V48l2 -3l2 3V76Z`)),
     drawLine('M30 51.5H70M30 71H70', 3.6),

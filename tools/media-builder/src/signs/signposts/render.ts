@@ -1,10 +1,10 @@
 import type { Drawing } from '../../svg/drawing';
-import { renderSign } from '../catalogue';
+import { getSignCode, renderSign, renderSignInScheme } from '../catalogue';
 import { GREY, type ColorSchemeName } from '../colors';
 import { createDrawing } from '../frames';
 import { createPlate } from '../plate-layout';
 import { drawRect, embedDrawing } from '../shapes';
-import type { Plate, SignpostItem } from './schema';
+import type { SignpostItem } from './schema';
 
 const ITEM_GAP = 3;
 const MARGIN = 6;
@@ -22,40 +22,48 @@ const PLATE_SCHEMES: [RegExp, ColorSchemeName][] = [
   [/^I\d/, 'brown'],
 ];
 
-function selectPlateScheme(plate: Plate, signReference: string): ColorSchemeName {
-  const isExtentPlate = !plate.text && !plate.symbol && !plate.arrow?.startsWith('turn');
-  if (isExtentPlate && signReference === 'E19') {
-    return 'white';
+function isExtentPlate(item: SignpostItem): boolean {
+  if (typeof item === 'string') {
+    return getSignCode(item) === 'T11';
   }
-  const reference = plate.inset ?? signReference;
-  return PLATE_SCHEMES.find(([pattern]) => pattern.test(reference))?.[1] ?? 'blue';
-}
-
-function renderPlate(plate: Plate, signReference: string): Drawing {
-  return createPlate(plate.color ?? selectPlateScheme(plate, signReference), {
-    inset: plate.inset ? renderSign(plate.inset) : undefined,
-    symbol: plate.symbol,
-    lines: plate.text,
-    arrow: plate.arrow,
-  });
+  return !item.text && !item.symbol && !item.arrow?.startsWith('turn');
 }
 
 function isMainSign(item: SignpostItem): item is string {
   return typeof item === 'string' && !/^(T\d|S\d|C45|E30)/.test(item);
 }
 
+function selectPlateScheme(item: SignpostItem, signReference: string): ColorSchemeName {
+  if (signReference === 'E19' && isExtentPlate(item)) {
+    return 'borderless';
+  }
+  return PLATE_SCHEMES.find(([pattern]) => pattern.test(signReference))?.[1] ?? 'blue';
+}
+
+function renderItem(item: SignpostItem, signAbove: string | undefined): Drawing {
+  if (typeof item === 'string') {
+    return signAbove
+      ? renderSignInScheme(item, selectPlateScheme(item, signAbove))
+      : renderSign(item);
+  }
+  const colorSource = item.inset ?? signAbove;
+  const schemeName = item.color ?? (colorSource && selectPlateScheme(item, colorSource));
+  if (!schemeName) {
+    throw new Error(`Plate ${JSON.stringify(item)} needs a sign above it, an inset or a color.`);
+  }
+  return createPlate(schemeName, {
+    inset: item.inset ? renderSign(item.inset) : undefined,
+    symbol: item.symbol,
+    lines: item.text,
+    arrow: item.arrow,
+  });
+}
+
 /** Draws `items` from top to bottom on one post. */
 export function renderSignpost(items: SignpostItem[]): Drawing {
-  const drawings = items.map((item, index) => {
-    if (typeof item === 'string') {
-      return renderSign(item);
-    }
-    const signAbove = items.slice(0, index).filter(isMainSign).at(-1);
-    if (!signAbove && !item.color && !item.inset) {
-      throw new Error(`The plate at items[${index}] needs a sign above it, an inset or a color.`);
-    }
-    return renderPlate(item, signAbove ?? '');
-  });
+  const drawings = items.map((item, index) =>
+    renderItem(item, items.slice(0, index).filter(isMainSign).at(-1)),
+  );
 
   const width = Math.max(...drawings.map((drawing) => drawing.width)) + 2 * MARGIN;
   const shapes: string[] = [];

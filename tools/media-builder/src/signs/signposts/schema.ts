@@ -7,9 +7,9 @@ function createKeySchema<Key extends string>(record: Record<Key, unknown>): z.Zo
   return z.enum(Object.keys(record) as Key[]);
 }
 
-const textSchema = z.union([z.string().min(1), z.number().transform(String)]);
+const textSchema = z.string().min(1);
 const lineSchema = z.union([textSchema, z.strictObject({ red: textSchema })], {
-  error: 'Expected a text or { red: text }',
+  error: 'Expected a text or { red: text }; quote a number or a text that contains a comma',
 });
 
 const plateSchema = z
@@ -35,7 +35,7 @@ const signpostSchema = z.strictObject({
   items: z.array(z.unknown()).min(1).max(6),
 });
 
-export type Plate = z.infer<typeof plateSchema>;
+type Plate = z.infer<typeof plateSchema>;
 export type SignpostItem = string | Plate;
 
 function parseValue<Output>(schema: z.ZodType<Output>, value: unknown): Output {
