@@ -1,0 +1,11 @@
+import path from 'node:path';
+
+import { buildMedia, writeOutput } from '../content/build';
+import { CONTENT_DIRECTORY } from '../content/course';
+import { runCommand } from './run-command';
+
+await runCommand(() => {
+  const files = buildMedia(CONTENT_DIRECTORY);
+  writeOutput(path.join(CONTENT_DIRECTORY, 'build'), files);
+  console.log(`Built ${files.size} files in content/build in ${process.uptime().toFixed(1)} s.`);
+});
