@@ -2,4 +2,5 @@ pytest_plugins = [
     "tests.fixtures.application",
     "tests.fixtures.accounts",
     "tests.fixtures.sockets",
+    "tests.fixtures.content",
 ]

@@ -1,14 +1,10 @@
 """Conditional requests and content encoding for the precompressed bundle."""
 
 import gzip
-import re
 
 from fastapi import Request, Response
 
 from milstolpe.modules.content.bundle_service import EncodedBundle
-
-# Matches `gzip` unless its quality value is zero.
-ACCEPTS_GZIP_PATTERN = re.compile(r"\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))", re.IGNORECASE)
 
 
 def build_bundle_response(request: Request, bundle: EncodedBundle) -> Response:
@@ -19,7 +15,7 @@ def build_bundle_response(request: Request, bundle: EncodedBundle) -> Response:
     }
     if bundle.etag.removeprefix("W/") in request.headers.get("If-None-Match", ""):
         return Response(status_code=304, headers=headers)
-    if ACCEPTS_GZIP_PATTERN.search(request.headers.get("Accept-Encoding", "")):
+    if "gzip" in request.headers.get("Accept-Encoding", ""):
         headers["Content-Encoding"] = "gzip"
         body = bundle.gzipped_json
     else:
