@@ -10,6 +10,7 @@ from fastapi import FastAPI
 from starlette.middleware.cors import CORSMiddleware
 
 from dev.api.seed import seed_database
+from dev.api.settings import CONTENT_DIRECTORY
 from dev.api.startup_summary import print_startup_summary
 from milstolpe.app import create_app
 from milstolpe.core.database import Database, create_database_engine
@@ -17,6 +18,9 @@ from milstolpe.core.events import PostgresEventBus
 from milstolpe.core.mail import Mailer
 from milstolpe.core.settings import DatabaseSettings, Settings
 from milstolpe.migrations import upgrade_database
+from milstolpe.modules.content.course.importer import import_course
+from milstolpe.modules.content.course.loader import load_course
+from milstolpe.modules.content.course.problems import InvalidCourseError
 
 # Phones on the same network reach the development server.
 ALL_INTERFACES = "0.0.0.0"
@@ -32,6 +36,14 @@ def create_migrated_app(
 
 async def load_development_data(app: FastAPI) -> None:
     database: Database = app.state.database
+    try:
+        course = load_course(CONTENT_DIRECTORY)
+    except InvalidCourseError as error:
+        raise SystemExit(f"The course in {CONTENT_DIRECTORY} is invalid:\n{error}") from None
+    async with database.begin_transaction() as db_session:
+        await import_course(
+            db_session, course=course, media_directory=app.state.settings.media_directory
+        )
     await seed_database(database)
 
 
