@@ -6,5 +6,6 @@ export default defineConfig({
   plugins: [
     { name: '@hey-api/client-axios', throwOnError: true },
     { name: '@tanstack/react-query', queryKeys: { tags: true }, infiniteQueryKeys: { tags: true } },
+    { name: 'zod', requests: false, responses: false },
   ],
 });
