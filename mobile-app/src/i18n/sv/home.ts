@@ -1,0 +1,5 @@
+import type * as en from '../en';
+
+export const home: typeof en.home = {
+  greeting: 'Hej, {{name}}',
+};

@@ -1,0 +1,70 @@
+import { i18n } from '../i18n';
+import { createFormatters } from '../i18n/formatters';
+import { listNotifications, type NotificationRead } from './api/generated';
+import type { DeviceServices } from './device';
+import { getUserKey } from './storage/storageKeys';
+
+export function describeNotification(notification: NotificationRead): {
+  title: string;
+  body: string;
+} {
+  const { formatDateTime } = createFormatters(i18n.language);
+  const { kind, actorName, schoolName, startsAt, previousStartsAt } = notification;
+  const values = {
+    name: actorName ?? i18n.t('notifications.unknownActor'),
+    school: schoolName,
+    start: startsAt && formatDateTime(startsAt),
+    previousStart: previousStartsAt && formatDateTime(previousStartsAt),
+  };
+
+  // A newer server can send a kind that this version of the app lacks.
+  return {
+    title: i18n.t([`notifications.kinds.${kind}.title`, 'notifications.unknownKind.title'], values),
+    body: i18n.t([`notifications.kinds.${kind}.body`, 'notifications.unknownKind.body'], values),
+  };
+}
+
+function getDeliveredUntilKey(userId: string): string {
+  return getUserKey(userId, 'notifications-delivered-until.v1');
+}
+
+/** Records that polling must skip `notification` and all older ones. */
+export function markDelivered(
+  { keyValueStorage }: DeviceServices,
+  userId: string,
+  notification: NotificationRead,
+): Promise<void> {
+  return keyValueStorage.setItem(getDeliveredUntilKey(userId), notification.createdAt);
+}
+
+export async function deliverNotification(
+  deviceServices: DeviceServices,
+  userId: string,
+  notification: NotificationRead,
+): Promise<void> {
+  const { id, kind, subjectId } = notification;
+  await deviceServices.localNotifications.show({
+    id,
+    subject: { kind, subjectId },
+    ...describeNotification(notification),
+  });
+  await markDelivered(deviceServices, userId, notification);
+}
+
+/** Raises a local notification for each unread one that arrived while the app was closed. */
+export async function pollNotifications(
+  deviceServices: DeviceServices,
+  userId: string,
+): Promise<void> {
+  const { data: page } = await listNotifications();
+  const deliveredUntil = new Date(
+    (await deviceServices.keyValueStorage.getItem(getDeliveredUntilKey(userId))) ?? 0,
+  );
+  const newNotifications = page.items.filter(
+    ({ readAt, createdAt }) => readAt === null && new Date(createdAt) > deliveredUntil,
+  );
+
+  for (const notification of newNotifications.reverse()) {
+    await deliverNotification(deviceServices, userId, notification);
+  }
+}

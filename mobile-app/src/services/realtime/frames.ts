@@ -1,0 +1,5 @@
+import type { ErrorFrame, NotificationFrame, PingFrame, PongFrame } from '../api/generated';
+
+export type ClientFrame = PingFrame;
+
+export type ServerFrame = ErrorFrame | NotificationFrame | PongFrame;

@@ -1,0 +1,14 @@
+// A key contains the version of the format stored under it. A change of format takes a new
+// version and a migration from the old key.
+
+export const SETTINGS_KEY = 'settings.v1';
+export const TOKEN_KEY = 'token.v1';
+export const INSTALLATION_KEY = 'installation.v1';
+
+/** Sign-out removes every key and file path that starts with this. */
+export const USER_DATA_PREFIX = 'users/';
+
+/** A key in key-value storage, or a path in file storage, that belongs to one user. */
+export function getUserKey(userId: string, name: `${string}.v${number}${string}`): string {
+  return `${USER_DATA_PREFIX}${userId}/${name}`;
+}

@@ -1,0 +1,20 @@
+import { Image } from 'expo-image';
+
+import type { DeviceServices } from '../device';
+import { USER_DATA_PREFIX } from './storageKeys';
+
+/** Removes what the phone holds about its user, so that the next one sees none of it. */
+export async function clearUserData({
+  fileStorage,
+  keyValueStorage,
+  localNotifications,
+}: DeviceServices): Promise<void> {
+  const keys = await keyValueStorage.getAllKeys();
+  await Promise.all([
+    keyValueStorage.multiRemove(keys.filter((key) => key.startsWith(USER_DATA_PREFIX))),
+    fileStorage.removeDirectory(USER_DATA_PREFIX),
+    localNotifications.clear(),
+    Image.clearMemoryCache(),
+    Image.clearDiskCache(),
+  ]);
+}

@@ -1,0 +1,44 @@
+import type { DeviceServices, FileStorage, KeyValueStorage } from '../src/services/device';
+
+export function createInMemoryKeyValueStorage(): KeyValueStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+    getAllKeys: async () => [...values.keys()],
+    multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
+    multiSet: async (entries) => entries.forEach(([key, value]) => values.set(key, value)),
+    multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
+  };
+}
+
+export function createInMemoryFileStorage(): FileStorage {
+  const files = new Map<string, string>();
+  return {
+    readText: async (path) => files.get(path) ?? null,
+    writeText: async (path, text) => void files.set(path, text),
+    removeDirectory: async (directory) =>
+      [...files.keys()]
+        .filter((path) => path.startsWith(directory))
+        .forEach((path) => files.delete(path)),
+  };
+}
+
+export function createFakeDeviceServices(): DeviceServices {
+  return {
+    backgroundTask: { define: jest.fn(), register: jest.fn() },
+    dateTimePicker: { isDialog: false, Picker: () => null },
+    fileStorage: createInMemoryFileStorage(),
+    keyValueStorage: createInMemoryKeyValueStorage(),
+    localNotifications: {
+      requestPermission: jest.fn(),
+      show: jest.fn(),
+      replaceScheduled: jest.fn(),
+      clear: jest.fn(),
+      subscribeToTaps: jest.fn(() => jest.fn()),
+    },
+    LottiePlayer: () => null,
+    secureStorage: createInMemoryKeyValueStorage(),
+  };
+}
