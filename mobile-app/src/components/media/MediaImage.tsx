@@ -1,0 +1,77 @@
+import { Image, type ImageContentFit } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useTheme } from '../../context/ThemeContext';
+import { useMediaSource } from '../../hooks/useMediaSource';
+import { Button, Column, Icon, Text } from '../ui';
+
+interface MediaImageProps {
+  /** A `/media/…` path from the API. */
+  path: string;
+  /** Read by screen readers. Empty for a picture that the text beside it describes. */
+  label: string;
+  /** Must give the image its size. */
+  style: StyleProp<ViewStyle>;
+  contentFit?: ImageContentFit;
+  /** A failed thumbnail shows an icon and no Retry button, since it stands inside a button. */
+  isThumbnail?: boolean;
+}
+
+export function MediaImage({
+  path,
+  label,
+  style,
+  contentFit = 'contain',
+  isThumbnail = false,
+}: MediaImageProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const source = useMediaSource(path);
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+
+  return (
+    <View style={[styles.frame, style]}>
+      {failedUri === source.uri ? (
+        <Column
+          fill
+          gap="xs"
+          align="center"
+          justify="center"
+          style={{ backgroundColor: colors.background.inset }}
+        >
+          <Icon name="image-outline" color="tertiary" />
+          {!isThumbnail && (
+            <>
+              <Text variant="caption" color="secondary" align="center">
+                {t('common.imageFailed')}
+              </Text>
+              <Button
+                variant="text"
+                size="small"
+                icon="refresh"
+                label={t('common.retry')}
+                onPress={() => setFailedUri(null)}
+              />
+            </>
+          )}
+        </Column>
+      ) : (
+        <Image
+          source={source}
+          recyclingKey={path}
+          accessible={label !== ''}
+          accessibilityLabel={label}
+          contentFit={contentFit}
+          onError={() => setFailedUri(source.uri)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+});

@@ -1,0 +1,35 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Column } from './Layout';
+import { RetryBanner } from './RetryBanner';
+import { useTheme } from '../../context/ThemeContext';
+import { useConnection } from '../../hooks/useConnection';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** For a screen that needs no connection, or that shows a retry banner of its own. */
+  hidesRetryBanner?: boolean;
+}
+
+/** The frame of every screen. `children` are a scrolling body and, optionally, a `Footer`. */
+export function Screen({
+  header,
+  hidesRetryBanner = false,
+  children,
+}: PropsWithChildren<ScreenProps>) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { isOnline, retryConnection } = useConnection();
+
+  return (
+    <Column
+      fill
+      style={{ backgroundColor: colors.background.page, paddingTop: header ? 0 : insets.top }}
+    >
+      {header}
+      {!isOnline && !hidesRetryBanner && <RetryBanner onRetry={retryConnection} />}
+      {children}
+    </Column>
+  );
+}

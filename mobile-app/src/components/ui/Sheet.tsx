@@ -1,0 +1,87 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BannerHost } from './BannerHost';
+import { Heading } from './Heading';
+import { useTheme } from '../../context/ThemeContext';
+import { motion, radii, sizes, spacing } from '../../theme';
+
+export interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  overline?: string;
+}
+
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  overline,
+  children,
+}: PropsWithChildren<SheetProps>) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  if (!isOpen) {
+    return null;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.overlay, { backgroundColor: colors.background.scrim }]}
+      >
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={onClose}
+          style={[styles.backdrop, { minHeight: insets.top + sizes.touchTarget }]}
+        />
+        <Animated.View
+          entering={SlideInDown.duration(motion.normalMs)}
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            { backgroundColor: colors.background.card, paddingBottom: insets.bottom },
+          ]}
+        >
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            bounces={false}
+            contentContainerStyle={styles.content}
+          >
+            <Heading overline={overline} title={title} />
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+      <BannerHost />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1 },
+  backdrop: { flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  content: { padding: spacing.lg, paddingTop: spacing.xxl, gap: spacing.md },
+});

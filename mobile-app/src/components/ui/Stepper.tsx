@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { playSelectionHaptic } from '../../services/haptics';
+
+interface StepperProps {
+  /** Read by screen readers. */
+  label: string;
+  value: number;
+  valueText: string;
+  min: number;
+  max: number;
+  step?: number;
+  onChange: (value: number) => void;
+}
+
+export function Stepper({ label, value, valueText, min, max, step = 1, onChange }: StepperProps) {
+  const { t } = useTranslation();
+
+  function changeValue(difference: number): void {
+    playSelectionHaptic();
+    onChange(Math.min(max, Math.max(min, value + difference)));
+  }
+
+  return (
+    <Row>
+      <IconButton
+        icon="remove"
+        label={t('common.decrease', { label })}
+        isDisabled={value <= min}
+        onPress={() => changeValue(-step)}
+      />
+      <Text variant="smallNumber" align="center" aria-live="polite" fill>
+        {valueText}
+      </Text>
+      <IconButton
+        icon="add"
+        label={t('common.increase', { label })}
+        isDisabled={value >= max}
+        onPress={() => changeValue(step)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useAuthSession } from '../context/AuthContext';
+import { useDeviceServices } from '../context/DeviceServicesContext';
+import type { NotificationSubject } from '../models/notifications';
+
+export function useOpenNotificationSubject(): (subject: NotificationSubject) => void {
+  const navigation = useNavigation();
+  const { role } = useAuthSession();
+
+  return ({ kind, subjectId }) => {
+    switch (kind) {
+      case 'link_requested':
+        return navigation.navigate('SchoolLinks');
+      case 'link_approved':
+      case 'slot_opened':
+        return navigation.navigate('LessonBooking');
+      case 'link_rejected':
+      case 'link_ended':
+        return navigation.navigate('SchoolPick');
+      case 'lesson_booked':
+      case 'lesson_cancelled':
+      case 'lesson_moved':
+      case 'lesson_feedback':
+        return navigation.navigate(role === 'student' ? 'LessonDetail' : 'SlotDetail', {
+          slotId: subjectId,
+        });
+    }
+  };
+}
+
+/** Opens the subject of a system notification that the user taps. */
+export function useNotificationTaps(): void {
+  const { localNotifications } = useDeviceServices();
+  const openSubject = useEffectEvent(useOpenNotificationSubject());
+
+  useEffect(
+    () => localNotifications.subscribeToTaps((subject) => openSubject(subject)),
+    [localNotifications],
+  );
+}

@@ -1,0 +1,21 @@
+import { SignedInNavigator } from './SignedInNavigator';
+import { SignedOutNavigator } from './SignedOutNavigator';
+import { useAuth } from '../context/AuthContext';
+import { QueryProvider } from '../context/QueryProvider';
+import { RealtimeProvider } from '../context/RealtimeContext';
+
+export function RootNavigator() {
+  const { authSession } = useAuth();
+
+  return (
+    <QueryProvider key={authSession?.token}>
+      {authSession ? (
+        <RealtimeProvider>
+          <SignedInNavigator />
+        </RealtimeProvider>
+      ) : (
+        <SignedOutNavigator />
+      )}
+    </QueryProvider>
+  );
+}

@@ -1,0 +1,24 @@
+import { Stack } from './routes';
+import { StackContainer } from './StackContainer';
+import { useAuth } from '../context/AuthContext';
+import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
+import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { SignUpScreen } from '../screens/auth/SignUpScreen';
+import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+
+export function SignedOutNavigator() {
+  const { endReason } = useAuth();
+
+  return (
+    <StackContainer
+      initialRouteNames={endReason === 'tokenRejected' ? ['Welcome', 'SignIn'] : ['Welcome']}
+    >
+      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="SignUp" component={SignUpScreen} />
+      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+    </StackContainer>
+  );
+}

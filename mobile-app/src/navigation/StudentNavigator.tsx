@@ -1,0 +1,27 @@
+import { accountScreens } from './accountScreens';
+import { Stack } from './routes';
+import { StackContainer } from './StackContainer';
+import { StudentTabs } from './StudentTabs';
+import { useAccount } from '../context/AccountContext';
+import { CourseProvider } from '../context/CourseContext';
+import { useValidGrant } from '../hooks/grants';
+import { CategoryPickScreen } from '../screens/student/account/CategoryPickScreen';
+import { RedeemCodeScreen } from '../screens/student/account/RedeemCodeScreen';
+import { SchoolPickScreen } from '../screens/student/account/SchoolPickScreen';
+
+export function StudentNavigator() {
+  const { activeCategory } = useAccount();
+  const grant = useValidGrant();
+
+  return (
+    <CourseProvider hasFullAccess={grant !== undefined}>
+      <StackContainer initialRouteNames={[activeCategory ? 'StudentTabs' : 'CategoryPick']}>
+        <Stack.Screen name="StudentTabs" component={StudentTabs} />
+        <Stack.Screen name="CategoryPick" component={CategoryPickScreen} />
+        <Stack.Screen name="SchoolPick" component={SchoolPickScreen} />
+        <Stack.Screen name="RedeemCode" component={RedeemCodeScreen} />
+        {accountScreens}
+      </StackContainer>
+    </CourseProvider>
+  );
+}

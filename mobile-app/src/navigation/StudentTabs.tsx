@@ -1,0 +1,24 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { useMainTabsProps } from './MainTabBar';
+import type { StudentTabParams } from './routes';
+import { useAccountLocaleSync } from '../hooks/account';
+import { useNotificationDelivery } from '../hooks/useNotificationDelivery';
+import { useNotificationTaps } from '../hooks/useNotificationNavigation';
+import { ProfileScreen } from '../screens/common/ProfileScreen';
+import { HomeScreen } from '../screens/student/home/HomeScreen';
+
+const Tab = createBottomTabNavigator<StudentTabParams>();
+
+export function StudentTabs() {
+  useAccountLocaleSync();
+  useNotificationDelivery();
+  useNotificationTaps();
+
+  return (
+    <Tab.Navigator {...useMainTabsProps()}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}

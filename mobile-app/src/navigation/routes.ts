@@ -1,0 +1,85 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import { createStackNavigator, type StackScreenProps } from '@react-navigation/stack';
+
+export type DrivingTabParams = {
+  Lessons: undefined;
+  Skills: undefined;
+  PrivateDriving: undefined;
+  Checklist: undefined;
+};
+
+export type StudentTabParams = {
+  Home: undefined;
+  Theory: undefined;
+  Tests: undefined;
+  Driving: NavigatorScreenParams<DrivingTabParams> | undefined;
+  Community: undefined;
+  Profile: undefined;
+};
+
+export type StaffTabParams = {
+  Today: undefined;
+  Schedule: undefined;
+  Students: undefined;
+  Messages: undefined;
+  School: undefined;
+  Profile: undefined;
+};
+
+export type RootStackParams = {
+  // Signed out
+  Welcome: undefined;
+  SignIn: undefined;
+  SignUp: undefined;
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string };
+
+  // Account
+  About: undefined;
+  ChangePassword: undefined;
+  EditAccount: undefined;
+  Inbox: undefined;
+
+  // Student
+  CategoryPick: undefined;
+  RedeemCode: undefined;
+  SchoolPick: { isOnboarding: true } | undefined;
+  StudentTabs: NavigatorScreenParams<StudentTabParams> | undefined;
+
+  // Theory
+  Chapter: { chapterId: string };
+
+  // Tests and downloads
+  Downloads: undefined;
+
+  // Driving
+  LessonBooking: undefined;
+  LessonDetail: { slotId: string };
+  SchoolInfo: undefined;
+
+  // Community
+  Conversations: undefined;
+
+  // Staff
+  StaffTabs: NavigatorScreenParams<StaffTabParams> | undefined;
+  SlotDetail: { slotId: string };
+
+  // School admin
+  SchoolLinks: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParams> = StackScreenProps<
+  RootStackParams,
+  Name
+>;
+
+export const Stack = createStackNavigator<RootStackParams>();
+
+// Types `useNavigation()`, as React Navigation's documentation prescribes.
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParams {}
+  }
+}
