@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { DeviceServices } from 'mobile-app/src/services/device';
+
+import { browserDateTimePicker } from './browserDateTimePicker';
+import { browserFileStorage } from './browserFileStorage';
+import { browserLocalNotifications } from './browserLocalNotifications';
+import { BrowserLottiePlayer } from './BrowserLottiePlayer';
+
+export const browserDeviceServices: DeviceServices = {
+  // A closed browser tab runs nothing.
+  backgroundTask: { define: () => undefined, register: async () => undefined },
+  dateTimePicker: browserDateTimePicker,
+  fileStorage: browserFileStorage,
+  keyValueStorage: AsyncStorage,
+  localNotifications: browserLocalNotifications,
+  LottiePlayer: BrowserLottiePlayer,
+  secureStorage: AsyncStorage,
+};

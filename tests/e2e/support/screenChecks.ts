@@ -1,0 +1,72 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+export async function findSeriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    // A phone scrolls by touch, so a scroll view needs no keyboard focus.
+    .options({
+      resultTypes: ['violations'],
+      rules: { 'scrollable-region-focusable': { enabled: false } },
+    })
+    .analyze();
+
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 160)}`),
+    );
+}
+
+export function findSmallTouchTargets(page: Page) {
+  const roles = [
+    'button',
+    'tab',
+    'radio',
+    'checkbox',
+    'switch',
+    'link',
+    'textbox',
+    'searchbox',
+  ] as const;
+  const controls = roles.map((role) => page.getByRole(role)).reduce((all, next) => all.or(next));
+
+  return controls.evaluateAll((elements: HTMLElement[]) =>
+    elements
+      .filter(
+        ({ offsetWidth, offsetHeight }) =>
+          offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < 44,
+      )
+      .map(
+        (element) =>
+          `${element.ariaLabel ?? element.innerText}: ${element.offsetWidth}x${element.offsetHeight}`,
+      ),
+  );
+}
+
+/** Words of ordinary length that wrap in the middle because their box is too narrow. */
+export function findBrokenWords(page: Page) {
+  return page.evaluate(() => {
+    const brokenWords: string[] = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    const range = document.createRange();
+
+    for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+      if (node.parentElement?.closest('[aria-hidden="true"]')) {
+        continue;
+      }
+      for (const match of node.textContent?.matchAll(/(?<=^|\s)\p{L}{2,24}(?=[\s.,?!:]|$)/gu) ??
+        []) {
+        range.setStart(node, match.index);
+        range.setEnd(node, match.index + match[0].length);
+        const lineTops = [...range.getClientRects()]
+          .filter(({ width }) => width > 0)
+          .map(({ top }) => top);
+        if (new Set(lineTops).size > 1) {
+          brokenWords.push(match[0]);
+        }
+      }
+    }
+    return brokenWords;
+  });
+}
