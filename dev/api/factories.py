@@ -3,7 +3,7 @@
 `columns` override the defaults of the row that a function returns.
 """
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from functools import cache
 from secrets import token_hex
 from typing import TypeVar
@@ -18,6 +18,7 @@ from milstolpe.core.codes import generate_code
 from milstolpe.core.enums import Category, Locale
 from milstolpe.core.models import Base
 from milstolpe.modules.grants.models import AccessGrant
+from milstolpe.modules.lessons.models import LessonSlot, SlotStatus
 from milstolpe.modules.schools.models import LinkStatus, School, SchoolLink, StaffMember
 from milstolpe.modules.users.models import Role, User
 
@@ -104,3 +105,26 @@ async def create_grant(
         "redeemed_at": get_now() if user else None,
     }
     return await save_row(db_session, AccessGrant(**defaults | columns))
+
+
+async def create_slot(
+    db_session: AsyncSession,
+    *,
+    school_id: UUID,
+    instructor: User,
+    starts_at: datetime,
+    student: User | None = None,
+    **columns: object,
+) -> LessonSlot:
+    """Create a one-hour slot that `student` has booked, or an open one."""
+    defaults = {
+        "school_id": school_id,
+        "instructor_id": instructor.id,
+        "category": Category.CAR,
+        "starts_at": starts_at,
+        "ends_at": starts_at + timedelta(hours=1),
+        "place": "Storgatan 14",
+        "status": SlotStatus.BOOKED if student else SlotStatus.OPEN,
+        "student_id": student.id if student else None,
+    }
+    return await save_row(db_session, LessonSlot(**defaults | columns))

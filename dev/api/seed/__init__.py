@@ -2,8 +2,11 @@
 
 from dev.api.seed.access_codes import seed_access_codes
 from dev.api.seed.accounts import seed_accounts
+from dev.api.seed.lessons import seed_lessons
+from dev.api.seed.notifications import seed_notifications
 from dev.api.seed.schools import TEST_SCHOOL_ID, seed_schools
 from dev.api.seed.study_history import seed_study_history
+from dev.api.seed.training import seed_training
 from milstolpe.core.database import Database
 from milstolpe.modules.schools.models import School
 
@@ -17,3 +20,6 @@ async def seed_database(database: Database) -> None:
         accounts = await seed_accounts(db_session)
         await seed_access_codes(db_session, accounts)
         await seed_study_history(db_session, accounts)
+        await seed_lessons(db_session, accounts)
+        await seed_training(db_session, accounts)
+        await seed_notifications(db_session, accounts)

@@ -3,4 +3,5 @@ pytest_plugins = [
     "tests.fixtures.accounts",
     "tests.fixtures.sockets",
     "tests.fixtures.content",
+    "tests.fixtures.lessons",
 ]

@@ -2,6 +2,7 @@
 
 import asyncio
 import json
+import re
 
 FRAME_TIMEOUT_SEC = 10
 
@@ -33,3 +34,12 @@ async def exchange_frame(websocket, frame):
 async def wait_for_close_code(websocket):
     await asyncio.wait_for(websocket.wait_closed(), FRAME_TIMEOUT_SEC)
     return websocket.close_code
+
+
+def build_auth_headers(token_response):
+    return {"Authorization": f"Bearer {token_response.raise_for_status().json()['token']}"}
+
+
+def extract_code(mails):
+    """Return the code that stands on its own line in the latest mail."""
+    return re.search(r"^[0-9A-Z]{6,10}$", mails[-1].body, re.MULTILINE).group()

@@ -1,10 +1,12 @@
-"""The error contract, on PostgreSQL and on the in-memory stand-in."""
+"""The error contract and the development data, on PostgreSQL and on the in-memory stand-in."""
 
 import pytest
 
+from dev.api.factories import TEST_PASSWORD
 from dev.api.in_memory import create_in_memory_app
+from dev.api.seed import seed_database
 from milstolpe.core.body_limit import DEFAULT_MAX_BODY_BYTES
-from tests.helpers import get_error
+from tests.helpers import build_auth_headers, get_error, list_values
 
 
 @pytest.fixture(params=["postgresql", "in_memory"])
@@ -46,6 +48,15 @@ async def test_duplicate_username_is_409(student_client, classmate):
     assert get_error(response) == (409, "username_taken")
 
 
+async def test_taken_slot_is_409(student_client, classmate_client, create_slot):
+    slot = await create_slot()
+    await student_client.post(f"/slots/{slot.id}/book")
+
+    response = await classmate_client.post(f"/slots/{slot.id}/book")
+
+    assert get_error(response) == (409, "slot_unavailable")
+
+
 async def test_oversized_body_is_413(anonymous_client):
     response = await anonymous_client.post("/auth/signin", json="x" * DEFAULT_MAX_BODY_BYTES)
 
@@ -68,3 +79,19 @@ async def test_eleventh_wrong_code_is_429(trial_client):
     response = await trial_client.post("/grants/redeem", json={"code": "AAAAAAAAAA"})
 
     assert get_error(response) == (429, "throttled")
+
+
+@pytest.mark.parametrize(
+    "now", ["2027-03-22T00:30+01:00", "2027-03-24T11:00+01:00", "2027-03-28T22:00+02:00"]
+)
+async def test_seeded_student_has_lessons_at_any_time_of_the_week(
+    now, database, anonymous_client, time_machine
+):
+    time_machine.move_to(now)
+    await seed_database(database)
+    credentials = {"email": "student@example.com", "password": TEST_PASSWORD}
+    headers = build_auth_headers(await anonymous_client.post("/auth/signin", json=credentials))
+
+    response = await anonymous_client.get("/slots", headers=headers)
+
+    assert list_values(response, "status") == ["completed"] * 9 + ["booked"] * 3

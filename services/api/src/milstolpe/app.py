@@ -30,6 +30,7 @@ from milstolpe.modules.auth.router import router as auth_router
 from milstolpe.modules.content.cache import ContentCache
 from milstolpe.modules.content.router import router as content_router
 from milstolpe.modules.grants.router import router as grants_router
+from milstolpe.modules.lessons.router import router as lessons_router
 from milstolpe.modules.media.router import router as media_router
 from milstolpe.modules.media_access.router import router as media_access_router
 from milstolpe.modules.membership.router import router as membership_router
@@ -38,6 +39,8 @@ from milstolpe.modules.notifications.router import router as notifications_route
 from milstolpe.modules.notifications.schemas import SOCKET_FRAME_MODELS
 from milstolpe.modules.notifications.socket_hub import SocketHub
 from milstolpe.modules.schools.router import router as schools_router
+from milstolpe.modules.student_overview.router import router as student_overview_router
+from milstolpe.modules.training.router import router as training_router
 
 ROUTERS = (
     health_router,
@@ -49,7 +52,10 @@ ROUTERS = (
     attempts_router,
     media_router,
     media_access_router,
+    training_router,
+    lessons_router,
     membership_router,
+    student_overview_router,
     account_router,
 )
 

@@ -9,6 +9,8 @@ down_revision = None
 
 
 def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
+
     op.create_table(
         "checklist_steps",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -187,6 +189,97 @@ def upgrade() -> None:
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
 
     op.create_table(
+        "checklist_progress",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("step_id", sa.Uuid(), nullable=False),
+        sa.Column("done_by", sa.Uuid(), nullable=True),
+        sa.Column("done_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["done_by"],
+            ["users.id"],
+            name=op.f("fk_checklist_progress_done_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["step_id"], ["checklist_steps.id"], name=op.f("fk_checklist_progress_step_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_checklist_progress_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "step_id", name=op.f("pk_checklist_progress")),
+    )
+    op.create_index(
+        op.f("ix_checklist_progress_done_by"), "checklist_progress", ["done_by"], unique=False
+    )
+
+    op.create_table(
+        "lesson_slots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("instructor_id", sa.Uuid(), nullable=True),
+        sa.Column("category", sa.String(length=32), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("place", sa.Text(), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=True),
+        sa.Column("student_request", sa.Text(), nullable=False),
+        sa.Column("is_no_show", sa.Boolean(), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("instructor_id"), "="),
+            (sa.literal_column("tstzrange(starts_at, ends_at)"), "&&"),
+            where=sa.text("status <> 'cancelled'"),
+            using="gist",
+            name="ex_lesson_slots_instructor_id_overlap",
+        ),
+        postgresql.ExcludeConstraint(
+            (sa.column("student_id"), "="),
+            (sa.literal_column("tstzrange(starts_at, ends_at)"), "&&"),
+            where=sa.text("status <> 'cancelled'"),
+            using="gist",
+            name="ex_lesson_slots_student_id_overlap",
+        ),
+        sa.CheckConstraint("starts_at < ends_at", name=op.f("ck_lesson_slots_positive_duration")),
+        sa.ForeignKeyConstraint(
+            ["instructor_id"],
+            ["users.id"],
+            name=op.f("fk_lesson_slots_instructor_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_lesson_slots_school_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"],
+            ["users.id"],
+            name=op.f("fk_lesson_slots_student_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lesson_slots")),
+    )
+    op.create_index(
+        op.f("ix_lesson_slots_instructor_id_starts_at_id"),
+        "lesson_slots",
+        ["instructor_id", "starts_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_lesson_slots_school_id_starts_at_id"),
+        "lesson_slots",
+        ["school_id", "starts_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_lesson_slots_student_id_starts_at_id"),
+        "lesson_slots",
+        ["student_id", "starts_at", "id"],
+        unique=False,
+    )
+
+    op.create_table(
         "media_assets",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("kind", sa.String(length=32), nullable=False),
@@ -248,6 +341,29 @@ def upgrade() -> None:
     )
 
     op.create_table(
+        "private_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("category", sa.String(length=32), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("supervisor_name", sa.Text(), nullable=False),
+        sa.Column("route_note", sa.Text(), nullable=False),
+        sa.Column("focus_step_ids", postgresql.JSONB(), nullable=False),
+        sa.Column("done", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_private_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_private_sessions")),
+    )
+    op.create_index(
+        op.f("ix_private_sessions_user_id_date_id"),
+        "private_sessions",
+        ["user_id", "date", "id"],
+        unique=False,
+    )
+
+    op.create_table(
         "school_links",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -275,6 +391,54 @@ def upgrade() -> None:
         ["user_id"],
         unique=True,
         postgresql_where=sa.text("status <> 'ended'"),
+    )
+
+    op.create_table(
+        "self_assessments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("driving_step_id", sa.Uuid(), nullable=False),
+        sa.Column("student_rating", sa.Integer(), nullable=True),
+        sa.Column("instructor_rating", sa.Integer(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "instructor_rating BETWEEN 1 AND 5", name=op.f("ck_self_assessments_instructor_rating")
+        ),
+        sa.CheckConstraint(
+            "student_rating BETWEEN 1 AND 5", name=op.f("ck_self_assessments_student_rating")
+        ),
+        sa.ForeignKeyConstraint(
+            ["driving_step_id"],
+            ["driving_steps.id"],
+            name=op.f("fk_self_assessments_driving_step_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_self_assessments_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_self_assessments")),
+        sa.UniqueConstraint(
+            "user_id", "driving_step_id", name=op.f("uq_self_assessments_user_id_driving_step_id")
+        ),
+    )
+
+    op.create_table(
+        "staff_invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("role", sa.String(length=32), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_staff_invitations_school_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_invitations")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_staff_invitations_code_hash")),
+        sa.UniqueConstraint(
+            "school_id", "email", name=op.f("uq_staff_invitations_school_id_email")
+        ),
     )
 
     op.create_table(
@@ -315,6 +479,67 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_chapters")),
         sa.UniqueConstraint("key", name=op.f("uq_chapters_key")),
+    )
+
+    op.create_table(
+        "lesson_cancellations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("slot_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("cancelled_by_id", sa.Uuid(), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["cancelled_by_id"],
+            ["users.id"],
+            name=op.f("fk_lesson_cancellations_cancelled_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["slot_id"],
+            ["lesson_slots.id"],
+            name=op.f("fk_lesson_cancellations_slot_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"],
+            ["users.id"],
+            name=op.f("fk_lesson_cancellations_student_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lesson_cancellations")),
+    )
+    op.create_index(
+        op.f("ix_lesson_cancellations_cancelled_by_id"),
+        "lesson_cancellations",
+        ["cancelled_by_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_lesson_cancellations_slot_id"), "lesson_cancellations", ["slot_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_lesson_cancellations_student_id"),
+        "lesson_cancellations",
+        ["student_id"],
+        unique=False,
+    )
+
+    op.create_table(
+        "lesson_feedback",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("slot_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("focus_step_ids", postgresql.JSONB(), nullable=False),
+        sa.Column("next_plan", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["slot_id"],
+            ["lesson_slots.id"],
+            name=op.f("fk_lesson_feedback_slot_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lesson_feedback")),
+        sa.UniqueConstraint("slot_id", name=op.f("uq_lesson_feedback_slot_id")),
     )
 
     op.create_table(
@@ -580,12 +805,19 @@ def downgrade() -> None:
     op.drop_table("chapter_completions")
     op.drop_table("road_signs")
     op.drop_table("priority_rounds")
+    op.drop_table("lesson_feedback")
+    op.drop_table("lesson_cancellations")
     op.drop_table("chapters")
     op.drop_table("staff_members")
+    op.drop_table("staff_invitations")
+    op.drop_table("self_assessments")
     op.drop_table("school_links")
+    op.drop_table("private_sessions")
     op.drop_table("password_reset_codes")
     op.drop_table("notifications")
     op.drop_table("media_assets")
+    op.drop_table("lesson_slots")
+    op.drop_table("checklist_progress")
     op.drop_table("auth_sessions")
     op.drop_table("attempts")
     op.drop_table("access_grants")

@@ -9,6 +9,7 @@ from sqlalchemy.orm import joinedload
 from milstolpe.core.errors import ConflictError, ErrorReason, NotFoundError
 from milstolpe.core.pagination import fetch_page
 from milstolpe.core.search import match_search_terms
+from milstolpe.modules.lessons import cancellation_service
 from milstolpe.modules.membership.schemas import StudentLinkPage, StudentLinkQuery
 from milstolpe.modules.notifications import service as notification_service
 from milstolpe.modules.notifications.models import NotificationKind
@@ -87,6 +88,10 @@ async def end_locked_link(db_session: AsyncSession, *, link: SchoolLink, actor: 
     """End the link and free the student's future lessons. Do nothing if it has already ended."""
     if link.status is LinkStatus.ENDED:
         return
+    # Leaving the school is no way around the cancellation deadline.
+    await cancellation_service.free_future_lessons(
+        db_session, student_id=link.user_id, actor=actor, enforce_deadline=actor.id == link.user_id
+    )
     was_pending = link.status is LinkStatus.PENDING
     link.status = LinkStatus.ENDED
     kind = NotificationKind.LINK_REJECTED if was_pending else NotificationKind.LINK_ENDED

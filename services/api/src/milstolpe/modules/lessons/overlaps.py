@@ -1,0 +1,53 @@
+"""Overlap checks. A result holds only while the user's row is locked."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from milstolpe.core.errors import ErrorReason, SlotConflict
+from milstolpe.modules.lessons.errors import OverlapError
+from milstolpe.modules.lessons.models import LessonSlot, SlotStatus
+
+
+async def find_conflict(
+    db_session: AsyncSession, *filters: ColumnElement[bool], starts_at: datetime, ends_at: datetime
+) -> SlotConflict | None:
+    """Return the first slot that matches `filters` and overlaps. Adjacent slots do not."""
+    slot = await db_session.scalar(
+        select(LessonSlot)
+        .where(
+            *filters,
+            LessonSlot.status != SlotStatus.CANCELLED,
+            LessonSlot.starts_at < ends_at,
+            LessonSlot.ends_at > starts_at,
+        )
+        .order_by(LessonSlot.starts_at)
+        .limit(1)
+    )
+    if slot is None:
+        return None
+    return SlotConflict(slot_id=slot.id, start=slot.starts_at, duration_min=slot.duration_min)
+
+
+async def check_no_overlap(
+    db_session: AsyncSession,
+    *,
+    slot_id: UUID,
+    starts_at: datetime,
+    ends_at: datetime,
+    instructor_id: UUID | None = None,
+    student_id: UUID | None = None,
+) -> None:
+    """Raise OverlapError if a given user has a slot other than `slot_id` at that time."""
+    for column, user_id, reason in (
+        (LessonSlot.instructor_id, instructor_id, ErrorReason.INSTRUCTOR_OVERLAP),
+        (LessonSlot.student_id, student_id, ErrorReason.STUDENT_OVERLAP),
+    ):
+        if user_id is None:
+            continue
+        filters = (column == user_id, LessonSlot.id != slot_id)
+        conflict = await find_conflict(db_session, *filters, starts_at=starts_at, ends_at=ends_at)
+        if conflict is not None:
+            raise OverlapError(reason, conflict)

@@ -1,0 +1,86 @@
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from milstolpe.core.clock import get_now
+from milstolpe.core.errors import NotFoundError
+from milstolpe.core.pagination import ColumnSelect, fetch_page
+from milstolpe.core.search import match_search_terms
+from milstolpe.modules.content.models import ChecklistStep
+from milstolpe.modules.grants import service as grant_service
+from milstolpe.modules.lessons.models import LessonSlot, SlotStatus
+from milstolpe.modules.schools.models import LinkStatus, SchoolLink
+from milstolpe.modules.student_overview.schemas import (
+    StudentDetail,
+    StudentPage,
+    StudentQuery,
+    StudentSummary,
+)
+from milstolpe.modules.training import private_session_service
+from milstolpe.modules.training.models import ChecklistProgress
+from milstolpe.modules.users.models import User
+
+
+def select_student_summaries(school_id: UUID) -> ColumnSelect:
+    """Select the students with an active link. Lessons at other schools are not counted."""
+    step_count = select(func.count(ChecklistStep.id)).where(
+        ChecklistStep.category == User.active_category, ~ChecklistStep.is_retired
+    )
+    done_step_count = step_count.join(ChecklistProgress).where(ChecklistProgress.user_id == User.id)
+    is_student_slot = (LessonSlot.student_id == User.id) & (LessonSlot.school_id == school_id)
+    completed_lesson_count = select(func.count(LessonSlot.id)).where(
+        is_student_slot,
+        LessonSlot.category == User.active_category,
+        LessonSlot.status == SlotStatus.COMPLETED,
+        ~LessonSlot.is_no_show,
+    )
+    next_lesson_start = select(func.min(LessonSlot.starts_at)).where(
+        is_student_slot, LessonSlot.status == SlotStatus.BOOKED, LessonSlot.starts_at > get_now()
+    )
+    return (
+        select(
+            User.id,
+            User.display_name,
+            User.active_category,
+            User.sort_key,
+            SchoolLink.id.label("link_id"),
+            step_count.label("step_count"),
+            done_step_count.label("done_step_count"),
+            completed_lesson_count.label("completed_lesson_count"),
+            next_lesson_start.label("next_lesson_start"),
+        )
+        .join_from(User, SchoolLink)
+        .where(SchoolLink.school_id == school_id, SchoolLink.status == LinkStatus.ACTIVE)
+    )
+
+
+async def list_students(
+    db_session: AsyncSession, *, school_id: UUID, query: StudentQuery
+) -> StudentPage:
+    statement = select_student_summaries(school_id).where(
+        match_search_terms(User.search_text, query.q)
+    )
+    page = await fetch_page(db_session, statement, query=query, order_by=[User.sort_key, User.id])
+    return StudentPage.model_validate(page)
+
+
+async def get_student_detail(
+    db_session: AsyncSession, *, school_id: UUID, student_id: UUID
+) -> StudentDetail:
+    result = await db_session.execute(
+        select_student_summaries(school_id).where(User.id == student_id)
+    )
+    row = result.one_or_none()
+    if row is None:
+        raise NotFoundError("Student", student_id)
+    student = await db_session.get_one(User, student_id)
+    unlocked_categories = await grant_service.get_unlocked_categories(db_session, user=student)
+    return StudentDetail(
+        **dict(StudentSummary.model_validate(row)),
+        email=student.email,
+        has_full_access=student.active_category in unlocked_categories,
+        private_driving_min=await private_session_service.sum_done_minutes(
+            db_session, student_id=student_id, category=student.active_category
+        ),
+    )

@@ -1,0 +1,57 @@
+import pytest
+from httpx import ASGITransport, AsyncClient
+
+from dev.api.settings import DevelopmentSettings
+from milstolpe.app import create_app
+from milstolpe.core.body_limit import DEFAULT_MAX_BODY_BYTES
+from milstolpe.core.database import create_database_engine
+from milstolpe.core.events import PostgresEventBus
+from tests.helpers import get_error
+
+JSON_HEADERS = {"Content-Type": "application/json"}
+
+
+@pytest.mark.parametrize(
+    "content",
+    [b"", b"{", b"[]", b'{"email": "\xff"}', rb'{"email": "a@example.com", "password": "\ud800"}'],
+)
+async def test_malformed_body_is_422(content, anonymous_client):
+    response = await anonymous_client.post("/auth/signin", content=content, headers=JSON_HEADERS)
+
+    assert get_error(response) == (422, "validation_failed")
+
+
+async def test_every_missing_field_is_named(anonymous_client):
+    response = await anonymous_client.post("/auth/signin", json={})
+
+    assert response.json()["fields"] == [
+        {"field": "email", "reason": "required"},
+        {"field": "password", "reason": "required"},
+    ]
+
+
+async def test_unsupported_method_is_405(anonymous_client):
+    assert get_error(await anonymous_client.put("/schools")) == (405, "method_not_allowed")
+
+
+async def test_endless_body_without_content_length_is_413(anonymous_client):
+    async def generate_chunks():
+        while True:
+            yield b" " * (DEFAULT_MAX_BODY_BYTES // 4)
+
+    response = await anonymous_client.post(
+        "/auth/signin", content=generate_chunks(), headers=JSON_HEADERS
+    )
+
+    assert get_error(response) == (413, "payload_too_large")
+
+
+async def test_unreachable_database_is_503(settings, mailer, unused_tcp_port):
+    database_url = f"postgresql://127.0.0.1:{unused_tcp_port}/milstolpe"
+    engine = create_database_engine(DevelopmentSettings(database_url=database_url))
+    app = create_app(settings, engine, PostgresEventBus(engine.url), mailer)
+
+    async with AsyncClient(transport=ASGITransport(app), base_url="http://testserver") as client:
+        response = await client.get("/health")
+
+    assert get_error(response) == (503, "service_unavailable")

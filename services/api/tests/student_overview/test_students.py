@@ -1,0 +1,56 @@
+from datetime import datetime, timedelta
+
+from milstolpe.modules.lessons.models import SlotStatus
+from milstolpe.modules.schools.models import LinkStatus
+from tests.helpers import list_values
+
+
+async def test_list_has_active_students_in_swedish_order(
+    instructor_client, create_student, other_school
+):
+    for name in ["Örjan", "Åsa", "Zara"]:
+        await create_student(display_name=name)
+    await create_student(link_status=LinkStatus.PENDING)
+    await create_student(school_id=other_school.id)
+
+    response = await instructor_client.get("/students")
+
+    assert list_values(response, "displayName") == ["Zara", "Åsa", "Örjan"]
+
+
+async def test_search_finds_a_renamed_student(instructor_client, student_client, classmate):
+    await student_client.patch("/me", json={"displayName": "Alva Sjöberg"})
+
+    response = await instructor_client.get("/students?q=sjoberg")
+
+    assert list_values(response, "displayName") == ["Alva Sjöberg"]
+
+
+async def test_each_student_has_their_own_progress(
+    instructor_client, student_client, classmate, create_checklist_step
+):
+    step = await create_checklist_step()
+    await create_checklist_step()
+
+    await student_client.put(f"/checklist/{step.id}", json={"done": True})
+
+    assert list_values(await instructor_client.get("/students"), "progressPercent") == [50, 0]
+
+
+async def test_lesson_count_excludes_no_shows(instructor_client, student, create_booking):
+    await create_booking(starts_in=timedelta(days=-2), status=SlotStatus.COMPLETED)
+    await create_booking(starts_in=timedelta(days=-1), status=SlotStatus.COMPLETED, is_no_show=True)
+
+    response = await instructor_client.get(f"/students/{student.id}")
+
+    assert response.json()["completedLessonCount"] == 1
+
+
+async def test_next_lesson_is_the_first_future_booking(instructor_client, student, create_booking):
+    await create_booking(starts_in=timedelta(days=-1))
+    next_lesson = await create_booking(starts_in=timedelta(days=1))
+    await create_booking(starts_in=timedelta(days=2))
+
+    response = await instructor_client.get(f"/students/{student.id}")
+
+    assert datetime.fromisoformat(response.json()["nextLessonStart"]) == next_lesson.starts_at

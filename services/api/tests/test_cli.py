@@ -1,0 +1,29 @@
+import pytest
+from typer.testing import CliRunner
+
+from dev.api.postgres import create_database_if_missing
+from milstolpe import cli
+
+
+@pytest.mark.parametrize("signing_key", [None, "too short"])
+def test_serve_refuses_to_start_without_a_strong_signing_key(signing_key):
+    result = CliRunner().invoke(cli.app, ["serve"], env={"SIGNING_KEY": signing_key})
+
+    assert result.exit_code == 1
+    assert "SIGNING_KEY" in result.output
+
+
+@pytest.mark.usefixtures("shared_app")
+def test_migrate_accepts_an_up_to_date_database(database_url):
+    result = CliRunner().invoke(cli.app, ["migrate"], env={"DATABASE_URL": database_url})
+
+    assert result.exit_code == 0
+
+
+def test_unreachable_development_database_names_the_setting_but_not_the_password(unused_tcp_port):
+    database_url = f"postgresql://alva:hemlig@127.0.0.1:{unused_tcp_port}/milstolpe_dev"
+
+    with pytest.raises(
+        SystemExit, match=r"DATABASE_URL=postgresql://alva:\*\*\*@.* is unreachable"
+    ):
+        create_database_if_missing(database_url)
