@@ -5,6 +5,7 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from milstolpe.core.models import Base, CreatedAt, UuidPrimaryKey
+from milstolpe.modules.users.models import User
 
 
 class MediaKind(StrEnum):
@@ -26,6 +27,6 @@ class MediaAsset(Base):
     byte_size: Mapped[int]
     duration_sec: Mapped[int | None]
     owner_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), index=True
+        ForeignKey(User.id, ondelete="CASCADE"), index=True
     )
     created_at: Mapped[CreatedAt]

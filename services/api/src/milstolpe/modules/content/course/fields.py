@@ -6,6 +6,7 @@ from pydantic import BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
 from milstolpe.core.enums import Category
+from milstolpe.core.schemas import WITHOUT_NUL_PATTERN
 
 KEY_PATTERN = r"^[a-z0-9]+(-[a-z0-9]+)*$"
 
@@ -13,7 +14,7 @@ Key = Annotated[str, StringConstraints(pattern=KEY_PATTERN, max_length=100)]
 Text = Annotated[
     str,
     StringConstraints(
-        strip_whitespace=True, min_length=1, max_length=10_000, pattern=r"^[^\x00]*$"
+        strip_whitespace=True, min_length=1, max_length=10_000, pattern=WITHOUT_NUL_PATTERN
     ),
 ]
 PictureReference = Annotated[
