@@ -1,7 +1,7 @@
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageChops, ImageOps
 
 from milstolpe.core.throttle import count_attempt
 from milstolpe.modules.media.photos import MAX_PHOTO_BYTES
@@ -51,6 +51,26 @@ async def test_photo_is_stored_upright(store_photo, image_format):
     image = await store_photo(encode_image(image_format, exif=build_exif(Orientation=6)))
 
     assert image.size == (48, 64)
+
+
+@pytest.mark.parametrize("orientation", range(1, 9))
+async def test_every_orientation_is_applied(store_photo, orientation):
+    original = Image.new("L", (32, 16))
+    original.paste(255, (0, 0, 8, 8))
+    file = BytesIO()
+    original.save(file, "PNG", exif=build_exif(Orientation=orientation))
+
+    image = await store_photo(file.getvalue())
+
+    expected_image = ImageOps.exif_transpose(Image.open(file))
+    assert ImageChops.difference(image.convert("L"), expected_image).getbbox() is None
+
+
+async def test_photo_with_a_malformed_exif_tag_is_accepted(store_photo):
+    artist_tag, resolution_tag = b"\x01\x3b", b"\x01\x1a"
+    exif = build_exif(Orientation=6, Artist="Alva").replace(artist_tag, resolution_tag)
+
+    assert (await store_photo(encode_image(exif=exif))).size == (48, 64)
 
 
 async def test_metadata_is_removed(store_photo):

@@ -708,6 +708,9 @@ def upgrade() -> None:
         sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("is_retired", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "is_latest_version OR is_retired", name=op.f("ck_questions_old_version_is_retired")
+        ),
         sa.ForeignKeyConstraint(
             ["audio_path_en"], ["media_assets.path"], name=op.f("fk_questions_audio_path_en")
         ),

@@ -4,7 +4,7 @@ import asyncio
 from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 from pillow_heif import register_heif_opener
 
 from milstolpe.core.errors import ErrorReason, UnprocessableError
@@ -14,6 +14,17 @@ MAX_PHOTO_BYTES = 10 * 1024 * 1024
 MAX_PIXEL_COUNT = 70_000_000
 MAX_STORED_SIZE = (2048, 2048)
 JPEG_QUALITY = 85
+
+# `ImageOps.exif_transpose` also rewrites the EXIF data, which fails on any malformed tag.
+TRANSPOSE_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 register_heif_opener()
 
@@ -46,7 +57,7 @@ def decode_photo(content: bytes) -> Image.Image:
     try:
         image: Image.Image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_PIXEL_COUNT:
-            raise TooManyPixelsError
+            raise Image.DecompressionBombError
         if image.mode == "I;16":
             # `convert` clips 16-bit greyscale to white instead of scaling it.
             image = image.point(lambda value: value / 256).convert("L")
@@ -54,11 +65,14 @@ def decode_photo(content: bytes) -> Image.Image:
             # Pillow resizes these modes without interpolation.
             image = image.convert("RGBA")
         image.thumbnail(MAX_STORED_SIZE)
-        return ImageOps.exif_transpose(image).convert("RGBA")
+        orientation = image.getexif().get(ExifTags.Base.Orientation)
+        if orientation in TRANSPOSE_BY_ORIENTATION:
+            image = image.transpose(TRANSPOSE_BY_ORIENTATION[orientation])
+        return image.convert("RGBA")
     except Image.DecompressionBombError as error:
         raise TooManyPixelsError from error
-    # The decoders report corrupt data with each of these types.
-    except (OSError, EOFError, RuntimeError, SyntaxError, ValueError) as error:
+    # The decoders have no common exception type for corrupt data.
+    except Exception as error:
         raise UnsupportedPhotoError from error
 
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from milstolpe.core.models import JSON_DOCUMENT, Base, CreatedAt, UuidPrimaryKey
@@ -16,7 +16,10 @@ class Question(ContentItem):
     """
 
     __tablename__ = "questions"
-    __table_args__ = (UniqueConstraint("key", "version"),)
+    __table_args__ = (
+        UniqueConstraint("key", "version"),
+        CheckConstraint("is_latest_version OR is_retired", name="old_version_is_retired"),
+    )
 
     key: Mapped[ItemKey]
     version: Mapped[int] = mapped_column(default=1)
