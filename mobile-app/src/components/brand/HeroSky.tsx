@@ -4,7 +4,7 @@ import { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-
 const SKY = { x: -400, y: -300, width: 1190, height: 472 };
 
 const STARS = Array.from({ length: 70 }, (_, index) => ({
-  cx: ((index * 197) % 790) - 200,
+  cx: index * 11 - 190,
   cy: ((index * index * 31) % 251) - 115,
   r: 0.5 + (index % 3) * 0.25,
   opacity: 0.3 + (index % 4) * 0.15,

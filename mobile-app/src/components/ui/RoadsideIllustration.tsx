@@ -13,16 +13,17 @@ const SPRUCES = [
   getSprucePath(197, 88, 32),
 ].join('');
 
-/** A milestone between spruces, with `icon` on its face. */
+/** A road sign between spruces, with `icon` as its symbol. */
 export function RoadsideIllustration({ icon, tone }: { icon: IconName; tone: Tone }) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Svg width={220} height={140}>
-        <Circle cx={110} cy={62} r={58} fill={colors[tone].tint} />
+        <Path d="M8 120q40-42 84-22t66-8 54 30z" fill={colors[tone].tint} />
         <Path d={SPRUCES} fill={colors.border.divider} />
-        <Path d="M76 120V64a34 34 0 0 1 68 0v56z" fill={colors[tone].fill} />
-        <Path d="M76 104h68v16H76z" fill={colors.border.control} />
+        <Path d="M110 80v40" stroke={colors.border.control} strokeWidth={5} />
+        <Circle cx={110} cy={44} r={40} fill={colors[tone].fill} />
+        <Circle cx={110} cy={44} r={35} fill="none" stroke={colors[tone].onFill} strokeWidth={2} />
         <Path d="M4 120h212" stroke={colors.border.control} strokeWidth={2} strokeLinecap="round" />
         <Path
           d="M23 134h180"
@@ -39,5 +40,11 @@ export function RoadsideIllustration({ icon, tone }: { icon: IconName; tone: Ton
 }
 
 const styles = StyleSheet.create({
-  icon: { position: 'absolute', top: 52, left: 0, right: 0, alignItems: 'center' },
+  icon: {
+    position: 'absolute',
+    width: 220,
+    height: 88,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

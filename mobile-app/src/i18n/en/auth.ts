@@ -8,7 +8,7 @@ export const auth = {
   fields: {
     name: 'Full name',
     username: 'Username',
-    usernameHint: 'Shown in the forum and in battles. Letters, digits, . _ and -',
+    usernameHint: 'Shown in the forum and in battles. No spaces.',
     email: 'E-mail',
     password: 'Password',
     currentPassword: 'Current password',

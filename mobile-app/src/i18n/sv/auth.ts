@@ -10,7 +10,7 @@ export const auth: typeof en.auth = {
   fields: {
     name: 'För- och efternamn',
     username: 'Användarnamn',
-    usernameHint: 'Syns i forumet och i dueller. Bokstäver, siffror, . _ och -',
+    usernameHint: 'Syns i forumet och i dueller. Inga mellanslag.',
     email: 'E-post',
     password: 'Lösenord',
     currentPassword: 'Nuvarande lösenord',

@@ -37,7 +37,7 @@ export function ProfileScreen() {
               <Text variant="caption" color="secondary">
                 @{username}
               </Text>
-              <Text variant="caption" color="tertiary">
+              <Text variant="caption" color="tertiary" numberOfLines={1}>
                 {email}
               </Text>
             </Column>
