@@ -41,7 +41,13 @@ blocks:
       en: |
         No rule book can describe everything that happens in traffic. So one rule always applies: you must be as alert and careful as is needed to avoid accidents. How much that takes depends on the circumstances. A speed that suits a dry summer day may be far too high when it is dark, slippery or crowded.
         Traffic rules give you duties, not rights. They say who must give way, but never that you may drive on whatever happens. If you see someone about to make a mistake, you must brake and do what you can to make it end well.
+    image: scenes/basic-rules-town-street
+    caption:
+      sv: Många delar på gatan. Alla har ansvar för att undvika olyckor.
+      en: Many people share the street. Everyone is responsible for avoiding accidents.
     source: 1998:1276 2 kap. 1 §
+  - type: videoRef
+    film: basic-rules-others-mistakes
   - type: text
     heading: { sv: Visa hänsyn, en: Be considerate }
     body:
@@ -60,6 +66,8 @@ blocks:
         - Drive through puddles slowly enough not to splash anyone.
         - Think of those who live by the road. Needless and disturbing driving near homes is prohibited round the clock.
     source: 1998:1276 2 kap. 1 §; 1998:1276 3 kap. 15 §; 1998:1276 3 kap. 16 §; 1998:1276 3 kap. 60 §; 1998:1276 4 kap. 8 §
+  - type: exerciseRef
+    exercise: basic-rules-special-consideration
   - type: text
     heading: { sv: "Vem är vem i trafiken?", en: "Who is who in traffic?" }
     body:
@@ -87,6 +95,10 @@ blocks:
         - The carriageway is the part of the road meant for vehicles, excluding hard shoulders and cycle paths. A painted centre line does not split it in two, but a central reservation does.
         - A lane is a strip along the carriageway. Without lines, it is a strip wide enough for one line of four-wheeled vehicles.
         - The hard shoulder is the part outside the edge line. Pedestrians, cyclists and moped riders often use it.
+    image: diagrams/basic-rules-road-parts
+    caption:
+      sv: 1 är vägren, 2 är körfält, 3 är körbana och 4 är väg.
+      en: 1 is a hard shoulder, 2 a lane, 3 the carriageway and 4 the road.
     source: 2001:651 2 §
   - type: text
     style: tip
@@ -96,6 +108,8 @@ blocks:
       en: |
         You may cross a path meant for others, but not drive along it. So you may drive over the pavement to a driveway, but not use it to get past a queue.
     source: 1998:1276 3 kap. 6 §
+  - type: exerciseRef
+    exercise: basic-rules-road-terms
   - type: text
     heading: { sv: "Vad gäller först?", en: "What comes first?" }
     body:
@@ -114,24 +128,50 @@ blocks:
         - General rules, such as the right-hand rule, apply when nothing else is indicated.
         If the lights are off or flashing amber, follow the signs. If there are none, follow the rules. You must also obey a guard, at roadworks for example.
     source: 1998:1276 2 kap. 2 §; 1998:1276 2 kap. 3 §
+  - type: imageSeries
+    key: basic-rules-order-of-instructions
+    title: { sv: Från trafikregel till polis, en: From traffic rule to police officer }
+    steps:
+      - image: scenes/basic-rules-order-rule
+        caption:
+          sv: Här finns varken märken eller signaler. Högerregeln gäller, så B väjer för A.
+          en: There are no signs or lights here. The right-hand rule applies, so B gives way to A.
+      - image: scenes/basic-rules-order-sign
+        caption:
+          sv: Ett vägmärke går före regeln. Nu ska A stanna och släppa fram B.
+          en: A road sign overrides the rule. Now A must stop and let B go first.
+      - image: scenes/basic-rules-order-signal
+        caption:
+          sv: Signalen går före märket. A har grönt och får köra utan att stanna.
+          en: The traffic light overrides the sign. A has green and may go without stopping.
+      - image: scenes/basic-rules-order-police
+        caption:
+          sv: Polisen går före signalen. A får stopptecken och ska stanna trots grönt ljus.
+          en: The police officer overrides the light. A is signalled to stop and must do so despite the green.
+  - type: exerciseRef
+    exercise: basic-rules-rank-instructions
   - type: text
     heading: { sv: Lämna fri väg, en: Give free passage }
     body:
       sv: |
-        Att lämna fri väg betyder att du håller dig undan och stannar om det behövs. Det ska du göra för utryckningsfordon som larmar med blinkande blåljus eller siren, även när du har grönt. Utan larm följer de vanliga väjningsregler. Orange blinkande ljus är en varning och begär inte fri väg.
+        Att lämna fri väg betyder att du håller dig undan och stannar om det behövs. Det ska du göra för utryckningsfordon som larmar med blinkande blåljus eller siren, även när du har grönt. Utan larm gäller de vanliga väjningsreglerna. Orange blinkande ljus är en varning och begär inte fri väg.
         Du ska också lämna fri väg för tåg, och för spårvagnar om inte ett vägmärke ger spårvagnsföraren väjningsplikt.
         Vissa grupper får du inte bryta eller hindra, inte ens om det blir en lucka:
         - barn i grupp med en ledare
         - begravningsföljen och andra processioner
         - militärens och räddningstjänstens kolonner
       en: |
-        Giving free passage means keeping out of the way and stopping if necessary. You must do so for emergency vehicles using flashing blue lights or a siren, even when your light is green. Without those, they follow the ordinary give-way rules. Flashing amber lights are a warning and do not demand free passage.
+        Giving free passage means keeping out of the way and stopping if necessary. You must do so for emergency vehicles using flashing blue lights or a siren, even when your light is green. Without those, the ordinary give-way rules apply. Flashing amber lights are a warning and do not demand free passage.
         You must also give free passage to trains, and to trams unless a sign tells the tram driver to give way.
         Some groups must not be cut through or obstructed, even if a gap opens:
         - a group of children with a leader
         - funeral and other processions
         - military and rescue service convoys
     source: 1998:1276 2 kap. 5 §; 1998:1276 2 kap. 6 §
+  - type: videoRef
+    film: basic-rules-group-of-children
+  - type: exerciseRef
+    exercise: basic-rules-who-goes-at-green
   - type: text
     heading: { sv: Tuta och ljussignal, en: Horn and headlight signals }
     body:
@@ -153,6 +193,10 @@ blocks:
         - If you drop or spill something on the road, remove it immediately. If you cannot, warn others until you have had the danger cleared.
         - If you knock a road sign over, restore it. If you cannot, promptly tell the police or the road authority, and warn others if needed.
         - Nobody may get on or off while the vehicle is moving.
+    image: scenes/basic-rules-dropped-box
+    caption:
+      sv: Föraren i A har tappat lådan och ansvarar för att den kommer bort.
+      en: The driver of A has dropped the box and is responsible for its removal.
     source: 1998:1276 2 kap. 9 §; 1998:1276 2 kap. 10 §; 1998:1276 3 kap. 3 §
   - type: text
     style: warning

@@ -6,7 +6,7 @@
     text: Du håller hastighetsgränsen och följer alla vägmärken. Vad kräver trafikens grundregel dessutom av dig?
     correct: Att jag är så försiktig som omständigheterna kräver
     wrong:
-      - Att jag håller samma fart som de andra fordonen på vägen
+      - Att jag håller samma fart som övrig trafik
       - Att jag släpper fram alla större fordon
       - Inget mer, så länge jag följer märkena
     explanation: Du ska visa den omsorg och varsamhet som behövs för att undvika olyckor just där och då. Att följa märkena räcker inte när det till exempel är halt, mörkt eller trångt.
@@ -14,10 +14,32 @@
     text: You keep to the speed limit and obey every sign. What else does the basic rule of the road require of you?
     correct: That I take as much care as the circumstances demand
     wrong:
-      - That I keep to the same speed as the other vehicles on the road
+      - That I keep to the same speed as other traffic
       - That I let all larger vehicles go first
       - Nothing more, as long as I obey the signs
     explanation: You must show the care and caution needed to avoid accidents there and then. Obeying the signs is not enough when it is slippery, dark or crowded, for example.
+
+- key: basic-rules-other-driver-fails-to-give-way
+  learningPoint: duties-not-rights
+  categories: [car, truck, motorcycle, moped]
+  image: scenes/basic-rules-driver-not-slowing
+  source: 1998:1276 2 kap. 1 §
+  sv:
+    text: Du kör fordon A. Fordon B har väjningsplikt men saktar inte in. Vad gör du?
+    correct: Bromsar och är beredd att stanna
+    wrong:
+      - Håller farten, eftersom ansvaret ligger på B
+      - Ökar farten för att hinna förbi före B
+      - Signalerar och fortsätter i samma fart
+    explanation: Du är skyldig att försöka undvika en olycka även när någon annan gör fel. En signal kan varna B, men den ersätter inte att du bromsar.
+  en:
+    text: You are driving vehicle A. Vehicle B has a duty to give way but is not slowing down. What do you do?
+    correct: Brake and get ready to stop
+    wrong:
+      - Keep my speed, because the responsibility lies with B
+      - Speed up to get past ahead of B
+      - Sound the horn and carry on at the same speed
+    explanation: You must try to avoid an accident even when someone else makes a mistake. The horn may warn B, but it is no substitute for braking.
 
 - key: basic-rules-rules-give-duties
   learningPoint: duties-not-rights
@@ -28,7 +50,7 @@
     correct: Föraren ska väja, men jag måste ändå vara uppmärksam
     wrong:
       - Jag har rätt att köra först, vad föraren än gör
-      - Jag är fri från ansvar om vi skulle krocka med varandra
+      - Jag är fri från ansvar om vi krockar
       - Jag måste köra först för att inte bryta mot regeln
     explanation: Trafikreglerna ger skyldigheter, inte rättigheter. Den andra förarens väjningsplikt tar inte bort din skyldighet att köra försiktigt.
   en:
@@ -36,7 +58,7 @@
     correct: The driver must give way, but I still have to stay alert
     wrong:
       - I am entitled to go first, whatever the driver does
-      - I am free of responsibility if we should collide with each other
+      - I am free of responsibility if we collide
       - I have to go first so as not to break the rule
     explanation: Traffic rules create duties, not rights. The other driver's duty to give way does not remove your duty to drive with care.
 
@@ -49,7 +71,7 @@
     correct: Barn, äldre, skolpatruller och personer med funktionsnedsättning
     wrong:
       - Övningsförare, nyblivna förare och förare av utländska fordon
-      - Taxiförare, bussförare och andra som har trafiken som arbetsplats
+      - Taxiförare, bussförare och andra yrkesförare
       - Motorcyklister, mopedförare och traktorförare
     explanation: Regeln pekar ut barn, äldre, skolpatruller och personer som märkbart har en funktionsnedsättning eller sjukdom som hindrar dem i trafiken. Du ska visa hänsyn mot de andra också, men de nämns inte särskilt.
   en:
@@ -57,9 +79,75 @@
     correct: Children, older people, school patrols and disabled people
     wrong:
       - Learners, newly qualified drivers and foreign drivers
-      - Taxi drivers, bus drivers and others who work on the road
+      - Taxi drivers, bus drivers and other professionals
       - Motorcyclists, moped riders and tractor drivers
     explanation: The rule names children, older people, school patrols and people with an evident disability or illness that hinders them in traffic. You must be considerate to the others too, but they are not singled out.
+
+- key: basic-rules-children-beside-road
+  learningPoint: special-consideration
+  categories: [car, truck, motorcycle, moped]
+  image: scenes/basic-rules-children-on-pavement
+  source: 1998:1276 2 kap. 1 §; 1998:1276 3 kap. 15 §
+  sv:
+    text: Du kör fordon A. Några barn leker på gångbanan längre fram. Hur visar du rätt hänsyn?
+    correct: Jag sänker farten så att jag snabbt kan stanna
+    wrong:
+      - Jag håller farten så länge barnen är kvar på gångbanan
+      - Jag tutar och passerar i samma fart
+      - Jag ökar farten så att jag snabbt kommer förbi dem
+    explanation: Barn kan springa ut utan att se sig för. Du ska hålla tillräckligt låg fart redan när de är bredvid vägen, inte först när de är ute på körbanan.
+  en:
+    text: You are driving vehicle A. Some children are playing on the pavement ahead. How do you show proper consideration?
+    correct: I slow down so that I can stop quickly
+    wrong:
+      - I keep my speed as long as the children stay on the pavement
+      - I hoot and pass at the same speed
+      - I speed up so that I get past them quickly
+    explanation: Children may run out without looking. You must keep your speed low enough while they are still beside the road, not just once they are on the carriageway.
+
+- key: basic-rules-slow-pedestrian-when-green
+  learningPoint: special-consideration
+  categories: [car, truck, motorcycle, moped]
+  image: scenes/basic-rules-pedestrian-still-crossing
+  source: 1998:1276 2 kap. 1 §; 1998:1276 3 kap. 60 §
+  sv:
+    text: Du kör fordon A och får grönt. En äldre person som gick ut vid grön gubbe är kvar på övergångsstället. Vad gör du?
+    correct: Står kvar tills personen har passerat
+    wrong:
+      - Rullar sakta fram så att personen skyndar sig
+      - Kör förbi framför personen
+      - Ger en kort signal för att visa att jag har grönt
+    explanation: Den som har gått ut på rätt sätt ska få gå klart, och äldre ska visas särskild hänsyn. Grönt ljus tar inte bort de skyldigheterna.
+  en:
+    text: You are driving vehicle A and the light turns green. An older person who stepped out on a green signal is still on the crossing. What do you do?
+    correct: Stay where I am until the person has passed
+    wrong:
+      - Roll slowly forwards so that the person hurries up
+      - Drive past in front of the person
+      - Give a short hoot to show that my light is green
+    explanation: Anyone who stepped out correctly must be allowed to finish crossing, and older people are owed special consideration. A green light does not remove those duties.
+
+- key: basic-rules-searching-for-address
+  learningPoint: no-obstruction
+  categories: [car, truck, motorcycle, moped]
+  image: scenes/basic-rules-queue-behind
+  source: 1998:1276 2 kap. 1 §; 1998:1276 3 kap. 16 §
+  sv:
+    text: Du kör fordon A mycket sakta och letar efter en adress. Det har bildats kö bakom dig. Vad bör du göra?
+    correct: Stanna på en lämplig plats och ta reda på vägen
+    wrong:
+      - Fortsätta sakta, eftersom det inte finns någon lägsta hastighet
+      - Fortsätta sakta med höger blinkers på
+      - Köra fortare och bromsa in vid varje hus
+    explanation: Du får inte hindra andra i onödan eller köra överdrivet sakta utan giltigt skäl. Det gäller fast ingen lägsta hastighet är skyltad, så släpp förbi kön och leta i lugn och ro.
+  en:
+    text: You are driving vehicle A very slowly, looking for an address. A queue has built up behind you. What should you do?
+    correct: Stop in a suitable place and work out the way
+    wrong:
+      - Carry on slowly, because there is no minimum speed limit
+      - Carry on slowly with my right indicator on
+      - Drive faster and brake at every house
+    explanation: You must not obstruct others needlessly or drive excessively slowly without good reason. That applies although no minimum speed is signed, so let the queue pass and search in peace.
 
 - key: basic-rules-valid-reason-to-go-slowly
   learningPoint: slow-driving-and-braking
@@ -81,6 +169,28 @@
       - I want time to take a look at the view
       - I am waiting for a friend to catch up
     explanation: Speed must suit the road surface and visibility, so driving slowly is right then. Teaching others a lesson or admiring the view is no valid reason to hold up traffic.
+
+- key: basic-rules-missed-turn-with-car-behind
+  learningPoint: slow-driving-and-braking
+  categories: [car, truck, motorcycle, moped]
+  image: scenes/basic-rules-late-turn
+  source: 1998:1276 3 kap. 16 §; 1998:1276 3 kap. 43 §
+  sv:
+    text: Du kör fordon A i god fart och ser i sista stund att du skulle ha svängt höger. B ligger tätt bakom. Vad gör du?
+    correct: Kör vidare och vänder på en lämplig plats
+    wrong:
+      - Bromsar hårt och svänger, eftersom B ansvarar för avståndet
+      - Svänger utan att bromsa
+      - Stannar efter korsningen och backar tillbaka
+    explanation: Du får inte bromsa plötsligt utan giltigt skäl, och en missad sväng är inget sådant skäl. Att B ska hålla avstånd ger dig inte rätt att skapa fara.
+  en:
+    text: You are driving vehicle A at a fair speed and realise at the last moment that you should turn right. B is close behind. What do you do?
+    correct: Drive on and turn round in a suitable place
+    wrong:
+      - Brake hard and turn, because B is responsible for the distance
+      - Turn without braking
+      - Stop beyond the junction and reverse back to it
+    explanation: You must not brake suddenly without good reason, and a missed turning is not one. B's duty to keep a distance does not entitle you to create danger.
 
 - key: basic-rules-when-sudden-braking-is-allowed
   learningPoint: slow-driving-and-braking
@@ -123,6 +233,28 @@
       - Yes, unless a sign prohibits motor traffic
       - Yes, if one of them lives in the area
     explanation: You must be considerate to people who live by the road. The ban on needless and disturbing driving near homes applies round the clock and needs no sign.
+
+- key: basic-rules-puddle-by-pedestrians
+  learningPoint: people-by-the-road
+  categories: [car, truck, motorcycle, moped]
+  image: scenes/basic-rules-puddle
+  source: 1998:1276 2 kap. 1 §; 1998:1276 3 kap. 15 §
+  sv:
+    text: Du kör fordon A mot en stor, smutsig vattenpöl. Det står människor på gångbanan intill. Vad gäller?
+    correct: Jag ska köra så sakta att de inte blir nedstänkta
+    wrong:
+      - Jag ska signalera så att de hinner flytta sig från kanten
+      - Jag får hålla farten, eftersom de inte står på körbanan
+      - Jag får hålla farten om den är laglig
+    explanation: Du ska visa hänsyn mot dem som uppehåller sig vid vägen och hålla tillräckligt låg fart när andra kan få smutsstänk på sig. Det är du som ska anpassa dig, inte de.
+  en:
+    text: You are driving vehicle A towards a large, muddy puddle. People are standing on the pavement next to it. What applies?
+    correct: I must drive slowly enough not to splash them
+    wrong:
+      - I must sound the horn so that they can step back from the kerb
+      - I may keep my speed, because they are not on the carriageway
+      - I may keep my speed if it is legal
+    explanation: You must be considerate to people by the road and keep your speed low enough when others could be splashed. It is you who must adapt, not them.
 
 - key: basic-rules-who-is-road-user
   learningPoint: road-user
@@ -199,7 +331,7 @@
     wrong:
       - Reglerna för gående, så de håller till vänster
       - Reglerna för terräng, så de väljer sida själva
-      - Inga trafikregler alls
+      - Reglerna för cyklister, så de tar cykelbanan
     explanation: Reglerna för fordon gäller i tillämpliga delar även den som rider. Räkna därför med att hinna i kapp ryttare på din egen sida av vägen.
   en:
     text: After this sign you may meet horse riders on the road. Which rules do they follow?
@@ -207,7 +339,7 @@
     wrong:
       - The rules for pedestrians, so they keep to the left
       - The rules for off-road travel, so they choose their side
-      - No traffic rules at all
+      - The rules for cyclists, so they use the cycle path
     explanation: The rules for vehicles also apply, where relevant, to horse riders. So expect to catch up with riders on your own side of the road.
 
 - key: basic-rules-electric-scooter-is-bicycle
@@ -231,6 +363,28 @@
       - A walking aid
     explanation: Such a scooter is a bicycle and therefore a vehicle. It is not a toy vehicle, so the same give-way rules apply as for other bicycles.
 
+- key: basic-rules-parts-of-the-road
+  learningPoint: road
+  categories: [car, truck, motorcycle, moped]
+  image: diagrams/basic-rules-street-parts
+  source: 2001:651 2 §
+  sv:
+    text: Bilden visar en gångbana (1), en cykelbana (2) och en körbana (3). Vilka delar hör till vägen?
+    correct: Del 1, 2 och 3
+    wrong:
+      - Del 2 och 3, men inte 1
+      - Del 1 och 3, men inte 2
+      - Del 3
+    explanation: Vägen är mer än körbanan. Även cykelbanan och en gångbana intill räknas till vägen, så trafikreglerna för väg gäller där också.
+  en:
+    text: The picture shows a pavement (1), a cycle path (2) and a carriageway (3). Which parts belong to the road?
+    correct: Parts 1, 2 and 3
+    wrong:
+      - Parts 2 and 3, but not 1
+      - Parts 1 and 3, but not 2
+      - Part 3
+    explanation: The road is more than the carriageway. The cycle path and a pavement alongside are part of the road too, so the rules of the road apply there as well.
+
 - key: basic-rules-rules-in-car-park
   learningPoint: road
   categories: [car, truck, motorcycle, moped]
@@ -253,6 +407,116 @@
       - No, just the parking rules apply there
     explanation: A place in general use by motor vehicles is a road, even if it is a square or a car park. Who owns the land makes no difference.
 
+- key: basic-rules-which-is-carriageway
+  learningPoint: carriageway
+  categories: [car, truck, motorcycle, moped]
+  image: diagrams/basic-rules-road-parts
+  source: 2001:651 2 §
+  sv:
+    text: Vilken siffra visar körbanan?
+    correct: "3"
+    wrong:
+      - "1"
+      - "2"
+      - "4"
+    explanation: Körbanan (3) är delen mellan kantlinjerna och består här av två körfält. Vägrenarna hör till vägen (4) men inte till körbanan.
+  en:
+    text: Which number shows the carriageway?
+    correct: "3"
+    wrong:
+      - "1"
+      - "2"
+      - "4"
+    explanation: The carriageway (3) is the part between the edge lines and here consists of two lanes. The hard shoulders belong to the road (4) but not to the carriageway.
+
+- key: basic-rules-name-of-outer-strip
+  learningPoint: hard-shoulder
+  categories: [car, truck, motorcycle, moped]
+  image: scenes/basic-rules-cyclist-on-shoulder
+  source: 2001:651 2 §
+  sv:
+    text: Vad kallas den del av vägen där cyklisten B befinner sig?
+    correct: Vägren
+    wrong:
+      - Cykelfält
+      - Cykelbana
+      - Yttre körfält
+    explanation: Delen utanför kantlinjen är vägrenen. Ett cykelfält är däremot ett körfält på körbanan som har markerats särskilt för cyklister.
+  en:
+    text: What is the part of the road where cyclist B is riding called?
+    correct: Hard shoulder
+    wrong:
+      - Cycle lane
+      - Cycle path
+      - Outer traffic lane
+    explanation: The part outside the edge line is the hard shoulder. A cycle lane, by contrast, is a lane on the carriageway that is specially marked for cyclists.
+
+- key: basic-rules-lanes-without-markings
+  learningPoint: lane
+  categories: [car, truck, motorcycle, moped]
+  image: scenes/basic-rules-unmarked-road
+  source: 2001:651 2 §
+  sv:
+    text: Vägen saknar linjer och är precis så bred att två bilar kan mötas. Hur många körfält har den?
+    correct: Två, eftersom två rader bilar får plats
+    wrong:
+      - Inga, eftersom körfält måste vara markerade
+      - Ett, eftersom mittlinje saknas
+      - Fyra, eftersom fyra motorcyklar får plats
+    explanation: Ett körfält behöver inte vara målat. Utan markering är det ett fält som är brett nog för en rad fyrhjuliga fordon, och här ryms två sådana.
+  en:
+    text: The road has no lines and is just wide enough for two cars to meet. How many lanes does it have?
+    correct: Two, because two lines of cars fit
+    wrong:
+      - None, because lanes have to be marked
+      - One, because there is no centre line
+      - Four, because four motorcycles fit
+    explanation: A lane does not have to be painted. Without markings it is a strip wide enough for one line of four-wheeled vehicles, and two of those fit here.
+
+- key: basic-rules-count-carriageways-and-lanes
+  learningPoint: lane
+  categories: [car, truck, motorcycle, moped]
+  image: scenes/basic-rules-four-lanes
+  source: 2001:651 2 §
+  sv:
+    text: Hur många körbanor och körfält har gatan på bilden?
+    correct: En körbana och fyra körfält
+    wrong:
+      - Två körbanor och fyra körfält
+      - En körbana och två körfält
+      - Fyra körbanor och två körfält
+    explanation: Hela ytan mellan trottoarkanterna är en enda körbana, med två körfält åt varje håll. En målad mittlinje delar inte vägen i två körbanor; det gör först till exempel en mittremsa.
+  en:
+    text: How many carriageways and lanes does the street in the picture have?
+    correct: One carriageway and four lanes
+    wrong:
+      - Two carriageways and four lanes
+      - One carriageway and two lanes
+      - Four carriageways and two lanes
+    explanation: The whole area between the kerbs is a single carriageway, with two lanes in each direction. A painted centre line does not split a road into two carriageways; that takes something like a central reservation.
+
+- key: basic-rules-pavement-to-pass-queue
+  learningPoint: reserved-paths
+  categories: [car, truck, motorcycle, moped]
+  image: scenes/basic-rules-blocked-by-turning-car
+  source: 1998:1276 3 kap. 6 §
+  sv:
+    text: Du kör fordon A. B väntar på att få svänga vänster. Får du köra upp på gångbanan för att komma förbi?
+    correct: Nej, jag får korsa en gångbana men inte köra längs den
+    wrong:
+      - Ja, om jag kör i gångfart
+      - Ja, om det inte finns några gående där
+      - Ja, om det annars bildas kö bakom mig
+    explanation: Fordon ska köras på körbanan. En bana som är avsedd för andra får du korsa, till exempel vid en infart, men inte använda som omväg ens när den är tom.
+  en:
+    text: You are driving vehicle A. B is waiting to turn left. May you drive on the pavement to get past?
+    correct: No, I may cross a pavement but not drive along it
+    wrong:
+      - Yes, if I drive at walking speed
+      - Yes, if there are no pedestrians on it
+      - Yes, if a queue would otherwise form
+    explanation: Vehicles must be driven on the carriageway. You may cross a path meant for others, at a driveway for example, but not use it as a way round even when it is empty.
+
 - key: basic-rules-order-of-instructions
   learningPoint: precedence-order
   categories: [car, truck, motorcycle, moped]
@@ -274,27 +538,27 @@
       - Traffic rule, police, traffic light, road sign
     explanation: A police officer's signal overrides everything else. A steady traffic light overrides stop and give-way signs, and the signs override general rules such as the right-hand rule.
 
-- key: basic-rules-police-directs-past-no-entry
+- key: basic-rules-police-waves-at-red
   learningPoint: police-first
   categories: [car, truck, motorcycle, moped]
-  image: signs/C1
+  image: scenes/basic-rules-police-at-red
   source: 1998:1276 2 kap. 3 §
   sv:
-    text: Efter en olycka visar en polis att du ska köra in på en gata med det här märket. Vad gäller?
-    correct: Jag kör in, eftersom polisens tecken går före märket
+    text: Du kör fordon A. Signalen visar rött, men en polis i korsningen vinkar fram dig. Vad gör du?
+    correct: Kör fram försiktigt
     wrong:
-      - Jag stannar, eftersom ett förbudsmärke går före polisens tecken
-      - Jag kör in först när polisen har täckt över märket
-      - Jag väljer själv vilken anvisning jag följer
-    explanation: Du ska lyda polisens anvisning även när den strider mot ett vägmärke. Märket behöver inte täckas över, men kör försiktigt eftersom andra kan bli överraskade.
+      - Väntar tills signalen visar grönt
+      - Väntar tills polisen har släckt signalen
+      - Kör fram om jag ska höger, annars väntar jag
+    explanation: En polis anvisning gäller före trafiksignaler, vägmärken och regler. Står du kvar och väntar på grönt följer du inte anvisningen.
   en:
-    text: After an accident, a police officer directs you into a street with this sign. What applies?
-    correct: I drive in, because the officer's signal overrides the sign
+    text: You are driving vehicle A. The light is red, but a police officer in the junction waves you on. What do you do?
+    correct: Drive on with care
     wrong:
-      - I stop, because a prohibitory sign overrides the officer's signal
-      - I drive in once the officer has covered the sign
-      - I choose for myself which instruction to follow
-    explanation: You must obey the officer even when the instruction conflicts with a sign. The sign need not be covered, but drive carefully since others may be surprised.
+      - Wait until the light turns green
+      - Wait until the officer has switched the light off
+      - Drive on if I am turning right, otherwise wait
+    explanation: A police officer's instruction overrides traffic lights, signs and rules. If you stay and wait for green, you are not following the instruction.
 
 - key: basic-rules-escort-officer-stops-traffic
   learningPoint: other-officials
@@ -317,6 +581,50 @@
       - The signal is advice, not an order
     explanation: Instructions from a road transport escort officer or a vehicle inspector carry the same force as those of the police. So they override the traffic light.
 
+- key: basic-rules-green-light-and-stop-sign
+  learningPoint: signal-over-sign
+  categories: [car, truck, motorcycle, moped]
+  image: scenes/basic-rules-green-and-stop
+  source: 1998:1276 2 kap. 2 §
+  sv:
+    text: Du kör fordon A och ska rakt fram. Signalen visar grönt och korsningen är fri. Måste du stanna?
+    correct: Nej, den gröna signalen gäller före stoppmärket
+    wrong:
+      - Ja, stoppmärket gäller oavsett vad signalen visar
+      - Ja, om jag är först i kön
+      - Ja, om ett fordon väntar på den korsande vägen
+    explanation: En signal med fast sken gäller före märken om stopplikt och väjningsplikt. Märket sitter där för de tillfällen då signalen är släckt eller blinkar gult.
+  en:
+    text: You are driving vehicle A and going straight on. The light is green and the junction is clear. Do you have to stop?
+    correct: No, the green light overrides the stop sign
+    wrong:
+      - Yes, the stop sign applies whatever the light shows
+      - Yes, if I am first in the queue
+      - Yes, if a vehicle is waiting on the crossing road
+    explanation: A steady light overrides stop and give-way signs. The sign is there for the times when the lights are off or flashing amber.
+
+- key: basic-rules-dark-signal-and-give-way
+  learningPoint: signal-out-of-order
+  categories: [car, truck, motorcycle, moped]
+  image: scenes/basic-rules-dark-signal
+  source: 1998:1276 2 kap. 2 §; 2007:90 2 kap. 6 §
+  sv:
+    text: Du kör fordon A. Trafiksignalerna är släckta. Vad gäller mot fordon B?
+    correct: Jag väjer, eftersom vägmärket gäller nu
+    wrong:
+      - B väjer, eftersom högerregeln gäller vid släckt signal
+      - Den som kom först kör först
+      - Båda ska stanna och sedan komma överens
+    explanation: När signalen är släckt gäller vägmärkena, och du har märket Väjningsplikt. Högerregeln tar över först om det också saknas märken.
+  en:
+    text: You are driving vehicle A. The traffic lights are off. What applies towards vehicle B?
+    correct: I give way, because the road sign now applies
+    wrong:
+      - B gives way, because the right-hand rule applies when lights are off
+      - Whoever arrived first goes first
+      - We must both stop and then agree who goes
+    explanation: When the lights are off the signs apply, and you face a Give way sign. The right-hand rule takes over only if there are no signs either.
+
 - key: basic-rules-flashing-amber-and-stop-sign
   learningPoint: signal-out-of-order
   categories: [car, truck, motorcycle, moped]
@@ -338,6 +646,28 @@
       - Wait until the light turns green
       - Slow down and follow the right-hand rule
     explanation: It is a steady light that overrides a stop sign. Flashing amber means that the lights are out of order and you must take special care, so the duty to stop applies.
+
+- key: basic-rules-red-light-on-priority-road
+  learningPoint: signal-over-sign
+  categories: [car, truck, motorcycle, moped]
+  image: scenes/basic-rules-red-on-priority-road
+  source: 1998:1276 2 kap. 2 §; 2007:90 3 kap. 6 §
+  sv:
+    text: Du kör fordon A på en huvudled. Signalen visar rött och ingen annan syns till. Vad gäller?
+    correct: Jag stannar och väntar på grönt
+    wrong:
+      - Jag stannar och kör sedan om det är fritt
+      - Jag får köra, eftersom jag är på huvudled
+      - Jag får svänga höger men inte köra rakt fram
+    explanation: Du ska följa trafiksignalen också på en huvudled och också när vägen är tom. Rött betyder stopp tills signalen slår om, även för den som ska svänga höger.
+  en:
+    text: You are driving vehicle A on a priority road. The light is red and nobody else is in sight. What applies?
+    correct: I stop and wait for green
+    wrong:
+      - I stop and then go if the way is clear
+      - I may go, because I am on a priority road
+      - I may turn right but not go straight on
+    explanation: You must obey the lights on a priority road too, and even when the road is empty. Red means stop until the light changes, including for drivers turning right.
 
 - key: basic-rules-sign-overrides-general-rule
   learningPoint: sign-over-rule
@@ -383,6 +713,28 @@
       - I stop briefly and then go if it is clear
     explanation: You must obey a guard's signals, just like signs and traffic lights. The guard may know that a machine or oncoming traffic is on its way.
 
+- key: basic-rules-ambulance-when-green
+  learningPoint: free-passage
+  categories: [car, truck, motorcycle, moped]
+  image: scenes/basic-rules-ambulance-at-green
+  source: 1998:1276 2 kap. 5 §
+  sv:
+    text: Du kör fordon A och har grönt. Från vänster kommer ett utryckningsfordon med blåljus och siren. Vad gör du?
+    correct: Lämnar fri väg och stannar om det behövs
+    wrong:
+      - Kör, eftersom utryckningsfordonet har rött ljus
+      - Kör, eftersom jag kommer från höger
+      - Kör in i korsningen och stannar där
+    explanation: Du ska lämna fri väg för ett utryckningsfordon som larmar, även när du har grönt. Stanna före korsningen så att du inte står i vägen.
+  en:
+    text: You are driving vehicle A and have a green light. An emergency vehicle with blue lights and siren is coming from the left. What do you do?
+    correct: Give free passage and stop if necessary
+    wrong:
+      - Go, because the emergency vehicle has a red light
+      - Go, because I come from the right
+      - Drive into the junction and stop there
+    explanation: You must give free passage to an emergency vehicle that is using its warning devices, even when your light is green. Stop before the junction so that you are not in the way.
+
 - key: basic-rules-police-car-without-alarm
   learningPoint: free-passage
   categories: [car, truck, motorcycle, moped]
@@ -424,6 +776,50 @@
       - A taxi sounding its horn
       - A security van with its hazard lights on
     explanation: Free passage is owed to emergency vehicles using blue lights or a siren. Amber lights and hazard lights warn you but do not demand free passage.
+
+- key: basic-rules-gap-in-group-of-children
+  learningPoint: processions
+  categories: [car, truck, motorcycle, moped]
+  image: scenes/basic-rules-group-of-children
+  source: 1998:1276 2 kap. 6 §
+  sv:
+    text: Du kör fordon A. En grupp barn med ledare går över gatan, och det blir en lucka mitt i gruppen. Vad gör du?
+    correct: Väntar tills hela gruppen har gått över
+    wrong:
+      - Kör genom luckan i gångfart
+      - Kör, eftersom de inte går på ett övergångsställe
+      - Signalerar så att de sista barnen väntar på mig
+    explanation: Du får inte bryta eller hindra en grupp barn som har en ledare med sig, vare sig det finns övergångsställe eller inte. Barn som kommit efter springer ofta för att hinna i kapp.
+  en:
+    text: You are driving vehicle A. A group of children with a leader is crossing the street, and a gap opens in the middle of the group. What do you do?
+    correct: Wait until the whole group has crossed
+    wrong:
+      - Drive through the gap at walking speed
+      - Drive on, because they are not on a pedestrian crossing
+      - Hoot so that the last children wait
+    explanation: You must not cut through or obstruct a group of children with a leader, whether or not there is a crossing. Children who have fallen behind often run to catch up.
+
+- key: basic-rules-military-convoy
+  learningPoint: processions
+  categories: [car, truck, motorcycle, moped]
+  image: scenes/basic-rules-convoy
+  source: 1998:1276 2 kap. 6 §
+  sv:
+    text: Du kör fordon A. En militärkolonn från vänster håller på att passera korsningen. Vad gäller?
+    correct: Jag väntar tills hela kolonnen har passerat
+    wrong:
+      - Jag kör emellan, eftersom kolonnen ska följa högerregeln
+      - Jag släpper fram ett fordon och kör sedan
+      - Jag signalerar så att kolonnen öppnar en lucka
+    explanation: En militärkolonn får inte brytas eller hindras. Det gäller även om du kommer från höger.
+  en:
+    text: You are driving vehicle A. A military convoy from the left is passing through the junction. What applies?
+    correct: I wait until the whole convoy has passed
+    wrong:
+      - I drive between them, because the convoy must follow the right-hand rule
+      - I let one vehicle pass and then go
+      - I sound the horn so that the convoy opens a gap
+    explanation: A military convoy must not be cut through or obstructed. That applies even if you come from the right.
 
 - key: basic-rules-which-group-not-to-break
   learningPoint: processions
@@ -468,6 +864,28 @@
       - Leave a note with my phone number on the post
     explanation: If you cannot restore the sign, you must promptly inform the police or whoever maintains it, and do what the traffic requires. An insurance claim does not help the next driver, who cannot see the duty to give way.
 
+- key: basic-rules-dropped-object
+  learningPoint: objects-on-road
+  categories: [car, truck, motorcycle, moped]
+  image: scenes/basic-rules-dropped-box
+  source: 1998:1276 2 kap. 10 §
+  sv:
+    text: Du kör fordon A och tappar en låda på körbanan. Vem ska se till att den kommer bort?
+    correct: Jag, och det ska ske omedelbart
+    wrong:
+      - Jag, senast inom ett dygn
+      - Väghållaren, vid nästa kontroll av vägen
+      - Polisen, när någon har anmält hindret
+    explanation: Den som har orsakat ett hinder på vägen ska ta bort det omedelbart. Ansvaret går inte över till väghållaren för att du kör vidare.
+  en:
+    text: You are driving vehicle A and drop a box on the carriageway. Who must see that it is removed?
+    correct: I must, and straight away
+    wrong:
+      - I must, within 24 hours
+      - The road authority, at its next inspection
+      - The police, once someone has reported it
+    explanation: Whoever causes an obstruction on the road must remove it immediately. The responsibility does not pass to the road authority because you drive on.
+
 - key: basic-rules-oil-spill
   learningPoint: objects-on-road
   categories: [car, truck, motorcycle, moped]
@@ -489,6 +907,28 @@
       - Nothing, because the leak was not deliberate
     explanation: If the danger cannot be removed at once, you must mark it or warn others in some way until you have had it cleared. The duty applies even when it was an accident.
 
+- key: basic-rules-horn-for-reversing-car
+  learningPoint: warning-signals
+  categories: [car, truck, motorcycle, moped]
+  image: scenes/basic-rules-car-reversing-at-you
+  source: 1998:1276 3 kap. 64 §
+  sv:
+    text: Du står stilla med fordon A. B börjar backa mot dig och verkar inte ha sett dig. Vad ska du göra?
+    correct: Ge ljudsignal direkt
+    wrong:
+      - Vänta, eftersom ljudsignal är förbjuden i tättbebyggt område
+      - Slå på blinkers för att synas bättre
+      - Avvakta, eftersom B har hela ansvaret
+    explanation: När det behövs för att avvärja fara ska du väcka andras uppmärksamhet med ljud eller ljus. Det gäller också i tättbebyggt område.
+  en:
+    text: You are stationary in vehicle A. B starts reversing towards you and does not seem to have seen you. What should you do?
+    correct: Sound the horn at once
+    wrong:
+      - Wait, because the horn is prohibited in built-up areas
+      - Switch on an indicator to be seen better
+      - Wait and see, because B is fully responsible
+    explanation: When it is needed to avert danger, you must attract other people's attention with sound or light. That applies in built-up areas too.
+
 - key: basic-rules-proper-use-of-horn
   learningPoint: warning-signals
   categories: [car, truck, motorcycle, moped]
@@ -497,7 +937,7 @@
     text: I vilken situation är det rätt att tuta?
     correct: En gående är på väg ut i gatan utan att se mig
     wrong:
-      - En förare har nyss trängt sig före mig i en lång kö
+      - En förare har nyss trängt sig före mig i kön
       - Jag är framme hos en vän som jag ska hämta
       - Jag vill tacka en förare som släppte fram mig
     explanation: Ljudsignalen är till för att förebygga eller avvärja fara. När faran redan är över, eller när du vill hälsa eller tacka, stör den i onödan.
@@ -505,7 +945,7 @@
     text: In which situation is it right to sound the horn?
     correct: A pedestrian is stepping into the street without seeing me
     wrong:
-      - A driver has just pushed in ahead of me in a long traffic queue
+      - A driver has just pushed in ahead of me in the queue
       - I have arrived to pick up a friend
       - I want to thank a driver who let me through
     explanation: The horn is for preventing or averting danger. When the danger is already over, or you want to greet or thank someone, it is a needless disturbance.
@@ -530,6 +970,28 @@
       - Until I have passed the road user
       - As long as I like in the daytime
     explanation: A signal must not last longer than necessary. There is no limit in seconds; you stop once the other person has noticed the danger.
+
+- key: basic-rules-flashed-headlights
+  learningPoint: warning-signals
+  categories: [car, truck, motorcycle, moped]
+  image: scenes/basic-rules-oncoming-flash
+  source: 1998:1276 3 kap. 64 §; 1998:1276 3 kap. 24 §
+  sv:
+    text: Du kör fordon A och väntar på att svänga vänster. Mötande B blinkar med helljuset. Hur ska du tolka det?
+    correct: B vill ha min uppmärksamhet, och jag ska fortfarande väja
+    wrong:
+      - B har tagit över väjningsplikten
+      - B visar att det är fritt åt alla håll
+      - B kräver att jag svänger genast
+    explanation: En ljussignal är ett sätt att väcka uppmärksamhet och ändrar inga väjningsregler. Den kan lika gärna vara en varning som en vänlig gest, så sväng först när du själv ser att det går.
+  en:
+    text: You are driving vehicle A and waiting to turn left. Oncoming B flashes the main beam. How should you interpret that?
+    correct: B wants my attention, and I must still give way
+    wrong:
+      - B has taken over the duty to give way
+      - B is showing that the whole junction is clear
+      - B is demanding that I turn at once
+    explanation: Flashing the lights is a way to attract attention and changes no give-way rules. It may just as well be a warning as a friendly gesture, so turn only when you can see for yourself that it is safe.
 
 - key: basic-rules-towing-a-sledge
   learningPoint: riding-and-towing

@@ -45,6 +45,10 @@ blocks:
         - Show clearly that you will give way, by slowing down or stopping in good time.
         - Go only when you cause neither danger nor obstruction. If someone has to brake for you, you went too early.
         Judge the others' position, distance and speed. Look ahead and to both sides, even when the others must give way. The less you can see, the slower you need to go.
+    image: scenes/junctions-hidden-right
+    caption:
+      sv: Häcken skymmer sikten. A måste kunna stanna för ett fordon som ännu inte syns.
+      en: The hedge blocks the view. A must be able to stop for a vehicle that cannot be seen yet.
     source: 1998:1276 3 kap. 5 §; 1998:1276 3 kap. 15 §
   - type: text
     style: warning
@@ -54,6 +58,8 @@ blocks:
       en: |
         Do not blindly trust an indicator or a wave. The duty to give way is still yours. A large vehicle can hide a smaller one, and a motorcycle is often closer than it looks.
     source: 1998:1276 3 kap. 5 §; traffic psychology
+  - type: exerciseRef
+    exercise: junctions-hidden-motorcycle
   - type: text
     heading: { sv: Högerregeln, en: The right-hand rule }
     body:
@@ -72,8 +78,12 @@ blocks:
     image: signs/A28
     caption:
       sv: Varning för vägkorsning. Här gäller högerregeln, men de flesta sådana korsningar saknar märke.
-      en: Junction warning. The right-hand rule applies here, but most such junctions have no sign.
+      en: Junction ahead. The right-hand rule applies here, but most such junctions have no sign.
     source: 1998:1276 3 kap. 18 §; 2007:90 2 kap. 5 §
+  - type: videoRef
+    film: junctions-right-hand-rule
+  - type: exerciseRef
+    exercise: junctions-order-right-hand
   - type: text
     body:
       sv: |
@@ -81,6 +91,10 @@ blocks:
       en: |
         Towards oncoming traffic, the turning rule applies: when turning left you must not obstruct anyone coming towards you. That holds also when you are both on a priority road or both face Give way signs.
     source: 1998:1276 3 kap. 24 §
+  - type: videoRef
+    film: junctions-three-vehicles
+  - type: exerciseRef
+    exercise: junctions-order-t-junction
   - type: text
     heading: { sv: Märket Väjningsplikt, en: The Give way sign }
     body:
@@ -97,6 +111,10 @@ blocks:
       sv: Väjningsplikt. Formen går att känna igen även bakifrån.
       en: Give way. The shape can be recognised even from behind.
     source: 2007:90 2 kap. 6 §; 2007:90 4 kap. 8 §; 2007:90 4 kap. 9 §
+  - type: videoRef
+    film: junctions-giving-way
+  - type: exerciseRef
+    exercise: junctions-overtaker-from-right
   - type: text
     heading: { sv: Stopplikt, en: The duty to stop }
     body:
@@ -109,8 +127,28 @@ blocks:
         No rule says how many seconds you must wait. After stopping, give way in both directions. Ignoring a stop sign can cost you your licence.
         The plate Flervägsstopp means that every approach must stop, and Flervägsväjning that every approach must give way. There you need to cooperate over who goes first.
     image: signs/B2
-    caption: { sv: Stopplikt. Hjulen ska stå helt stilla., en: Stop. The wheels must be completely still. }
+    caption: { sv: Stopplikt. Hjulen ska stå helt stilla., en: Stop and give way. The wheels must be completely still. }
     source: 1998:1276 3 kap. 19 §; 2007:90 2 kap. 6 §; 1998:488 5 kap. 3 §
+  - type: imageSeries
+    key: junctions-stop-with-poor-view
+    title: { sv: Stopplikt när sikten är skymd, en: A stop sign with a blocked view }
+    steps:
+      - image: scenes/junctions-stop-steps
+        caption: { sv: Du ser stoppmärket. Titta i spegeln och bromsa mjukt., en: You see the stop sign. Check the mirror and brake gently. }
+      - image: scenes/junctions-stop-steps@4
+        caption:
+          sv: Stanna helt vid linjen, även om du ser dåligt därifrån.
+          en: Stop completely at the line, even if the view from there is poor.
+      - image: scenes/junctions-stop-steps@8
+        caption:
+          sv: Kryp fram tills du ser åt båda hållen. Stanna igen om någon kommer.
+          en: Creep forward until you can see both ways. Stop again if anyone is coming.
+      - image: scenes/junctions-stop-steps@13
+        caption: { sv: Kör när du inte hindrar någon., en: Go when you will obstruct nobody. }
+  - type: videoRef
+    film: junctions-everyone-stops
+  - type: exerciseRef
+    exercise: junctions-stop-in-order
   - type: text
     heading: { sv: Huvudled, en: Priority roads }
     body:
@@ -123,15 +161,30 @@ blocks:
     image: signs/B4
     caption: { sv: Huvudled., en: Priority road. }
     source: 1998:1276 3 kap. 21 §; 2007:90 2 kap. 6 §
+  - type: exerciseRef
+    exercise: junctions-order-priority-road
   - type: text
     body:
       sv: |
         Ibland svänger huvudleden i en korsning. Då visar en tilläggstavla den med ett brett streck, och förare på vägarna med smala streck ska väja. Ge tecken när du svänger, även om du följer huvudleden.
-        Samma slags streck finns på ett varningsmärke. Det visar att sidovägarna har väjningsplikt eller stopplikt i nästa korsning, men gör inte din väg till huvudled.
       en: |
         Sometimes a priority road turns at a junction. An additional plate then shows it as a broad line, and drivers on the roads with thin lines must give way. Signal when you turn, even when following the priority road.
+    image: signposts/junctions-priority-road-turns
+    caption: { sv: Huvudleden svänger vänster i korsningen., en: The priority road turns left at the junction. }
+    source: 2007:90 2 kap. 30 §; 1998:1276 3 kap. 65 §
+  - type: videoRef
+    film: junctions-priority-road-turns
+  - type: text
+    body:
+      sv: |
+        Samma slags streck finns på ett varningsmärke. Det visar att sidovägarna har väjningsplikt eller stopplikt i nästa korsning, men gör inte din väg till huvudled.
+      en: |
         Similar lines appear on a warning sign. It shows that the side roads must give way or stop at the next junction, but does not make your road a priority road.
-    source: 2007:90 2 kap. 5 §; 2007:90 2 kap. 30 §; 1998:1276 3 kap. 65 §
+    image: signs/A29
+    caption: { sv: Förare på de anslutande vägarna ska väja för dig., en: Drivers on the joining roads must give way to you. }
+    source: 2007:90 2 kap. 5 §
+  - type: exerciseRef
+    exercise: junctions-match-signs
   - type: text
     heading: { sv: Utfartsregeln, en: The exit rule }
     body:
@@ -158,6 +211,10 @@ blocks:
       en: |
         Look at the pavement. If it continues unbroken across the street, the exit rule applies. An ordinary pedestrian crossing does not make the street an exit.
     source: 1998:1276 3 kap. 21 §
+  - type: videoRef
+    film: junctions-exit-rule
+  - type: exerciseRef
+    exercise: junctions-order-exit
   - type: text
     heading: { sv: Blockera inte korsningen, en: Do not block the junction }
     body:
@@ -166,6 +223,30 @@ blocks:
       en: |
         The blocking rule says that you must not end up standing in the way of crossing traffic. In a queue, wait before the junction until there is room on the far side. That applies on a priority road and at a green light too.
     source: 1998:1276 3 kap. 20 §
+  - type: videoRef
+    film: junctions-keeping-clear
+  - type: text
+    heading: { sv: Så tänker du i varje korsning, en: How to think at every junction }
+    body:
+      sv: |
+        Ställ samma frågor varje gång, både på provet och på vägen:
+        - Styr en polis eller en trafiksignal?
+        - Visar märken eller linjer vem som ska väja?
+        - Kommer någon från en utfart?
+        - Om inget av det gäller: vem har någon till höger?
+        - Svänger någon över den mötandes väg?
+        Vänd på bilden i tanken, så att du ser korsningen från varje förares plats. Då blandar du inte ihop höger och vänster.
+      en: |
+        Ask the same questions every time, in the test and on the road:
+        - Is a police officer or a traffic light in control?
+        - Do signs or lines show who gives way?
+        - Is anyone coming from an exit?
+        - If none of that applies: who has someone on the right?
+        - Is anyone turning across oncoming traffic?
+        Turn the picture round in your mind to see the junction from each driver's seat. Then you will not mix up right and left.
+    source: 1998:1276 2 kap. 2 §; 1998:1276 2 kap. 3 §; 1998:1276 3 kap. 18 §; 1998:1276 3 kap. 21 §; 1998:1276 3 kap. 24 §
+  - type: exerciseRef
+    exercise: junctions-match-rules
   - type: gameRef
     game: priority
   - type: text
