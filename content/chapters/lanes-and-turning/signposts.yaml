@@ -1,0 +1,2 @@
+- key: lanes-bus-lane-hours
+  items: [D10, { text: 7-9 }]

@@ -1,0 +1,2 @@
+- key: roundabouts-entry
+  items: [B1, D3]
