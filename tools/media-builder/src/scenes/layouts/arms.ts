@@ -196,7 +196,7 @@ export function createRoadsideRoute(
   return {
     line: new Polyline([-ARM_LENGTH, 0].map((x) => frame.mapPose({ x, y }))),
     spots: {
-      line: ARM_LENGTH + Math.min(lineX - 0.5, mouthX - 4),
+      line: ARM_LENGTH + Math.min(lineX - 0.5, crossing ? crossing.span[0] - 2.2 : mouthX - 4),
       crossing: crossing && ARM_LENGTH + crossing.span[0],
     },
     defaultStart: 'line',

@@ -4,7 +4,7 @@ import { drawRect } from '../../drawing/shapes';
 import { sampleRange } from '../../geometry/vector';
 import type { Palette } from '../palette';
 import type { RoadSpec } from '../schema/layout';
-import type { CrossSection, RoadHalf } from './cross-section';
+import { CYCLE_PATH_WIDTH, type CrossSection, type RoadHalf } from './cross-section';
 import { drawCrossing, drawStopLine, type Crossing } from './crossings';
 import {
   drawCyclePaths,
@@ -109,6 +109,12 @@ export function drawRoad(road: Road, palette: Palette): string {
     ),
     spec.ramp ? drawRampBase(section, spec.ramp, palette) : '',
     drawCyclePaths(stretch, palette),
+    crossing?.cycleX === undefined
+      ? ''
+      : frame.drawLineAcross(crossing.cycleX, FULL_SPAN, {
+          color: palette.cyclePath,
+          width: CYCLE_PATH_WIDTH,
+        }),
     frame.drawBand(
       FULL_SPAN,
       [-far.kerb, near.kerb],

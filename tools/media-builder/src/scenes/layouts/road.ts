@@ -102,7 +102,7 @@ function listParkedCars({ spec, section }: Road): RoadUserSpec[] {
   ].map((car) => roadUserSchema.parse({ ...car, speed: 0 }));
 }
 
-function createClearanceFunction({ spec, frame, section }: Road): Layout['getClearance'] {
+function createClearanceFunction({ spec, frame, section, crossing }: Road): Layout['getClearance'] {
   const { near, far } = section;
   const middleY = (near.outerEdge - far.outerEdge) / 2;
   const middleLine = new Polyline(
@@ -117,6 +117,7 @@ function createClearanceFunction({ spec, frame, section }: Road): Layout['getCle
       middleLine.getGap(point) - (near.outerEdge + far.outerEdge) / 2,
       rampLine ? rampLine.getGap(point) - 4.5 : Infinity,
       busStopCentre ? getDistance(busStopCentre, point) - 9 : Infinity,
+      Math.abs(point.x - (crossing?.cycleX ?? Infinity)) - 1.5,
       spec.railway ? Math.abs(point.x - spec.railway.x) - 4 : Infinity,
     );
 }

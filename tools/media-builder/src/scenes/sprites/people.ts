@@ -19,8 +19,8 @@ const TYRE = '#0E1116';
 const OUTLINE = { stroke: INK, 'stroke-width': 0.06 };
 const LIGHT_OUTLINE = { stroke: '#C9D0D8', 'stroke-width': 0.05 };
 
-function enlargeSprite(markup: string): string {
-  return transformMarkup(markup, ORIGIN, 1.3);
+function enlargeSprite(markup: string, scale = 1.3): string {
+  return transformMarkup(markup, ORIGIN, scale);
 }
 
 function drawArm({ color, arms, stride }: SpriteStyle, side: number): string {
@@ -65,7 +65,7 @@ function drawRider(x: number, handX: number, color: string, helmetColor: string)
 }
 
 function drawWheels(length: number, width: number): string {
-  return drawRect(0, 0, length, width, TYRE, width / 2, LIGHT_OUTLINE);
+  return drawRect(0, 0, length, width, TYRE, width / 2, { stroke: '#E4E8ED', 'stroke-width': 0.1 });
 }
 
 /** Draws a four-legged animal; its head is at the front quarter of `length`. */
@@ -108,7 +108,8 @@ export const PEOPLE_SPRITES = {
     drawRect(-0.5, 0, 1.1, 0.6, color, 0.25) +
     drawRect(-0.92, 0, 0.42, 0.52, INK, 0.1, LIGHT_OUTLINE) +
     drawRider(-0.15, 0.5, color, WHITE),
-  cyclist: ({ color }) => drawWheels(2.3, 0.14) + drawRider(-0.1, 0.55, color, WHITE),
+  cyclist: ({ color }) =>
+    enlargeSprite(drawWheels(2.1, 0.12) + drawRider(-0.1, 0.5, color, WHITE), 1.2),
   eScooter: ({ color }) =>
     drawWheels(1.7, 0.14) +
     drawRect(-0.1, 0, 1.2, 0.3, COLORS.silver, 0.1) +
