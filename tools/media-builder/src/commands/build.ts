@@ -1,8 +1,8 @@
 import path from 'node:path';
 
+import { runCommand } from './run-command';
 import { buildMedia, writeOutput } from '../content/build';
 import { CONTENT_DIRECTORY } from '../content/course';
-import { runCommand } from './run-command';
 
 await runCommand(() => {
   const files = buildMedia(CONTENT_DIRECTORY);

@@ -2,6 +2,7 @@ import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { runCommand } from './run-command';
 import { CONTENT_DIRECTORY, loadCourse, type Course } from '../content/course';
 import { collectError } from '../content/errors';
 import { Library } from '../content/library';
@@ -15,7 +16,6 @@ import { loadRounds } from '../games/priority';
 import { renderContactSheets, type Tile } from '../preview/contact-sheet';
 import { createFilmTiles, createPictureTile } from '../preview/tiles';
 import { describeTiming } from '../scenes/checks';
-import { runCommand } from './run-command';
 
 const OUTPUT_DIRECTORY = path.join(CONTENT_DIRECTORY, 'preview');
 const USAGE =
@@ -57,7 +57,9 @@ function createTiles(
     return [createPictureTile(library, reference, showsGrid)];
   }
   const film = library.course.films.get(reference.slice('films/'.length));
-  if (!film) throw new Error(`unknown film "${reference}"`);
+  if (!film) {
+    throw new Error(`unknown film "${reference}"`);
+  }
   const { scene } = library.getRenderer(film.scene);
   const timings = scene.roadUsers
     .filter((user) => !user.isParked)
@@ -92,7 +94,9 @@ await runCommand(() => {
     allowPositionals: true,
     options: { grid: { type: 'boolean', default: false } },
   });
-  if (positionals.length === 0) throw new Error(USAGE);
+  if (positionals.length === 0) {
+    throw new Error(USAGE);
+  }
   const course = loadCourse(CONTENT_DIRECTORY, positionals);
   const library = new Library(course);
   const defects = [...course.errors];
@@ -106,8 +110,9 @@ await runCommand(() => {
     (reference) =>
       collectError(defects, () => createTiles(library, reference, values.grid, defects)) ?? [],
   );
-  for (const chapterKey of positionals.filter(isChapterKey))
+  for (const chapterKey of positionals.filter(isChapterKey)) {
     checkChapter(library, chapterKey, defects);
+  }
 
   rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
@@ -116,5 +121,7 @@ await runCommand(() => {
     writeFileSync(file, sheet);
     console.log(file);
   }
-  if (defects.length > 0) throw new Error([...new Set(defects)].join('\n'));
+  if (defects.length > 0) {
+    throw new Error([...new Set(defects)].join('\n'));
+  }
 });

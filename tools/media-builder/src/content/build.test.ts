@@ -3,8 +3,8 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 
-import { createContentDirectory } from '../testing/fixtures';
 import { buildMedia, writeOutput } from './build';
+import { createContentDirectory } from '../testing/fixtures';
 
 const STREET = { layout: 'street', roadUsers: { A: { from: 'west', at: 0 } } };
 

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { statSync } from 'node:fs';
 import { test } from 'node:test';
 
-import { getFilmPath, isFilmCurrent } from '../films/encode';
 import { buildMedia } from './build';
 import { CONTENT_DIRECTORY, loadCourse } from './course';
 import { Library } from './library';
 import { findFilmDefects, findPictureDefects } from './validation';
+import { getFilmPath, isFilmCurrent } from '../films/encode';
 
 const course = loadCourse(CONTENT_DIRECTORY);
 const library = new Library(course);

@@ -14,7 +14,7 @@ const filmSchema = z.object({ key: keySchema, scene: z.string(), durationSec: z.
 const exerciseSchema = z.object({ key: z.string(), scene: z.string().optional(), order: z.array(z.string()).default([]), target: z.string().optional() });
 
 /** Where an item is defined; `file` is relative to the content directory. */
-export interface Origin {
+interface Origin {
   chapterKey: string;
   file: string;
 }
@@ -41,8 +41,8 @@ export function listDirectory(directory: string, extension = ''): string[] {
 
 function addUnique<Item extends Origin>(items: Map<string, Item>, key: string, item: Item, errors: string[]): void {
   const existingItem = items.get(key);
-  if (existingItem) errors.push(`${item.file}: key "${key}" is already defined in ${existingItem.file}`);
-  else items.set(key, item);
+  if (existingItem) {errors.push(`${item.file}: key "${key}" is already defined in ${existingItem.file}`);}
+  else {items.set(key, item);}
 }
 
 function loadChapter(course: Course, chapterKey: string, includesText: boolean): void {
@@ -54,20 +54,20 @@ function loadChapter(course: Course, chapterKey: string, includesText: boolean):
   const addUses = (input: unknown, origin: Origin): void => {
     const references = [...findStrings(input, ['image', 'icon']), ...findStrings(input, ['scene']).map((key) => `scenes/${key}`)];
     course.pictureUses.push(...references.map((reference) => ({ ...origin, reference })));
-    for (const key of findStrings(input, ['film'])) course.usedFilmKeys.add(key);
+    for (const key of findStrings(input, ['film'])) {course.usedFilmKeys.add(key);}
   };
 
   for (const name of listDirectory(path.join(course.directory, 'chapters', chapterKey, 'diagrams'), '.svg')) {
     addUnique(course.diagrams, path.basename(name, '.svg'), { chapterKey, file: `chapters/${chapterKey}/diagrams/${name}` }, errors);
   }
   loadFile('scenes.yaml', (scenes, origin) => {
-    for (const [key, input] of Object.entries(parseInput(sceneFileSchema, scenes))) addUnique(course.scenes, key, { ...origin, input }, errors);
+    for (const [key, input] of Object.entries(parseInput(sceneFileSchema, scenes))) {addUnique(course.scenes, key, { ...origin, input }, errors);}
   });
   loadFile('films.yaml', (input, origin) => {
     addUses(input, origin);
-    for (const film of parseInput(z.array(filmSchema).default([]), input)) addUnique(course.films, film.key, { ...origin, ...film }, errors);
+    for (const film of parseInput(z.array(filmSchema).default([]), input)) {addUnique(course.films, film.key, { ...origin, ...film }, errors);}
   });
-  if (!includesText) return;
+  if (!includesText) {return;}
   loadFile('chapter.yaml', addUses);
   loadFile('questions.yaml', addUses);
   loadFile('exercises.yaml', (input, origin) => {
@@ -89,6 +89,6 @@ export function loadCourse(directory: string, textChapterKeys?: string[]): Cours
     usedFilmKeys: new Set(),
     errors: [],
   };
-  for (const key of course.chapterKeys) loadChapter(course, key, textChapterKeys?.includes(key) ?? true);
+  for (const key of course.chapterKeys) {loadChapter(course, key, textChapterKeys?.includes(key) ?? true);}
   return course;
 }

@@ -25,7 +25,7 @@ export function collectError<Result>(errors: string[], action: () => Result): Re
 /** Returns `options[name]`, or throws an error that lists the available names. */
 export function getOption<Value>(options: Partial<Record<string, Value>>, name: string, noun: string): Value {
   const value = options[name];
-  if (value !== undefined) return value;
+  if (value !== undefined) {return value;}
   const names = Object.keys(options).filter((key) => options[key] !== undefined);
   throw new Error(`${noun} "${name}" does not exist here; available: ${names.join(', ') || 'none'}`);
 }

@@ -5,11 +5,11 @@ import { test } from 'node:test';
 
 import { parse } from 'yaml';
 
+import { CONTENT_DIRECTORY, loadCourse } from './course';
+import { Library } from './library';
 import { compileDiagram } from '../diagrams/compile';
 import { findOverlaps, listFrameTimes } from '../scenes/checks';
 import { createContentDirectory } from '../testing/fixtures';
-import { CONTENT_DIRECTORY, loadCourse } from './course';
-import { Library } from './library';
 
 const manual = readFileSync(path.join(CONTENT_DIRECTORY, '../docs/scenes.md'), 'utf8');
 

@@ -1,14 +1,14 @@
 import path from 'node:path';
 
-import { findOverlaps, isInPicture, listFrameTimes } from '../scenes/checks';
-import { listTapAreas } from '../scenes/tap-areas';
 import { listDirectory, type Course, type Exercise, type Film } from './course';
 import { parseReference, type Library } from './library';
+import { findOverlaps, isInPicture, listFrameTimes } from '../scenes/checks';
+import { listTapAreas } from '../scenes/tap-areas';
 
 /** Returns the defects of a picture that renders: overlaps, and labelled road users out of view. */
 export function findPictureDefects(library: Library, reference: string): string[] {
   const { kind, key, time } = parseReference(reference);
-  if (kind !== 'scenes') return [];
+  if (kind !== 'scenes') {return [];}
   const { scene } = library.getRenderer(key);
   const isFilmed = [...library.course.films.values()].some((film) => film.scene === key);
   const hiddenUsers = time > 0 || isFilmed ? [] : scene.roadUsers.filter((user) => user.label && !user.startsOutside && !isInPicture(scene, user, 0));
@@ -21,7 +21,7 @@ export function findFilmDefects(library: Library, film: Film): string[] {
 }
 
 export function findExerciseDefects(library: Library, { file, key, scene, order, target }: Exercise): string[] {
-  if (!scene) return [];
+  if (!scene) {return [];}
   const areaIds = listTapAreas(library.getRenderer(scene).scene).map(({ id }) => id);
   return (target ? [target] : order).filter((id) => !areaIds.includes(id)).map((id) => `${file}: ${key}: "${id}" is not a visible road user or area in scene "${scene}"`);
 }

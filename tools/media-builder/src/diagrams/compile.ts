@@ -1,5 +1,6 @@
 import { DOMParser, onWarningStopParsing, XMLSerializer, type Element } from '@xmldom/xmldom';
 
+import { INCLUDES } from './includes';
 import { runWithContext } from '../content/errors';
 import {
   ASPECT_RATIO,
@@ -12,7 +13,6 @@ import {
 import { ORIGIN } from '../geometry/vector';
 import { roundNumber } from '../svg/drawing';
 import { parseSvg } from '../svg/figure';
-import { INCLUDES } from './includes';
 
 const BACKGROUND_COLOR = '#EEF2F6';
 const PLAIN_ELEMENTS = [
@@ -37,7 +37,9 @@ function parseXml(source: string): Element {
     source.trim(),
     'text/xml',
   ).documentElement;
-  if (!root) throw new Error('expected an <svg> element');
+  if (!root) {
+    throw new Error('expected an <svg> element');
+  }
   return root;
 }
 
@@ -52,12 +54,15 @@ function readAttributes(element: Element): Record<string, string> {
 }
 
 function expandElement(element: Element): void {
-  if (PLAIN_ELEMENTS.includes(element.tagName)) return;
+  if (PLAIN_ELEMENTS.includes(element.tagName)) {
+    return;
+  }
   const expand = INCLUDES[element.tagName];
-  if (!expand)
+  if (!expand) {
     throw new Error(
       `unsupported element; available: ${[...PLAIN_ELEMENTS, ...Object.keys(INCLUDES)].join(', ')}`,
     );
+  }
   const attributes = readAttributes(element);
   const { id, transform, opacity } = attributes;
   const markup = expand(attributes, (element.textContent ?? '').trim().replace(/\s+/g, ' '));

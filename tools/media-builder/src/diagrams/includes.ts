@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { FIGURES } from './figures';
 import { getOption } from '../content/errors';
 import { parseInput } from '../content/yaml';
 import { drawArrow } from '../drawing/arrows';
@@ -8,7 +9,6 @@ import { BADGE_HEIGHT, drawBadge, drawCentredIcon } from '../drawing/glyphs';
 import { drawElement, transformMarkup } from '../drawing/shapes';
 import { renderSign } from '../signs';
 import { renderText } from '../svg/text';
-import { FIGURES } from './figures';
 
 type Include = (attributes: Record<string, string>, text: string) => string;
 

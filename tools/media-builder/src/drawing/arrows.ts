@@ -1,5 +1,5 @@
-import { getAngle, movePose, type Point, type Pose } from '../geometry/vector';
 import { fillPath, formatLine, formatPolygon, strokePath } from './shapes';
+import { getAngle, movePose, type Point, type Pose } from '../geometry/vector';
 
 export function drawArrowHead(tip: Pose, length: number, color: string): string {
   return fillPath(

@@ -1,8 +1,8 @@
+import { WHITE } from './colors';
+import { drawRect, transformMarkup } from './shapes';
 import { ORIGIN } from '../geometry/vector';
 import { renderIcon } from '../svg/icons';
 import { measureText, renderText } from '../svg/text';
-import { WHITE } from './colors';
-import { drawRect, transformMarkup } from './shapes';
 
 /** Outlines are generated at this size and scaled, so that rounding does not distort small ones. */
 const OUTLINE_SIZE = 20;

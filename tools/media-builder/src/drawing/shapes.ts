@@ -13,8 +13,9 @@ export const ROUND_ENDS: Attributes = { 'stroke-linecap': 'round', 'stroke-linej
 export function drawElement(name: string, attributes: Attributes, children?: string): string {
   let markup = `<${name}`;
   for (const [key, value] of Object.entries(attributes)) {
-    if (value !== undefined)
+    if (value !== undefined) {
       markup += ` ${key}="${typeof value === 'number' ? roundNumber(value) : value}"`;
+    }
   }
   return children === undefined ? `${markup}/>` : `${markup}>${children}</${name}>`;
 }
@@ -91,10 +92,16 @@ export function transformMarkup(
   pose: Point & { angle?: number },
   scale = 1,
 ): string {
-  if (!markup) return '';
+  if (!markup) {
+    return '';
+  }
   const transforms = [`translate(${roundNumber(pose.x, 3)} ${roundNumber(pose.y, 3)})`];
-  if (pose.angle) transforms.push(`rotate(${roundNumber(pose.angle)})`);
-  if (scale !== 1) transforms.push(`scale(${roundNumber(scale, 5)})`);
+  if (pose.angle) {
+    transforms.push(`rotate(${roundNumber(pose.angle)})`);
+  }
+  if (scale !== 1) {
+    transforms.push(`scale(${roundNumber(scale, 5)})`);
+  }
   return drawElement('g', { transform: transforms.join(' ') }, markup);
 }
 

@@ -48,7 +48,9 @@ export function isFilmCurrent(library: Library, film: Film): boolean {
 function* rasterizeFrames(frames: string[]): Generator<Buffer> {
   let pixels: Buffer = Buffer.alloc(0);
   for (const [index, frame] of frames.entries()) {
-    if (frame !== frames[index - 1]) pixels = parseSvg(frame).render().pixels;
+    if (frame !== frames[index - 1]) {
+      pixels = parseSvg(frame).render().pixels;
+    }
     yield pixels;
   }
 }
@@ -66,8 +68,9 @@ async function runFfmpeg(frames: string[], comment: string, outputFile: string):
     once(ffmpeg, 'close'),
     pipeline(Readable.from(rasterizeFrames(frames)), ffmpeg.stdin),
   ]);
-  if (ffmpeg.exitCode !== 0)
+  if (ffmpeg.exitCode !== 0) {
     throw new Error(`ffmpeg exited with code ${ffmpeg.exitCode} for ${outputFile}`);
+  }
 }
 
 /** Encodes the film unless its file already has the same frames. Returns whether it did. */
@@ -76,7 +79,9 @@ export async function encodeFilm(library: Library, film: Film): Promise<boolean>
   const frames = listFrameTimes(film.durationSec).map(renderFrame);
   const file = getFilmPath(library, film);
   const comment = `${getSourceHash(library, film)} ${hashStrings([...FFMPEG_ARGUMENTS, ...frames])}`;
-  if (hasHash(file, comment)) return false;
+  if (hasHash(file, comment)) {
+    return false;
+  }
 
   const temporaryFile = `${file}.tmp`;
   mkdirSync(path.dirname(file), { recursive: true });

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { buildPriorityGame, getExitDistance, loadRounds } from './priority';
 import { CONTENT_DIRECTORY } from '../content/course';
 import { areBoxesOverlapping } from '../geometry/box';
 import { sampleRange } from '../geometry/vector';
 import { getRoadUser } from '../scenes/scene';
-import { buildPriorityGame, getExitDistance, loadRounds } from './priority';
 
 const { rounds } = buildPriorityGame(CONTENT_DIRECTORY);
 const paths = rounds.flatMap((round) => round.roadUsers.map((user) => user.path));
@@ -27,8 +27,9 @@ function isSweepTouching(sweep, box) {
 }
 
 test('each level has at least twelve rounds', () => {
-  for (const level of [1, 2, 3])
+  for (const level of [1, 2, 3]) {
     assert.ok(rounds.filter((round) => round.level === level).length >= 12);
+  }
 });
 
 test('a road user never touches one that still waits', () => {

@@ -55,10 +55,12 @@ function createRound(key: string, input: unknown): Round {
   const { scene: sceneSpec, ...round } = parseInput(roundSchema, input);
   const scene = createScene(key, sceneSpec);
   const labels = scene.roadUsers.flatMap(({ label }) => label ?? []).sort();
-  if (labels.join() !== round.order.toSorted().join())
+  if (labels.join() !== round.order.toSorted().join()) {
     throw new Error(`order: expected each of ${labels.join(', ')} once`);
-  if (scene.roadUsers.some((user) => user.trailerType))
+  }
+  if (scene.roadUsers.some((user) => user.trailerType)) {
     throw new Error('a sprite is rigid, so a round cannot have a trailer');
+  }
   return { key, ...round, renderer: new SceneRenderer(scene) };
 }
 
@@ -78,10 +80,11 @@ export function loadRounds(contentDirectory: string): Round[] {
 
 /** Returns how far the road user travels until it has left the picture. */
 export function getExitDistance({ view }: Scene, user: RoadUser): number {
-  const margin = user.getState(0).body.length / 2 + SPRITE_MARGIN;
+  const margin = user.getBody(0).length / 2 + SPRITE_MARGIN;
   let distance = 0;
-  while (distance < user.plan.path.distance && getBoxGap(view, user.getPose(distance)) < margin)
+  while (distance < user.plan.path.distance && getBoxGap(view, user.getPose(distance)) < margin) {
     distance += 0.5;
+  }
   return distance;
 }
 

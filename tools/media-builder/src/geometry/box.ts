@@ -6,16 +6,6 @@ export interface Box extends Pose {
   width: number;
 }
 
-export function createBox(corner: Point, oppositeCorner: Point): Box {
-  return {
-    x: (corner.x + oppositeCorner.x) / 2,
-    y: (corner.y + oppositeCorner.y) / 2,
-    angle: 0,
-    length: Math.abs(oppositeCorner.x - corner.x),
-    width: Math.abs(oppositeCorner.y - corner.y),
-  };
-}
-
 function getCorners(box: Box): Point[] {
   return [-0.5, 0.5].flatMap((forward) =>
     [-0.5, 0.5].map((right) => movePose(box, forward * box.length, right * box.width)),

@@ -9,8 +9,11 @@ export function locateSegment(
   let high = distances.length - 1;
   while (high - low > 1) {
     const middle = Math.floor((low + high) / 2);
-    if (distances[middle] <= distance) low = middle;
-    else high = middle;
+    if (distances[middle] <= distance) {
+      low = middle;
+    } else {
+      high = middle;
+    }
   }
   return { index: low, fraction: (distance - distances[low]) / (distances[high] - distances[low]) };
 }
@@ -54,7 +57,9 @@ export class Polyline {
         (target.x - start.x) * (end.x - start.x) + (target.y - start.y) * (end.y - start.y);
       const fraction = clamp(dotProduct / length ** 2, 0, 1);
       const gap = getDistance(target, interpolatePoint(start, end, fraction));
-      if (gap < nearest.gap) nearest = { gap, distance: this.distances[index] + fraction * length };
+      if (gap < nearest.gap) {
+        nearest = { gap, distance: this.distances[index] + fraction * length };
+      }
     }
     return nearest.distance;
   }

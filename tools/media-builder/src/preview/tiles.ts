@@ -1,3 +1,4 @@
+import type { Tile } from './contact-sheet';
 import type { Film } from '../content/course';
 import { parseReference, type Library } from '../content/library';
 import { drawCentredText } from '../drawing/glyphs';
@@ -12,7 +13,6 @@ import { sampleRange, type Point } from '../geometry/vector';
 import { projectMarkup } from '../scenes/render/renderer';
 import { getView, type Scene } from '../scenes/scene';
 import { listTapAreas } from '../scenes/tap-areas';
-import type { Tile } from './contact-sheet';
 
 const OVERLAY_COLOR = '#FF00C8';
 const GRID_STEP = 5;
@@ -68,7 +68,9 @@ function drawTapAreas(scene: Scene, ids: (string | undefined)[]): string {
 export function createPictureTile(library: Library, reference: string, showsGrid: boolean): Tile {
   const document = library.renderPicture(reference);
   const { kind, key, time } = parseReference(reference);
-  if (kind !== 'scenes') return { caption: reference, document };
+  if (kind !== 'scenes') {
+    return { caption: reference, document };
+  }
   const { scene } = library.getRenderer(key);
   const answerIds = library.course.exercises
     .filter((exercise) => exercise.scene === key && time === 0)

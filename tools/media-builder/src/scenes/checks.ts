@@ -39,7 +39,7 @@ export function findOverlaps(scene: Scene, times: number[]): string[] {
 }
 
 export function isInPicture(scene: Scene, user: RoadUser, time: number): boolean {
-  return getBoxGap(getView(scene, time), user.getState(time).body) < 0;
+  return getBoxGap(getView(scene, time), user.getBody(time)) < 0;
 }
 
 /** Summarises when a road user moves, stands and is outside, as in "A: 0 moves, 3.2 stands". */
@@ -51,7 +51,9 @@ export function describeTiming(scene: Scene, user: RoadUser, durationSeconds: nu
     const visibleStatus =
       speed > 0 ? 'moves' : `stands at [${body.x.toFixed(1)}, ${body.y.toFixed(1)}]`;
     const status = isInPicture(scene, user, time) ? visibleStatus : 'outside';
-    if (status !== previousStatus) events.push(`${time.toFixed(1)} ${status}`);
+    if (status !== previousStatus) {
+      events.push(`${time.toFixed(1)} ${status}`);
+    }
     previousStatus = status;
   }
   return `${user.id}: ${events.join(', ')}`;

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { getAngleDifference, getDistance, ORIGIN, toLocalPoint } from '../geometry/vector';
-import { createTestScene } from '../testing/fixtures';
 import { findOverlaps, listFrameTimes } from './checks';
 import { getRoadUser, getView } from './scene';
+import { getAngleDifference, getDistance, ORIGIN, toLocalPoint } from '../geometry/vector';
+import { createTestScene } from '../testing/fixtures';
 import { DIRECTION_ANGLES, DIRECTIONS } from './schema/common';
 
 const TURNS = DIRECTIONS.flatMap((from) => DIRECTIONS.map((to) => ({ from, to })));

@@ -76,7 +76,9 @@ export function getRoadUser(scene: Scene, id: string): RoadUser {
 /** Returns the visible rectangle. A following camera keeps its road user at the same x on screen. */
 export function getView(scene: Scene, time: number): Box {
   const { follow } = scene.spec.view;
-  if (!follow) return scene.view;
+  if (!follow) {
+    return scene.view;
+  }
   const user = getRoadUser(scene, follow);
-  return { ...scene.view, x: scene.view.x + user.getState(time).body.x - user.getState(0).body.x };
+  return { ...scene.view, x: scene.view.x + user.getBody(time).x - user.getBody(0).x };
 }

@@ -1,7 +1,7 @@
+import type { Scene } from './scene';
 import { getBoxGap, type Box } from '../geometry/box';
 import { clamp, type Point } from '../geometry/vector';
 import { roundNumber } from '../svg/drawing';
-import type { Scene } from './scene';
 
 /** Half of the smallest touch target, in points. */
 const MINIMUM_RADIUS = 22;
@@ -38,7 +38,7 @@ export function listTapAreas({ roadUsers, spec, view, layout, pointSize }: Scene
     radius: roundNumber(Math.max(radius, MINIMUM_RADIUS * pointSize) / view.length, 3),
   });
   const userAreas = roadUsers.flatMap((user) => {
-    const { body } = user.getState(0);
+    const body = user.getBody(0);
     const radius = clamp(body.length / 2 + 0.4, 0, MAXIMUM_ROAD_USER_RADIUS * pointSize);
     return getBoxGap(view, body) < 0
       ? [createArea(user.id, user.spec.type, user.label, body, radius)]
@@ -46,8 +46,9 @@ export function listTapAreas({ roadUsers, spec, view, layout, pointSize }: Scene
   });
   const namedAreas = Object.entries(spec.areas).map(([id, { at, radius }]) => {
     const centre = layout.frame.mapPose(at);
-    if (getBoxGap(view, centre) >= 0)
+    if (getBoxGap(view, centre) >= 0) {
       throw new Error(`areas.${id}: [${at.x}, ${at.y}] is outside the picture`);
+    }
     return createArea(id, 'area', null, centre, radius);
   });
   return [...userAreas, ...namedAreas];

@@ -1,5 +1,5 @@
-import type { Drawing } from '../svg/drawing';
 import type { ColorSchemeName } from './colors';
+import type { Drawing } from '../svg/drawing';
 import { DEVICES, LEVEL_CROSSING_DEVICES } from './groups/device';
 import { DIRECTION_SIGNS } from './groups/direction';
 import { FACILITY_SIGNS } from './groups/facility';

@@ -1,5 +1,4 @@
 /** Sign outlines. A frame gives its foreground colour to shapes that have no colour of their own. */
-import type { Drawing } from '../svg/drawing';
 import {
   BLACK,
   BLUE,
@@ -22,6 +21,7 @@ import {
   mirrorShapes,
   repeatShape,
 } from './shapes';
+import type { Drawing } from '../svg/drawing';
 
 export function createDrawing(width: number, height: number, ...shapes: string[]): Drawing {
   return { width, height, body: applyColor(BLACK, ...shapes) };

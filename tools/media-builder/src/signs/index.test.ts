@@ -4,9 +4,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
 
-import { serializeDrawing } from '../svg/drawing';
 import { listSignCodes } from './catalogue';
 import { buildSignImages } from './index';
+import { serializeDrawing } from '../svg/drawing';
 import { renderSignpost } from './signposts/render';
 
 const contentDirectory = mkdtempSync(path.join(tmpdir(), 'signs-'));

@@ -1,5 +1,5 @@
-import { serializeDrawing } from '../svg/drawing';
 import { listSignCodes, renderSign } from './catalogue';
+import { serializeDrawing } from '../svg/drawing';
 import { loadSignposts } from './signposts/load';
 
 export { renderSign } from './catalogue';

@@ -1,6 +1,6 @@
+import { COLOR_SCHEMES, RED, WHITE, type ColorSchemeName } from './colors';
 import type { Drawing } from '../svg/drawing';
 import { FIGURE_COLOR, measureFigure } from '../svg/figure';
-import { COLOR_SCHEMES, RED, WHITE, type ColorSchemeName } from './colors';
 import { PLATE_ARROWS, PLATE_SYMBOLS } from './figures/symbols';
 import { createPanel } from './frames';
 import { applyTransform, drawFigure, drawLabel, embedDrawing } from './shapes';

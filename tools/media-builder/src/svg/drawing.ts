@@ -6,7 +6,8 @@ export interface Drawing {
 }
 
 export function roundNumber(value: number, decimalCount = 2): number {
-  return Number(value.toFixed(decimalCount));
+  const factor = 10 ** decimalCount;
+  return Math.round(value * factor) / factor;
 }
 
 export function serializeDrawing({ width, height, body }: Drawing): string {

@@ -1,13 +1,3 @@
-import { INK, WHITE } from '../../drawing/colors';
-import {
-  drawBothSides,
-  drawCircle,
-  drawRect,
-  fillPath,
-  shadeColor,
-  strokePath,
-} from '../../drawing/shapes';
-import { sampleRange } from '../../geometry/vector';
 import {
   CHASSIS,
   drawGroundShadow,
@@ -23,6 +13,16 @@ import {
   TYRE,
   type Figure,
 } from './parts';
+import { INK, WHITE } from '../../drawing/colors';
+import {
+  drawBothSides,
+  drawCircle,
+  drawRect,
+  fillPath,
+  shadeColor,
+  strokePath,
+} from '../../drawing/shapes';
+import { sampleRange } from '../../geometry/vector';
 
 const HAIR = '#5A3B26';
 

@@ -1,3 +1,7 @@
+import { DETAILS } from './details';
+import type { Figure } from './parts';
+import { SIDE_VIEWS } from './side-views';
+import { TWO_WHEELERS } from './two-wheelers';
 import {
   ROAD_USER_TYPES,
   TRAILER_TYPES,
@@ -6,10 +10,6 @@ import {
 } from '../../scenes/road-user-types';
 import { drawSprite } from '../../scenes/sprites';
 import { drawTrailer } from '../../scenes/sprites/vehicles';
-import { DETAILS } from './details';
-import type { Figure } from './parts';
-import { SIDE_VIEWS } from './side-views';
-import { TWO_WHEELERS } from './two-wheelers';
 
 function listTopViews(): Record<string, Figure> {
   const figures: Record<string, Figure> = {};

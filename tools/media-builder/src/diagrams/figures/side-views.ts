@@ -1,12 +1,3 @@
-import { COLORS, INK, WHITE } from '../../drawing/colors';
-import {
-  drawCircle,
-  drawRect,
-  fillPath,
-  shadeColor,
-  strokePath,
-  transformMarkup,
-} from '../../drawing/shapes';
 import {
   CHASSIS,
   drawGroundShadow,
@@ -19,6 +10,15 @@ import {
   TAIL_LAMP,
   type Figure,
 } from './parts';
+import { COLORS, INK, WHITE } from '../../drawing/colors';
+import {
+  drawCircle,
+  drawRect,
+  fillPath,
+  shadeColor,
+  strokePath,
+  transformMarkup,
+} from '../../drawing/shapes';
 
 const PANEL_OUTLINE = { stroke: '#9AA4B1', 'stroke-width': 2.5 };
 

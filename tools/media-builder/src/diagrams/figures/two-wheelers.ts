@@ -1,12 +1,3 @@
-import { INK, WHITE } from '../../drawing/colors';
-import {
-  drawBothSides,
-  drawCircle,
-  drawRect,
-  fillPath,
-  shadeColor,
-  transformMarkup,
-} from '../../drawing/shapes';
 import {
   CHASSIS,
   drawGroundShadow,
@@ -23,6 +14,15 @@ import {
   TYRE,
   type Figure,
 } from './parts';
+import { INK, WHITE } from '../../drawing/colors';
+import {
+  drawBothSides,
+  drawCircle,
+  drawRect,
+  fillPath,
+  shadeColor,
+  transformMarkup,
+} from '../../drawing/shapes';
 
 const JACKET = '#566273';
 const HELMET_OUTLINE = { stroke: INK, 'stroke-width': 1.6 };

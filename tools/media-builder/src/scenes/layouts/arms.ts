@@ -1,10 +1,3 @@
-import { getOption } from '../../content/errors';
-import { Polyline } from '../../geometry/polyline';
-import { toLocalPoint, type Point } from '../../geometry/vector';
-import { DIRECTION_ANGLES, DIRECTIONS, rotateDirection, type Direction } from '../schema/common';
-import type { ArmSpec, JunctionSpec } from '../schema/layout';
-import type { Lane } from '../schema/road-user';
-import type { SceneSpec } from '../schema/scene';
 import {
   createCrossSection,
   CYCLE_PATH_OFFSET,
@@ -22,6 +15,13 @@ import {
 } from './crossings';
 import type { Route, RouteRequest, Side } from './layout';
 import { createStraightFrame, type RoadFrame } from './road-frame';
+import { getOption } from '../../content/errors';
+import { Polyline } from '../../geometry/polyline';
+import { toLocalPoint, type Point } from '../../geometry/vector';
+import { DIRECTION_ANGLES, DIRECTIONS, rotateDirection, type Direction } from '../schema/common';
+import type { ArmSpec, JunctionSpec } from '../schema/layout';
+import type { Lane } from '../schema/road-user';
+import type { SceneSpec } from '../schema/scene';
 
 export const ARM_LENGTH = 150;
 const ARROW_LENGTHS = { left: 2.5, straight: 5, right: 7.5 };
@@ -45,9 +45,15 @@ function getArmSpec(junction: JunctionSpec, scene: SceneSpec, direction: Directi
     .filter((post) => post.for === direction && !post.exit)
     .flatMap((post) => post.sign);
   const defaults: ArmSpec = {};
-  if (signs.includes('B1')) defaults.line = 'giveWay';
-  if (signs.includes('B2')) defaults.line = 'stop';
-  if (junction.type === 'roundabout') defaults.centreLine = 'median';
+  if (signs.includes('B1')) {
+    defaults.line = 'giveWay';
+  }
+  if (signs.includes('B2')) {
+    defaults.line = 'stop';
+  }
+  if (junction.type === 'roundabout') {
+    defaults.centreLine = 'median';
+  }
   const inherited: ArmSpec = junction[direction]?.driveway
     ? { laneWidth: 2.4, centreLine: 'none' }
     : junction;
@@ -59,7 +65,9 @@ export function createArms(junction: JunctionSpec, scene: SceneSpec, ringRadius?
   const missingDirection =
     junction.without ?? (junction.type === 'tJunction' ? 'north' : undefined);
   const getSection = (direction: Direction): CrossSection | undefined => {
-    if (direction === missingDirection) return undefined;
+    if (direction === missingDirection) {
+      return undefined;
+    }
     const cyclePath =
       junction.cyclePath && !ringRadius && (direction === 'west' || direction === 'east');
     return createCrossSection({
@@ -71,7 +79,9 @@ export function createArms(junction: JunctionSpec, scene: SceneSpec, ringRadius?
   const arms: Arms = {};
   for (const direction of DIRECTIONS) {
     const section = getSection(direction);
-    if (!section) continue;
+    if (!section) {
+      continue;
+    }
     const spec = getArmSpec(junction, scene, direction);
     const leftKerb = getSection(rotateDirection(direction, 1))?.near.kerb ?? 0;
     const rightKerb = getSection(rotateDirection(direction, -1))?.far.kerb ?? 0;
@@ -92,8 +102,10 @@ export function createArms(junction: JunctionSpec, scene: SceneSpec, ringRadius?
   return arms;
 }
 
-export function getTurnSide(from: Direction, to: Direction): Side | undefined {
-  if (to === rotateDirection(from, 2)) return undefined;
+function getTurnSide(from: Direction, to: Direction): Side | undefined {
+  if (to === rotateDirection(from, 2)) {
+    return undefined;
+  }
   return to === rotateDirection(from, -1) ? 'right' : 'left';
 }
 

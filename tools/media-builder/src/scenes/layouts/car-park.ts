@@ -1,3 +1,6 @@
+import { createCrossSection, getLaneOffset } from './cross-section';
+import { ROAD_EXTENT, type Layout, type Route, type RouteRequest } from './layout';
+import { createStraightFrame } from './road-frame';
 import { WHITE } from '../../drawing/colors';
 import { drawBothSides, drawRect, formatLine, strokePath } from '../../drawing/shapes';
 import { getBoxGap, type Box } from '../../geometry/box';
@@ -7,9 +10,6 @@ import type { Palette } from '../palette';
 import { DIRECTION_ANGLES } from '../schema/common';
 import type { CarParkSpec } from '../schema/layout';
 import { roadUserSchema } from '../schema/road-user';
-import { createCrossSection, getLaneOffset } from './cross-section';
-import { ROAD_EXTENT, type Layout, type Route, type RouteRequest } from './layout';
-import { createStraightFrame } from './road-frame';
 
 const BAY_WIDTH = 3;
 const BAY_DEPTH = 5.2;

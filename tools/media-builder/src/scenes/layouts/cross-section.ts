@@ -44,7 +44,9 @@ export function createCrossSection(options: CrossSectionOptions): CrossSection {
   const { lanes = 1, laneWidth = 3.5, hasParking = [false, false] } = options;
   const laneCounts = typeof lanes === 'number' ? [lanes, lanes] : lanes;
   const totalWidth = (laneCounts[0] + laneCounts[1]) * laneWidth;
-  if (totalWidth === 0) throw new Error('lanes: expected at least one lane');
+  if (totalWidth === 0) {
+    throw new Error('lanes: expected at least one lane');
+  }
   const isUrban = options.setting === 'town' || options.setting === 'city';
   const medianWidth =
     options.centreLine === 'barrier' || options.centreLine === 'median' ? MEDIAN_WIDTH : 0;
@@ -101,7 +103,9 @@ function listRoadsideLanes(
 
 /** Returns how many metres to the right of the road's axis a road user in `lane` travels. */
 export function getLaneOffset(section: CrossSection, lane: Lane, type: RoadUserType): number {
-  if (typeof lane === 'number') return lane;
+  if (typeof lane === 'number') {
+    return lane;
+  }
   const { near, far, options } = section;
   const { width } = ROAD_USER_TYPES[type];
   const offsets: Record<string, number | undefined> = {
@@ -114,21 +118,35 @@ export function getLaneOffset(section: CrossSection, lane: Lane, type: RoadUserT
     ...listRoadsideLanes(section, near, width),
   };
   for (const [name, offset] of Object.entries(listRoadsideLanes(section, far, width))) {
-    if (offset !== undefined) offsets[`far${name[0].toUpperCase()}${name.slice(1)}`] = -offset;
+    if (offset !== undefined) {
+      offsets[`far${name[0].toUpperCase()}${name.slice(1)}`] = -offset;
+    }
   }
   return getOption(offsets, lane, 'lane');
 }
 
 export function getDefaultLane({ options, isUrban, near }: CrossSection, type: RoadUserType): Lane {
   const { group } = ROAD_USER_TYPES[type];
-  if (type === 'horseRider') return 'kerb';
-  if (group === 'foot') return isUrban ? 'pavement' : 'farShoulder';
-  if (group === 'rail') return 'left';
+  if (type === 'horseRider') {
+    return 'kerb';
+  }
+  if (group === 'foot') {
+    return isUrban ? 'pavement' : 'farShoulder';
+  }
+  if (group === 'rail') {
+    return 'left';
+  }
   if (group === 'cycle') {
-    if (options.cyclePath) return 'cyclePath';
-    if (options.cycleLane) return 'cycleLane';
+    if (options.cyclePath) {
+      return 'cyclePath';
+    }
+    if (options.cycleLane) {
+      return 'cycleLane';
+    }
     return near.hasParking ? 'edge' : 'kerb';
   }
-  if (options.busLane && type !== 'bus') return near.laneCentres.length === 3 ? 'middle' : 'left';
+  if (options.busLane && type !== 'bus') {
+    return near.laneCentres.length === 3 ? 'middle' : 'left';
+  }
   return 'right';
 }

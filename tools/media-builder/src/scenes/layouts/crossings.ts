@@ -1,3 +1,6 @@
+import type { CrossSection, RoadHalf } from './cross-section';
+import { ROAD_EXTENT, type Route } from './layout';
+import type { Interval, RoadFrame } from './road-frame';
 import { WHITE } from '../../drawing/colors';
 import { fillPath, formatPolygon } from '../../drawing/shapes';
 import { Polyline } from '../../geometry/polyline';
@@ -5,9 +8,6 @@ import { sampleRange } from '../../geometry/vector';
 import { roundNumber } from '../../svg/drawing';
 import { PEDESTRIAN_TYPES, ROAD_USER_TYPES, type RoadUserType } from '../road-user-types';
 import type { CrossingKind } from '../schema/layout';
-import type { CrossSection, RoadHalf } from './cross-section';
-import { ROAD_EXTENT, type Route } from './layout';
-import type { Interval, RoadFrame } from './road-frame';
 
 const ZEBRA_WIDTH = 3;
 export const CYCLE_CROSSING_WIDTH = 3.2;
@@ -27,7 +27,9 @@ export function getCrossingWidth(kind: CrossingKind = 'none'): number {
 }
 
 export function createCrossing(kind: CrossingKind | undefined, endX: number): Crossing | undefined {
-  if (!kind || kind === 'none') return undefined;
+  if (!kind || kind === 'none') {
+    return undefined;
+  }
   const startX = endX - getCrossingWidth(kind);
   const hasGiveWayLines = /cycleCrossing/i.test(kind);
   const margin = hasGiveWayLines ? 1.2 : 0;
@@ -44,7 +46,9 @@ export function getCrossingX(
   crossing: Crossing | undefined,
   type: RoadUserType,
 ): number | undefined {
-  if (ROAD_USER_TYPES[type].group === 'foot') return crossing?.pedestrianX ?? crossing?.cycleX;
+  if (ROAD_USER_TYPES[type].group === 'foot') {
+    return crossing?.pedestrianX ?? crossing?.cycleX;
+  }
   return crossing?.cycleX ?? crossing?.pedestrianX;
 }
 
@@ -54,7 +58,9 @@ export function drawGiveWayLine(
   half: RoadHalf,
   getX: (y: number) => number,
 ): string {
-  if (half.laneCentres.length === 0) return '';
+  if (half.laneCentres.length === 0) {
+    return '';
+  }
   const triangles = sampleRange(half.innerEdge + 0.5, half.kerb - 0.45, 0.9).map((offset) => {
     const y = half.sign * offset;
     const x = getX(y);
@@ -79,7 +85,9 @@ export function drawCrossing(
   { near, far }: CrossSection,
   crossing: Crossing | undefined,
 ): string {
-  if (!crossing) return '';
+  if (!crossing) {
+    return '';
+  }
   const across: Interval = [-far.kerb + 0.25, near.kerb - 0.25];
   const roadWidth = across[1] - across[0];
   const stripeWidth = roundNumber(roadWidth / (2 * Math.round(roadWidth) - 1), 3);

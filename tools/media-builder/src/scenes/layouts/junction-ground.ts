@@ -1,6 +1,5 @@
 import { sampleArc } from '../../geometry/vector';
 import type { Palette } from '../palette';
-import { rotateDirection } from '../schema/common';
 import { ARM_LENGTH, type Arm, type Arms } from './arms';
 import type { RoadHalf } from './cross-section';
 import { drawCrossing, drawGiveWayLine, drawStopLine } from './crossings';
@@ -11,6 +10,7 @@ import {
   drawLaneSymbols,
   drawShoulder,
 } from './lane-markings';
+import { rotateDirection } from '../schema/common';
 
 const CYCLE_BOX_LENGTH = 4;
 
@@ -20,8 +20,9 @@ export function getCornerRadius(first: Arm, second: Arm, cornerRadius: number): 
 
 /** Returns the x of the line at which motor traffic waits. */
 export function getLineX({ hasSignal, crossing, mouthX, spec, section }: Arm): number {
-  if (hasSignal)
+  if (hasSignal) {
     return (crossing?.span[0] ?? mouthX - 1) - 1 - (spec.cycleBox ? CYCLE_BOX_LENGTH : 0);
+  }
   return mouthX - (spec.driveway && section.isUrban ? 1.7 : 0.6);
 }
 
@@ -36,7 +37,9 @@ function drawSurface(
   const { frame, section, direction } = arm;
   const band = frame.drawBand([-ARM_LENGTH, 0.1], [-section.far[edge], section.near[edge]], fill);
   const rightArm = arms[rotateDirection(direction, -1)];
-  if (!rightArm) return band;
+  if (!rightArm) {
+    return band;
+  }
   const radius = Math.max(
     0.3,
     getCornerRadius(arm, rightArm, cornerRadius) - (section.near[edge] - section.near.kerb),
@@ -69,7 +72,9 @@ function drawWaitingLine(arm: Arm, palette: Palette): string {
       drawStopLine(frame, near, frontX)
     );
   }
-  if (hasSignal || spec.line === 'stop') return drawStopLine(frame, near, lineX - 0.2);
+  if (hasSignal || spec.line === 'stop') {
+    return drawStopLine(frame, near, lineX - 0.2);
+  }
   return spec.line === 'giveWay' ? drawGiveWayLine(frame, near, () => lineX + 0.2) : '';
 }
 
@@ -112,7 +117,9 @@ function drawArmMarkings(arms: Arms, arm: Arm, cornerRadius: number, palette: Pa
 /** Draws a gravel surface, and the pavement that continues across a driveway. */
 function drawMinorSurface(arms: Arms, arm: Arm, cornerRadius: number, palette: Palette): string {
   const { frame, section, spec, mouthX } = arm;
-  if (!spec.gravel && !spec.driveway) return '';
+  if (!spec.gravel && !spec.driveway) {
+    return '';
+  }
   const radius = getCornerRadius(arm, arm, cornerRadius);
   const { near, far } = section;
   const outline = [
@@ -124,7 +131,9 @@ function drawMinorSurface(arms: Arms, arm: Arm, cornerRadius: number, palette: P
   const fill = spec.gravel || !section.isUrban ? palette.gravel : '#9AA2AD';
   const surface = frame.drawPolygon(outline, fill, { stroke: fill, 'stroke-width': 0.06 });
   const street = arms[rotateDirection(arm.direction, 1)];
-  if (!spec.driveway || !section.isUrban || !street) return surface;
+  if (!spec.driveway || !section.isUrban || !street) {
+    return surface;
+  }
   const span = [-near.kerb - radius - 0.2, near.kerb + radius + 0.2] as const;
   const pavement = street.frame.drawBand(
     span,

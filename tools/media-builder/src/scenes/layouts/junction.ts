@@ -1,16 +1,3 @@
-import { getOption } from '../../content/errors';
-import { ASPECT_RATIO } from '../../drawing/shapes';
-import { Polyline } from '../../geometry/polyline';
-import {
-  getDistance,
-  movePose,
-  ORIGIN,
-  sampleArc,
-  sampleCurve,
-  type Point,
-} from '../../geometry/vector';
-import type { JunctionSpec } from '../schema/layout';
-import type { SceneSpec } from '../schema/scene';
 import {
   ARM_LENGTH,
   createArmCrossingRoute,
@@ -27,6 +14,19 @@ import {
 import { drawJunction, getCornerRadius, getLineX } from './junction-ground';
 import type { Layout, Route } from './layout';
 import { createStraightFrame } from './road-frame';
+import { getOption } from '../../content/errors';
+import { ASPECT_RATIO } from '../../drawing/shapes';
+import { Polyline } from '../../geometry/polyline';
+import {
+  getDistance,
+  movePose,
+  ORIGIN,
+  sampleArc,
+  sampleCurve,
+  type Point,
+} from '../../geometry/vector';
+import type { JunctionSpec } from '../schema/layout';
+import type { SceneSpec } from '../schema/scene';
 
 /** The smallest radius at which two opposing cars that turn left pass in front of each other. */
 const LEFT_TURN_RADIUS = 9;

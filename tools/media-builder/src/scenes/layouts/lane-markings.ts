@@ -12,7 +12,7 @@ import {
 } from './cross-section';
 import type { Interval, LineStyle, RoadFrame } from './road-frame';
 
-export const DASHED: LineStyle = { dashes: '1.5 3.5' };
+const DASHED: LineStyle = { dashes: '1.5 3.5' };
 export const BLOCK_LINE: LineStyle = { width: 0.32, dashes: '1.5 1.5' };
 const WARNING: LineStyle = { dashes: '3.75 1.25' };
 const SHORT_DASHES: LineStyle = { width: 0.16, dashes: '0.8 0.8' };
@@ -27,7 +27,9 @@ export interface Stretch {
 
 function drawCentreLine({ frame, section, span }: Stretch, palette: Palette): string {
   const { near, far, options } = section;
-  if (near.laneCentres.length === 0 || far.laneCentres.length === 0) return '';
+  if (near.laneCentres.length === 0 || far.laneCentres.length === 0) {
+    return '';
+  }
   const drawPair = (nearStyle: LineStyle, farStyle: LineStyle): string =>
     frame.drawLineAlong(span, 0.2, nearStyle) + frame.drawLineAlong(span, -0.2, farStyle);
   switch (options.centreLine ?? 'dashed') {
@@ -100,7 +102,9 @@ function drawHalfLines(
 
 export function drawLaneLines(stretch: Stretch, palette: Palette): string {
   const { near, far, options } = stretch.section;
-  if (options.gravel) return '';
+  if (options.gravel) {
+    return '';
+  }
   return (
     drawHalfLines(stretch, near, palette) +
     drawHalfLines(stretch, far, palette) +
@@ -115,7 +119,9 @@ export function drawShoulder(
   edgeLine = EDGE_DASHES,
 ): string {
   const { options, isUrban } = section;
-  if (options.gravel || options.cycleLane || (isUrban && !options.shoulder)) return '';
+  if (options.gravel || options.cycleLane || (isUrban && !options.shoulder)) {
+    return '';
+  }
   return (
     frame.drawBand(span, [half.sign * half.laneEdge, half.sign * half.kerb], palette.shoulder) +
     frame.drawLineAlong(span, half.sign * half.laneEdge, edgeLine)
@@ -123,7 +129,9 @@ export function drawShoulder(
 }
 
 export function drawCyclePaths({ frame, section, span }: Stretch, palette: Palette): string {
-  if (!section.options.cyclePath) return '';
+  if (!section.options.cyclePath) {
+    return '';
+  }
   return [section.near, section.far]
     .map((half) =>
       frame.drawLineAlong(span, half.sign * (half.kerb + CYCLE_PATH_OFFSET), {
@@ -171,7 +179,9 @@ function drawLaneArrow(name: string): string {
 export function drawLaneArrows({ frame, section }: Stretch, x: number): string {
   const { arrows } = section.options;
   const { laneCentres } = section.near;
-  if (!arrows) return '';
+  if (!arrows) {
+    return '';
+  }
   if (arrows.length !== laneCentres.length) {
     throw new Error(
       `arrows: expected ${laneCentres.length} (one per lane), received ${arrows.length}`,

@@ -2,11 +2,11 @@ import type { Polyline } from '../../geometry/polyline';
 import type { Point } from '../../geometry/vector';
 import type { Palette } from '../palette';
 import type { RoadUserType } from '../road-user-types';
+import type { RoadFrame } from './road-frame';
 import type { Direction, Spot } from '../schema/common';
 import type { Setting } from '../schema/layout';
 import type { Lane, RoadUserSpec } from '../schema/road-user';
 import type { SignSpec } from '../schema/scene';
-import type { RoadFrame } from './road-frame';
 
 /** Distance from the origin to the ends of a road, in metres. */
 export const ROAD_EXTENT = 720;

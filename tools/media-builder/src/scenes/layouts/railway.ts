@@ -1,11 +1,11 @@
+import type { CrossSection } from './cross-section';
+import { drawStopLine } from './crossings';
+import type { Interval, RoadFrame } from './road-frame';
 import { INK, WHITE } from '../../drawing/colors';
 import { drawBothSides, drawRect } from '../../drawing/shapes';
 import { smoothStep } from '../../geometry/vector';
 import { getScheduleEntry } from '../schema/common';
 import type { RailwaySpec } from '../schema/layout';
-import type { CrossSection } from './cross-section';
-import { drawStopLine } from './crossings';
-import type { Interval, RoadFrame } from './road-frame';
 
 /** Distance from the middle of the track to the stop lines. */
 export const RAILWAY_STOP_DISTANCE = 5.5;
@@ -48,7 +48,9 @@ export function drawBarriers(
   railway: RailwaySpec,
   time: number,
 ): string {
-  if (railway.barriers === 'none') return '';
+  if (railway.barriers === 'none') {
+    return '';
+  }
   return [near, far]
     .flatMap((half) => {
       const x = railway.x - half.sign * BARRIER_DISTANCE;

@@ -38,7 +38,9 @@ export class RoadFrame {
 
   mapSegment(start: Point, end: Point): Point[] {
     const innerSamples = this.curveSamples.filter((x) => (x - start.x) * (x - end.x) < 0);
-    if (start.x > end.x) innerSamples.reverse();
+    if (start.x > end.x) {
+      innerSamples.reverse();
+    }
     const innerPoints = innerSamples.map((x) => ({
       x,
       y: start.y + ((end.y - start.y) * (x - start.x)) / (end.x - start.x),

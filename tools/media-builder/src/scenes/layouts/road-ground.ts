@@ -1,9 +1,6 @@
-import { COLORS, WHITE } from '../../drawing/colors';
-import { drawCentredIcon, drawCentredText } from '../../drawing/glyphs';
 import { drawRect } from '../../drawing/shapes';
 import { sampleRange } from '../../geometry/vector';
 import type { Palette } from '../palette';
-import type { RoadSpec } from '../schema/layout';
 import { CYCLE_PATH_WIDTH, type CrossSection, type RoadHalf } from './cross-section';
 import { drawCrossing, drawStopLine, type Crossing } from './crossings';
 import {
@@ -17,6 +14,9 @@ import { ROAD_EXTENT } from './layout';
 import { drawRailway } from './railway';
 import { drawRampBase, drawRampLane } from './ramp';
 import type { Interval, RoadFrame } from './road-frame';
+import { COLORS, WHITE } from '../../drawing/colors';
+import { drawCentredIcon, drawCentredText } from '../../drawing/glyphs';
+import type { RoadSpec } from '../schema/layout';
 
 export const BUS_BAY_DEPTH = 3;
 /** Distance from a signal's stop line to its crossing. */
@@ -32,7 +32,9 @@ export interface Road {
 }
 
 function drawBusStop({ spec, frame, section }: Road, palette: Palette): string {
-  if (!spec.busStop) return '';
+  if (!spec.busStop) {
+    return '';
+  }
   const { x, side, bay } = spec.busStop;
   const { sign, kerb } = side === 'south' ? section.near : section.far;
   const platformEdge = kerb + (bay ? BUS_BAY_DEPTH : 0);
@@ -72,7 +74,9 @@ function drawBusStop({ spec, frame, section }: Road, palette: Palette): string {
 
 /** Closes the left eastbound lane with a hatched area, as at the end of a 2+1 section. */
 function drawLaneEnd({ spec, frame, section }: Road, palette: Palette): string {
-  if (spec.laneEndX === undefined) return '';
+  if (spec.laneEndX === undefined) {
+    return '';
+  }
   const startX = spec.laneEndX;
   const taperLength = 16;
   const { innerEdge } = section.near;

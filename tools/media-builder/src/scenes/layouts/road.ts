@@ -1,9 +1,3 @@
-import { Polyline } from '../../geometry/polyline';
-import { getDistance, type Point } from '../../geometry/vector';
-import { rotateDirection } from '../schema/common';
-import type { RoadSpec } from '../schema/layout';
-import { roadUserSchema, type RoadUserSpec } from '../schema/road-user';
-import type { SceneSpec } from '../schema/scene';
 import {
   createCrossSection,
   getDefaultLane,
@@ -17,6 +11,12 @@ import { drawBarriers, RAILWAY_STOP_DISTANCE } from './railway';
 import { sampleRamp } from './ramp';
 import { createBendFrame, createStraightFrame } from './road-frame';
 import { BUS_BAY_DEPTH, drawRoad, STOP_LINE_GAP, type Road } from './road-ground';
+import { Polyline } from '../../geometry/polyline';
+import { getDistance, type Point } from '../../geometry/vector';
+import { rotateDirection } from '../schema/common';
+import type { RoadSpec } from '../schema/layout';
+import { roadUserSchema, type RoadUserSpec } from '../schema/road-user';
+import type { SceneSpec } from '../schema/scene';
 
 const PRESETS: Record<RoadSpec['type'], CrossSectionOptions & { viewWidth: number }> = {
   street: { setting: 'town', viewWidth: 42 },
@@ -52,8 +52,9 @@ function createRouteAcross(
 }
 
 function createLaneLine({ spec, section }: Road, { from, lane, type }: RouteRequest): Polyline {
-  if (lane === 'ramp' && spec.ramp && from === 'west')
+  if (lane === 'ramp' && spec.ramp && from === 'west') {
     return new Polyline(sampleRamp(section, spec.ramp));
+  }
   const ownSection = from === 'west' ? section : reverseCrossSection(section);
   const { sign } = ownSection.near;
   const offset =
@@ -70,18 +71,27 @@ function createRoute(road: Road, request: RouteRequest): Route {
       `to: ${request.to} cannot be reached on a ${spec.type}; use a junction layout or a uTurn step`,
     );
   }
-  if (request.from === 'north' || request.from === 'south') return createRouteAcross(road, request);
+  if (request.from === 'north' || request.from === 'south') {
+    return createRouteAcross(road, request);
+  }
   const sign = request.from === 'west' ? 1 : -1;
   const line = createLaneLine(road, request);
   const getSpot = (x: number, gap: number): number =>
     line.projectPoint({ x: x - sign * gap, y: 0 });
   const crossingEdge = crossing?.span[sign === 1 ? 0 : 1] ?? spec.crossingX;
   const spots: Route['spots'] = {};
-  if (crossing) spots.crossing = getSpot(crossingEdge, 1.2);
-  if (crossing || road.signalledHalves.length > 0)
+  if (crossing) {
+    spots.crossing = getSpot(crossingEdge, 1.2);
+  }
+  if (crossing || road.signalledHalves.length > 0) {
     spots.line = getSpot(crossingEdge, STOP_LINE_GAP + 0.7);
-  if (spec.railway) spots.line = getSpot(spec.railway.x, RAILWAY_STOP_DISTANCE + 0.7);
-  if (spec.busStop) spots.busStop = getSpot(spec.busStop.x, -5.5);
+  }
+  if (spec.railway) {
+    spots.line = getSpot(spec.railway.x, RAILWAY_STOP_DISTANCE + 0.7);
+  }
+  if (spec.busStop) {
+    spots.busStop = getSpot(spec.busStop.x, -5.5);
+  }
   return {
     line,
     spots,
@@ -124,14 +134,19 @@ function createClearanceFunction({ spec, frame, section, crossing }: Road): Layo
 
 /** Centres the picture on the bend, on the eastbound half of a motorway, or on the ramp. */
 function getViewY({ spec, frame }: Road): number {
-  if (spec.bend) return Math.round(frame.mapPose({ x: 28, y: 0 }).y / 2);
-  if (spec.ramp) return 7;
+  if (spec.bend) {
+    return Math.round(frame.mapPose({ x: 28, y: 0 }).y / 2);
+  }
+  if (spec.ramp) {
+    return 7;
+  }
   return spec.type === 'motorway' ? 3 : 0;
 }
 
 export function createRoad(spec: RoadSpec, scene: SceneSpec): Layout {
-  if (spec.bend && (spec.ramp || spec.railway))
+  if (spec.bend && (spec.ramp || spec.railway)) {
     throw new Error('bend cannot be combined with ramp or railway');
+  }
   const preset = PRESETS[spec.type];
   const setting = spec.setting ?? preset.setting;
   const frame = spec.bend ? BEND_FRAMES[spec.bend] : createStraightFrame();

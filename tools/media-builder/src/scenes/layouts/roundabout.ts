@@ -1,21 +1,3 @@
-import { getOption } from '../../content/errors';
-import { WHITE } from '../../drawing/colors';
-import { ASPECT_RATIO, drawCircle } from '../../drawing/shapes';
-import { Polyline } from '../../geometry/polyline';
-import {
-  clamp,
-  getDistance,
-  ORIGIN,
-  sampleArc,
-  sampleRange,
-  toDegrees,
-  type Point,
-} from '../../geometry/vector';
-import type { Palette } from '../palette';
-import { drawTree } from '../sprites/scenery';
-import { DIRECTION_ANGLES } from '../schema/common';
-import type { JunctionSpec } from '../schema/layout';
-import type { SceneSpec, SignSpec } from '../schema/scene';
 import {
   ARM_LENGTH,
   createArmCrossingRoute,
@@ -34,6 +16,24 @@ import { drawCrossing, drawGiveWayLine } from './crossings';
 import { drawLaneArrows, drawLaneLines } from './lane-markings';
 import type { Layout, Route } from './layout';
 import { createStraightFrame } from './road-frame';
+import { getOption } from '../../content/errors';
+import { WHITE } from '../../drawing/colors';
+import { ASPECT_RATIO, drawCircle } from '../../drawing/shapes';
+import { Polyline } from '../../geometry/polyline';
+import {
+  clamp,
+  getDistance,
+  ORIGIN,
+  sampleArc,
+  sampleRange,
+  toDegrees,
+  type Point,
+} from '../../geometry/vector';
+import type { Palette } from '../palette';
+import { DIRECTION_ANGLES } from '../schema/common';
+import type { JunctionSpec } from '../schema/layout';
+import type { SceneSpec, SignSpec } from '../schema/scene';
+import { drawTree } from '../sprites/scenery';
 
 const ISLAND_RADIUS = 6;
 const RING_LANE_WIDTH = 4.5;
@@ -178,7 +178,9 @@ function drawRoundabout(
 /** Returns the give-way and roundabout signs for the approach of road user A. */
 function listDefaultSigns(scene: SceneSpec): SignSpec[] {
   const direction = scene.roadUsers.A?.from;
-  if (!direction || scene.signs.some((post) => post.for === direction && !post.exit)) return [];
+  if (!direction || scene.signs.some((post) => post.for === direction && !post.exit)) {
+    return [];
+  }
   return [{ sign: ['B1', 'D3'], for: direction }];
 }
 

@@ -72,8 +72,9 @@ export class PathBuilder {
     ).y;
     const start = this.distance;
     this.mergeIntoRoute(length, offset);
-    if (isAlwaysSignalled || Math.abs(offset) > MINIMUM_SIGNALLED_SHIFT)
+    if (isAlwaysSignalled || Math.abs(offset) > MINIMUM_SIGNALLED_SHIFT) {
       this.addIndicator(offset > 0 ? 'left' : 'right', start);
+    }
   }
 
   /** Drives an arc with the steering wheel turned to `side`; a negative `angle` reverses. */
@@ -114,9 +115,10 @@ export class PathBuilder {
   /** Rotates the body by up to `angle` and back again, between `start` and the current distance. */
   addSkid(start: number, angle: number): void {
     this.distances.forEach((distance, index) => {
-      if (distance > start)
+      if (distance > start) {
         this.samples[index].angle +=
           angle * Math.sin((Math.PI * (distance - start)) / (this.distance - start)) ** 2;
+      }
     });
   }
 
@@ -126,7 +128,9 @@ export class PathBuilder {
   }
 
   private mergeIntoRoute(length: number, startOffset: number): void {
-    if (Math.abs(length) < 1e-6) return;
+    if (Math.abs(length) < 1e-6) {
+      return;
+    }
     const { line, indicator } = this.route;
     if (indicator && length > 0) {
       const shift = this.distance - this.routeDistance;

@@ -1,3 +1,5 @@
+import { createStraightRoute, PathBuilder } from './path-builder';
+import { resolveSpot, type Stage } from './spots';
 import { runWithContext } from '../../content/errors';
 import { getAngle, toLocalPoint, type Pose } from '../../geometry/vector';
 import { getBayPose } from '../layouts/car-park';
@@ -5,8 +7,6 @@ import type { RouteRequest } from '../layouts/layout';
 import { ROAD_USER_TYPES } from '../road-user-types';
 import { rotateDirection, type Spot } from '../schema/common';
 import type { Lane, RoadUserSpec, Step } from '../schema/road-user';
-import { createStraightRoute, PathBuilder } from './path-builder';
-import { resolveSpot, type Stage } from './spots';
 
 export const MAX_SCENE_SECONDS = 25;
 const BAY_TURN_RADIUS = 3;
@@ -40,14 +40,17 @@ export class Plan {
       { distance: 0, speed: spec.speed ?? (isMoving ? traits.speed : 0), isHard: false },
     ];
     this.path = this.startPath(spec);
-    for (let gap = 20; gap > 0; gap -= 0.5)
+    for (let gap = 20; gap > 0; gap -= 0.5) {
       this.leadIn.push(this.path.route.line.getPose(this.path.routeDistance - gap, this.wheelbase));
+    }
     spec.steps.forEach((step, index) =>
       runWithContext(`steps.${index}`, () => this.applyStep(step)),
     );
 
     const remainingLength = (this.path.route.arrowEnd ?? -Infinity) - this.path.routeDistance;
-    if (remainingLength > 0) this.manoeuvreEnd = this.path.distance + remainingLength;
+    if (remainingLength > 0) {
+      this.manoeuvreEnd = this.path.distance + remainingLength;
+    }
     this.path.followRoute(
       Math.max(40, ...this.speedChanges.map(({ speed }) => speed * MAX_SCENE_SECONDS)),
     );
@@ -81,8 +84,12 @@ export class Plan {
   private applyStep(step: Step): void {
     const { path } = this;
     const isHard = step.hard ?? false;
-    if (step.at !== undefined) this.driveToSpot(step.at);
-    if (step.speed) this.speedChanges.push({ distance: path.distance, speed: step.speed, isHard });
+    if (step.at !== undefined) {
+      this.driveToSpot(step.at);
+    }
+    if (step.speed) {
+      this.speedChanges.push({ distance: path.distance, speed: step.speed, isHard });
+    }
     const start = path.distance;
     if (step.stop !== undefined) {
       this.driveToSpot(step.stop);
@@ -90,26 +97,37 @@ export class Plan {
       path.stops.push({ distance: path.distance, until: step.until ?? 0, wait, isHard });
     } else {
       this.applyManoeuvre(step);
-      if (path.distance > start) this.manoeuvreEnd = path.distance;
+      if (path.distance > start) {
+        this.manoeuvreEnd = path.distance;
+      }
     }
-    if (step.skid) path.addSkid(start, step.skid);
+    if (step.skid) {
+      path.addSkid(start, step.skid);
+    }
   }
 
   private applyManoeuvre(step: Step): void {
     const direction = step.backwards ? -1 : 1;
-    if (step.lane !== undefined)
+    if (step.lane !== undefined) {
       this.changeLane(
         step.lane,
         step.reverse ? -step.reverse : (step.over ?? Math.max(10, this.length * 1.4)),
       );
-    else if (step.reverse) this.path.followRoute(-step.reverse);
-    else if (step.forward) this.path.followRoute(step.forward);
-    else if (step.turn)
+    } else if (step.reverse) {
+      this.path.followRoute(-step.reverse);
+    } else if (step.forward) {
+      this.path.followRoute(step.forward);
+    } else if (step.turn) {
       this.path.followArc(step.turn, step.radius ?? 5, direction * (step.angle ?? 90));
-    else if (step.via) this.path.followWaypoints(step.via);
-    else if (step.uTurn !== undefined) this.makeUTurn(step.uTurn);
-    else if (step.park) this.enterBay(step.park, direction);
-    else if (step.leave) this.leaveBay(step.leave);
+    } else if (step.via) {
+      this.path.followWaypoints(step.via);
+    } else if (step.uTurn !== undefined) {
+      this.makeUTurn(step.uTurn);
+    } else if (step.park) {
+      this.enterBay(step.park, direction);
+    } else if (step.leave) {
+      this.leaveBay(step.leave);
+    }
   }
 
   private driveToSpot(spot: Spot): void {
@@ -125,7 +143,9 @@ export class Plan {
   }
 
   private getRequest(): RouteRequest {
-    if (!this.request) throw new Error('lane and uTurn need a road user with from');
+    if (!this.request) {
+      throw new Error('lane and uTurn need a road user with from');
+    }
     return this.request;
   }
 
@@ -175,6 +195,8 @@ export class Plan {
       direction * 90,
     );
     this.path.setRoute(route);
-    if (direction < 0) this.path.followRoute(2 * BAY_TURN_RADIUS);
+    if (direction < 0) {
+      this.path.followRoute(2 * BAY_TURN_RADIUS);
+    }
   }
 }

@@ -1,3 +1,6 @@
+import { Plan } from './plan';
+import type { Stage } from './spots';
+import { simulateTimeline, TICKS_PER_SECOND, type Tick } from './timeline';
 import { COLORS, type ColorName } from '../../drawing/colors';
 import { createRandom, pickItem } from '../../drawing/random';
 import type { Box } from '../../geometry/box';
@@ -12,9 +15,6 @@ import {
 } from '../road-user-types';
 import { getScheduleEntry } from '../schema/common';
 import type { RoadUserSpec } from '../schema/road-user';
-import { Plan } from './plan';
-import type { Stage } from './spots';
-import { simulateTimeline, TICKS_PER_SECOND, type Tick } from './timeline';
 
 const LABEL_COLORS: Partial<Record<string, ColorName>> = {
   A: 'yellow',
@@ -110,25 +110,36 @@ export class RoadUser {
     );
   }
 
+  private getTick(time: number): Tick {
+    return this.ticks[Math.min(this.ticks.length - 1, Math.round(time * TICKS_PER_SECOND))];
+  }
+
+  getBody(time: number): Box {
+    const { x, y, angle } = this.getPose(this.getTick(time).distance);
+    const { length, width } = ROAD_USER_TYPES[this.spec.type];
+    return { x, y, angle, length, width };
+  }
+
   getState(time: number): RoadUserState {
-    const tick = this.ticks[Math.min(this.ticks.length - 1, Math.round(time * TICKS_PER_SECOND))];
+    const tick = this.getTick(time);
     const { samples, distances, indicators } = this.plan.path;
     const { index, fraction } = locateSegment(distances, tick.distance);
-    const { length, width } = ROAD_USER_TYPES[this.spec.type];
     const indicator = getScheduleEntry(this.spec.indicator, time).value;
     const brakeLights = getScheduleEntry(this.spec.brakeLights, time).value;
     const activeRange = indicators.find(
       ({ start, end }) => tick.distance >= start && tick.distance <= end,
     );
     const isAboutToMove = time >= this.spec.start - 2 || this.spec.to !== undefined;
+    const automaticIndicator = isAboutToMove && activeRange ? activeRange.side : 'off';
     return {
-      ...tick,
-      body: { ...this.getPose(tick.distance), length, width },
+      distance: tick.distance,
+      speed: tick.speed,
+      body: this.getBody(time),
       trailer: this.trailerType && {
         ...TRAILER_TYPES[this.trailerType],
         ...interpolatePose(this.trailerPoses[index], this.trailerPoses[index + 1], fraction),
       },
-      indicator: indicator === 'auto' ? (isAboutToMove && activeRange?.side) || 'off' : indicator,
+      indicator: indicator === 'auto' ? automaticIndicator : indicator,
       isBraking: brakeLights === 'auto' ? tick.isBraking : brakeLights === 'on',
       isReversing: samples[index + 1].isReversing,
     };

@@ -28,13 +28,17 @@ function findCoordinate(line: Polyline, coordinate: number): number {
 
 function findPictureEntry(line: Polyline, { layout, view }: Stage): number {
   let distance = line.projectPoint(view);
-  while (getBoxGap(view, layout.frame.mapPose(line.getPoint(distance))) < 1) distance -= 0.5;
+  while (getBoxGap(view, layout.frame.mapPose(line.getPoint(distance))) < 1) {
+    distance -= 0.5;
+  }
   return distance;
 }
 
 /** Returns the distance along `route` of the centre of a body of `length` that stands at `spot`. */
 export function resolveSpot(spot: Spot, route: Route, length: number, stage: Stage): number {
-  if (typeof spot === 'number') return findCoordinate(route.line, spot);
+  if (typeof spot === 'number') {
+    return findCoordinate(route.line, spot);
+  }
   const [, name, offset = '0'] = SPOT_PATTERN.exec(spot) ?? [];
   const distance =
     name === 'outside'

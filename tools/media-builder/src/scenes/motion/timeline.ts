@@ -1,7 +1,7 @@
-import { locateSegment } from '../../geometry/polyline';
-import { clamp } from '../../geometry/vector';
 import type { Stop } from './path-builder';
 import { MAX_SCENE_SECONDS, type Plan } from './plan';
+import { locateSegment } from '../../geometry/polyline';
+import { clamp } from '../../geometry/vector';
 
 export const TICKS_PER_SECOND = 24;
 const ACCELERATION = 2;

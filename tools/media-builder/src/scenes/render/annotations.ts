@@ -35,7 +35,7 @@ interface AnnotationLayers {
 function locateAnchor(scene: Scene, anchor: Anchor, time: number): Point {
   const { x, y } =
     typeof anchor === 'string'
-      ? getRoadUser(scene, anchor).getState(time).body
+      ? getRoadUser(scene, anchor).getBody(time)
       : scene.layout.frame.mapPose(anchor);
   return { x, y };
 }
@@ -43,8 +43,10 @@ function locateAnchor(scene: Scene, anchor: Anchor, time: number): Point {
 /** Returns the position of a badge: on a point, or just above a road user. */
 function locateBadge(scene: Scene, anchor: Anchor, time: number): Point {
   const point = locateAnchor(scene, anchor, time);
-  if (typeof anchor !== 'string') return point;
-  const { body } = getRoadUser(scene, anchor).getState(time);
+  if (typeof anchor !== 'string') {
+    return point;
+  }
+  const body = getRoadUser(scene, anchor).getBody(time);
   const halfHeight = Math.max(
     ...[-1, 1].map((side) =>
       Math.abs(movePose(body, body.length / 2, (side * body.width) / 2).y - body.y),
@@ -57,7 +59,9 @@ function locateBadge(scene: Scene, anchor: Anchor, time: number): Point {
 function locateLine(scene: Scene, { from, to }: LineAnnotation, time: number): Point[] {
   const centres = [from, to].map((anchor) => locateAnchor(scene, anchor, time));
   return [from, to].map((anchor, index) => {
-    if (typeof anchor !== 'string') return centres[index];
+    if (typeof anchor !== 'string') {
+      return centres[index];
+    }
     const boxes = listBoxes(getRoadUser(scene, anchor).getState(time));
     const points = sampleRange(0, 1, 0.002).map((fraction) =>
       interpolatePoint(centres[index], centres[1 - index], fraction),
@@ -91,8 +95,9 @@ function drawBlindSpots(body: Box, rear: Box, color: string): string {
   const driver = getDriverPose(body);
   const drawTowards = (apex: Pose, direction: number, spread: number, length: number): string =>
     drawSector({ ...apex, angle: apex.angle + direction }, spread, length, color);
-  if (body.width < 2.4)
+  if (body.width < 2.4) {
     return drawTowards(driver, 128, 46, 7.5) + drawTowards(driver, -128, 46, 7.5);
+  }
   return [
     drawTowards(driver, 0, 100, 4),
     drawTowards(driver, 112, 100, 7.5),
@@ -116,7 +121,7 @@ function drawAnnotation(scene: Scene, annotation: AnnotationSpec, time: number):
       };
     }
     case 'sight': {
-      const driver = getDriverPose(getRoadUser(scene, annotation.from).getState(time).body);
+      const driver = getDriverPose(getRoadUser(scene, annotation.from).getBody(time));
       const target = annotation.to
         ? locateAnchor(scene, annotation.to, time)
         : movePose({ ...driver, angle: driver.angle + annotation.direction }, 14);
@@ -204,7 +209,9 @@ export function listAnnotationPoints(scene: Scene, time: number): Point[] {
       const { x, y } = locateBadge(scene, annotation.at, time);
       return sampleRange(-20, 20, 10).map((offset) => ({ x: x + offset * scene.pointSize, y }));
     }
-    if (annotation.type !== 'distance' && annotation.type !== 'arrow') return [];
+    if (annotation.type !== 'distance' && annotation.type !== 'arrow') {
+      return [];
+    }
     const [start, end] = locateLine(scene, annotation, time);
     return sampleRange(0, 1, 0.05).map((fraction) => interpolatePoint(start, end, fraction));
   });

@@ -13,7 +13,9 @@ export type LabelOffsets = Map<RoadUser, Point>;
 /** Returns the possible offsets in order of preference. A long vehicle carries its label. */
 function listCandidates(user: RoadUser, radius: number): Point[] {
   const { length, width } = ROAD_USER_TYPES[user.spec.type];
-  if (length > 8) return [{ x: length / 2 - 4.2, y: 0 }];
+  if (length > 8) {
+    return [{ x: length / 2 - 4.2, y: 0 }];
+  }
   const [x, y] = [length / 2 + radius * 1.35, width / 2 + radius * 1.45];
   return [
     { x: -x, y: 0 },
@@ -40,13 +42,18 @@ export function chooseLabelOffsets(scene: Scene, postBoxes: Box[], times: number
   const getCost = (user: RoadUser, offset: Point): number => {
     let cost = 0;
     for (const { time, view, boxes, points } of snapshots) {
-      const { body } = user.getState(time);
-      if (getBoxGap(view, body) > 0) continue;
+      const body = user.getBody(time);
+      if (getBoxGap(view, body) > 0) {
+        continue;
+      }
       const centre = movePose(body, offset.x, offset.y);
       cost += 2 * Math.max(0, getBoxGap(view, centre) + radius * 1.1);
-      for (const box of boxes) cost += Math.max(0, radius * 1.3 - getBoxGap(box, centre));
-      for (const point of points)
+      for (const box of boxes) {
+        cost += Math.max(0, radius * 1.3 - getBoxGap(box, centre));
+      }
+      for (const point of points) {
         cost += Math.max(0, radius * 1.2 - getDistance(point, centre)) / 2;
+      }
     }
     return cost;
   };
@@ -57,7 +64,7 @@ export function chooseLabelOffsets(scene: Scene, postBoxes: Box[], times: number
     offsets.set(user, offset);
     for (const { time, boxes } of snapshots) {
       boxes.push({
-        ...movePose(user.getState(time).body, offset.x, offset.y),
+        ...movePose(user.getBody(time), offset.x, offset.y),
         length: 2 * radius,
         width: 2 * radius,
       });

@@ -1,3 +1,5 @@
+import type { Moment } from './moment';
+import { drawRailwaySignal, drawSignal } from './signals';
 import { runWithContext } from '../../content/errors';
 import { INK, WHITE } from '../../drawing/colors';
 import { drawRect, fillPath, formatPolygon, transformMarkup } from '../../drawing/shapes';
@@ -8,8 +10,6 @@ import type { Drawing } from '../../svg/drawing';
 import { resolveSpot } from '../motion/spots';
 import type { Scene } from '../scene';
 import type { PostSpec } from '../schema/scene';
-import type { Moment } from './moment';
-import { drawRailwaySignal, drawSignal } from './signals';
 
 /** Points on a phone per unit of a sign's drawing. */
 const SIGN_SCALE = 0.3;
@@ -33,7 +33,9 @@ function createSignItem(reference: string, signposts: Signposts): PostItem {
   const drawing = reference.startsWith('signposts/')
     ? signposts.get(reference.slice('signposts/'.length))
     : renderSign(reference);
-  if (!drawing) throw new Error(`unknown signpost "${reference}"`);
+  if (!drawing) {
+    throw new Error(`unknown signpost "${reference}"`);
+  }
   return () => drawing;
 }
 
@@ -92,7 +94,9 @@ function placePost(scene: Scene, spec: PostSpec, items: PostItem[], placedPosts:
     placedPosts.some((post) =>
       areBoxesOverlapping(post.box, { ...candidate, length: length + 4 * pointSize }),
     );
-  while (isBlocked(box)) box = { ...box, x: box.x + shiftDirection * pointSize };
+  while (isBlocked(box)) {
+    box = { ...box, x: box.x + shiftDirection * pointSize };
+  }
   return { box, items, pointerTip: movePose(foot, -2 * pointSize) };
 }
 
@@ -101,9 +105,13 @@ function listRailwayItems(
   signposts: Signposts,
 ): [PostSpec, PostItem[]][] {
   const railway = 'railway' in layout ? layout.railway : undefined;
-  if (!railway) return [];
+  if (!railway) {
+    return [];
+  }
   const items = [createSignItem('A39', signposts)];
-  if (railway.lights) items.push((moment) => drawRailwaySignal(railway, moment));
+  if (railway.lights) {
+    items.push((moment) => drawRailwaySignal(railway, moment));
+  }
   return [
     [{ for: 'west' }, items],
     [{ for: 'east' }, items],

@@ -244,7 +244,9 @@ function drawAreaProp({ type, size: [length, width] }: AreaProp, palette: Palett
 }
 
 export function drawProp(prop: PropSpec, frame: RoadFrame, palette: Palette): string {
-  if ('from' in prop) return drawLineProp(prop, frame, palette);
+  if ('from' in prop) {
+    return drawLineProp(prop, frame, palette);
+  }
   return frame.drawMarkup(
     'size' in prop ? drawAreaProp(prop, palette) : drawPointProp(prop, palette),
     prop.at,

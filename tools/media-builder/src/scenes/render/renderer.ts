@@ -98,7 +98,9 @@ export class SceneRenderer {
 
   private drawLabel({ user, state }: Actor, labelOffsets: LabelOffsets, view: Box): string {
     const offset = labelOffsets.get(user);
-    if (!user.label || !offset || getBoxGap(view, state.body) > state.body.length / 2) return '';
+    if (!user.label || !offset || getBoxGap(view, state.body) > state.body.length / 2) {
+      return '';
+    }
     const { x, y } = movePose(state.body, offset.x, offset.y);
     return transformMarkup(drawBadge(user.label), { x, y }, this.scene.pointSize);
   }

@@ -16,8 +16,8 @@ import { ROAD_USER_TYPES, type RoadUserType } from '../road-user-types';
 import { getScheduleEntry } from '../schema/common';
 import type { SceneSpec } from '../schema/scene';
 import { drawSprite } from '../sprites';
-import { drawTrailer } from '../sprites/vehicles';
 import type { Moment } from './moment';
+import { drawTrailer } from '../sprites/vehicles';
 
 const MINIMUM_CAR_WIDTH = 1.8;
 const BEACON_POSITIONS: Partial<Record<RoadUserType, number>> = {
@@ -59,7 +59,9 @@ export function createActor(user: RoadUser, scene: SceneSpec, time: number): Act
 }
 
 function drawShadow(box: Box): string {
-  if (box.width < MINIMUM_CAR_WIDTH) return '';
+  if (box.width < MINIMUM_CAR_WIDTH) {
+    return '';
+  }
   return transformMarkup(
     drawRect(0, 0, box.length, box.width, '#000', 0.6, { 'fill-opacity': 0.25 }),
     { x: box.x + 0.18, y: box.y + 0.22, angle: box.angle },
@@ -129,20 +131,28 @@ export function drawLamps({ user, state, lights }: Actor, { isFlashOn }: Moment)
   const { body, trailer: rear = body } = state;
   const { type, beacon, reflector } = user.spec;
   const lamps = [];
-  if (lights !== 'off')
+  if (lights !== 'off') {
     lamps.push(drawEndLamps(body, 1, 0.2, '#FFF8DC'), drawEndLamps(rear, -1, 0.16, '#E5342B'));
-  if (reflector)
+  }
+  if (reflector) {
     lamps.push(drawBothSides((side) => drawGlow(body, 0, (side * body.width) / 2, 0.26, WHITE)));
-  if (ROAD_USER_TYPES[type].group !== 'motor') return lamps.join('');
+  }
+  if (ROAD_USER_TYPES[type].group !== 'motor') {
+    return lamps.join('');
+  }
 
-  if (state.isReversing) lamps.push(drawEndLamps(rear, -1, 0.24, WHITE));
-  else if (state.isBraking) lamps.push(drawEndLamps(rear, -1, 0.27, '#FF2D20'));
-  if (isFlashOn)
+  if (state.isReversing) {
+    lamps.push(drawEndLamps(rear, -1, 0.24, WHITE));
+  } else if (state.isBraking) {
+    lamps.push(drawEndLamps(rear, -1, 0.27, '#FF2D20'));
+  }
+  if (isFlashOn) {
     lamps.push(
       ...INDICATOR_SIDES[state.indicator].map(
         (side) => drawIndicator(body, 1, side) + drawIndicator(rear, -1, side),
       ),
     );
+  }
   const beaconPosition = BEACON_POSITIONS[type];
   if (beacon && beaconPosition !== undefined) {
     lamps.push(

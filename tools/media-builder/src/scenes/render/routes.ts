@@ -11,7 +11,9 @@ export function sampleRoute(user: RoadUser, time: number, view: Box, pointSize: 
   const { route = user.label !== null && (!user.isParked || user.spec.to !== undefined) } =
     user.spec;
   const { distance, body } = user.getState(time);
-  if (!route || getBoxGap(view, body) > body.length / 2) return [];
+  if (!route || getBoxGap(view, body) > body.length / 2) {
+    return [];
+  }
   const { path, manoeuvreEnd } = user.plan;
   const start = distance + body.length / 2 + 0.7;
   const defaultEnd = Math.max(manoeuvreEnd + 1, start + (body.length < 2 ? 25 : 50) * pointSize);
@@ -22,7 +24,9 @@ export function sampleRoute(user: RoadUser, time: number, view: Box, pointSize: 
     route === true ? defaultEnd : start + route,
     finalStop?.distance ?? path.distance,
   );
-  if (end <= start) return [];
+  if (end <= start) {
+    return [];
+  }
   const poses = sampleRange(start, end, 0.8).map((sampleDistance) => user.getPose(sampleDistance));
   const lastVisibleIndex = poses.findLastIndex(
     (pose) => getBoxGap(view, pose) < -(HEAD_LENGTH + 4) * pointSize,
@@ -31,7 +35,9 @@ export function sampleRoute(user: RoadUser, time: number, view: Box, pointSize: 
 }
 
 export function drawRoute(poses: Pose[], userColor: string, pointSize: number): string {
-  if (poses.length < 2) return '';
+  if (poses.length < 2) {
+    return '';
+  }
   const color = shadeColor(userColor, 0.15);
   const [previous, last] = poses.slice(-2);
   const tip = movePose({ ...last, angle: getAngle(previous, last) }, HEAD_LENGTH * pointSize);

@@ -1,12 +1,13 @@
-import { createRandom, pickItem, type Random } from '../../drawing/random';
+import { getPropBox } from './props';
+import { createRandom, type Random } from '../../drawing/random';
 import { drawRect, strokePath } from '../../drawing/shapes';
 import { getBoxGap, type Box } from '../../geometry/box';
 import { getDistance, sampleRange, type Point } from '../../geometry/vector';
 import { MAX_SCENE_SECONDS } from '../motion/plan';
+import type { Palette } from '../palette';
 import type { Scene } from '../scene';
 import type { Setting } from '../schema/layout';
 import { drawConifer, drawHouse, drawTree } from '../sprites/scenery';
-import { getPropBox } from './props';
 
 /** Attempts at placing an item, per 1,000 square metres. */
 const DENSITIES: Record<Setting, { houses: number; trees: number; coniferShare: number }> = {
@@ -21,7 +22,37 @@ const STRIP_WIDTH = 84;
 
 interface SceneryItem extends Point {
   radius: number;
-  markup: string;
+  draw(): string;
+}
+
+interface ItemKind {
+  density: number;
+  minimumRadius: number;
+  radiusRange: number;
+  /** `variant` is a random number in 0..1. */
+  draw(point: Point, radius: number, variant: number): string;
+}
+
+function listItemKinds(setting: Setting, palette: Palette): ItemKind[] {
+  const { houses, trees, coniferShare } = DENSITIES[setting];
+  const isCity = setting === 'city';
+  const house: ItemKind = {
+    density: houses,
+    minimumRadius: isCity ? 4.2 : 3.5,
+    radiusRange: 1,
+    draw: (point, radius, variant) => {
+      const color = palette.roofs[Math.floor(variant * palette.roofs.length)];
+      return drawHouse(point, radius * 1.65, radius * (isCity ? 1.35 : 1.1), color);
+    },
+  };
+  const tree: ItemKind = {
+    density: trees,
+    minimumRadius: 1.1,
+    radiusRange: setting === 'forest' ? 1.3 : 0.9,
+    draw: (point, radius, variant) =>
+      (variant < coniferShare ? drawConifer : drawTree)(point, radius, palette),
+  };
+  return [house, tree];
 }
 
 function drawField(random: Random, { x, y }: Point, scene: Scene): SceneryItem {
@@ -33,7 +64,7 @@ function drawField(random: Random, { x, y }: Point, scene: Scene): SceneryItem {
     x,
     y,
     radius: width / 2,
-    markup:
+    draw: () =>
       drawRect(x, y, width, 15, scene.palette.field, 1.5) +
       strokePath(furrows.join(''), scene.palette.ground, 0.25),
   };
@@ -49,9 +80,7 @@ export class Scenery {
     postBoxes: Box[],
   ) {
     const offRoadBodies = scene.roadUsers
-      .flatMap((user) =>
-        sampleRange(0, MAX_SCENE_SECONDS, 0.5).map((time) => user.getState(time).body),
-      )
+      .flatMap((user) => sampleRange(0, MAX_SCENE_SECONDS, 0.5).map((time) => user.getBody(time)))
       .filter((body) => scene.layout.getClearance(body) > 0);
     this.obstacles = [
       ...postBoxes,
@@ -70,51 +99,26 @@ export class Scenery {
       this.strips.set(index, strip);
       items.push(...strip.filter((item) => getBoxGap(view, item) < item.radius + 1.5));
     }
-    return items.map((item) => item.markup).join('');
+    return items.map((item) => item.draw()).join('');
   }
 
   private generateStrip(index: number): SceneryItem[] {
     const { scenerySeed, layout, palette, view } = this.scene;
     const random = createRandom(`${scenerySeed} ${index}`);
-    const density = DENSITIES[layout.setting];
     const height = view.width + 4;
     const items: SceneryItem[] = [];
-    const placeItems = (
-      attemptDensity: number,
-      getRadius: () => number,
-      draw: (point: Point, radius: number) => string,
-    ): void => {
-      for (
-        let attempt = 0;
-        attempt < (attemptDensity * STRIP_WIDTH * height) / 1000;
-        attempt += 1
-      ) {
-        const radius = getRadius();
-        const point = {
-          x: index * STRIP_WIDTH + (random() - 0.5) * (STRIP_WIDTH - 2 * radius - 1),
-          y: view.y + (random() - 0.5) * height,
-        };
-        if (this.isVacant(point, radius, items))
-          items.push({ ...point, radius, markup: draw(point, radius) });
+    for (const kind of listItemKinds(layout.setting, palette)) {
+      const attemptCount = (kind.density * STRIP_WIDTH * height) / 1000;
+      for (let attempt = 0; attempt < attemptCount; attempt += 1) {
+        const radius = kind.minimumRadius + random() * kind.radiusRange;
+        const x = index * STRIP_WIDTH + (random() - 0.5) * (STRIP_WIDTH - 2 * radius - 1);
+        const y = view.y + (random() - 0.5) * height;
+        if (this.isVacant({ x, y }, radius, items)) {
+          const variant = random();
+          items.push({ x, y, radius, draw: () => kind.draw({ x, y }, radius, variant) });
+        }
       }
-    };
-    placeItems(
-      density.houses,
-      () => (layout.setting === 'city' ? 4.2 : 3.5) + random(),
-      (point, radius) =>
-        drawHouse(
-          point,
-          radius * 1.65,
-          radius * (layout.setting === 'city' ? 1.35 : 1.1),
-          pickItem(random, palette.roofs),
-        ),
-    );
-    placeItems(
-      density.trees,
-      () => 1.1 + random() * (layout.setting === 'forest' ? 1.3 : 0.9),
-      (point, radius) =>
-        (random() < density.coniferShare ? drawConifer : drawTree)(point, radius, palette),
-    );
+    }
     const fields = [-1, 1].map((side) =>
       drawField(
         random,

@@ -1,3 +1,4 @@
+import type { Moment } from './moment';
 import { WHITE } from '../../drawing/colors';
 import { drawCentredIcon } from '../../drawing/glyphs';
 import { drawCircle, drawRect, transformMarkup } from '../../drawing/shapes';
@@ -6,7 +7,6 @@ import { getBarrierClosure } from '../layouts/railway';
 import { getScheduleEntry } from '../schema/common';
 import type { RailwaySpec } from '../schema/layout';
 import type { SignalSpec } from '../schema/scene';
-import type { Moment } from './moment';
 
 const HOUSING = '#12161C';
 const UNLIT = '#39414C';
@@ -23,8 +23,12 @@ const LAMP_PITCH = 37;
 const HOUSING_WIDTH = 46;
 
 function drawLamp(x: number, y: number, color: string, isLit: boolean, icon?: string): string {
-  if (!isLit) return drawCircle(x, y, LAMP_RADIUS - 1, UNLIT);
-  if (icon) return transformMarkup(drawCentredIcon(icon, 2 * LAMP_RADIUS, color), { x, y });
+  if (!isLit) {
+    return drawCircle(x, y, LAMP_RADIUS - 1, UNLIT);
+  }
+  if (icon) {
+    return transformMarkup(drawCentredIcon(icon, 2 * LAMP_RADIUS, color), { x, y });
+  }
   return (
     drawCircle(x, y, LAMP_RADIUS + 5, color, { 'fill-opacity': 0.3 }) +
     drawCircle(x, y, LAMP_RADIUS, color)
@@ -59,10 +63,14 @@ export function drawSignal(
           ),
           drawLamp(x, getY(2), GREEN, value === 'green', icon),
         ];
-  if (kind === 'cycle') lamps.push(drawLamp(x, getY(3), WHITE, true, 'bicycle'));
+  if (kind === 'cycle') {
+    lamps.push(drawLamp(x, getY(3), WHITE, true, 'bicycle'));
+  }
   const height = lamps.length * LAMP_PITCH + 9;
   const body = drawRect(x, height / 2, HOUSING_WIDTH, height, HOUSING, 14) + lamps.join('');
-  if (!extraArrow) return { width: HOUSING_WIDTH, height, body };
+  if (!extraArrow) {
+    return { width: HOUSING_WIDTH, height, body };
+  }
   const extraX = 2 * HOUSING_WIDTH - x;
   const extraLamp =
     drawRect(extraX, getY(2), HOUSING_WIDTH, HOUSING_WIDTH, HOUSING, 14) +

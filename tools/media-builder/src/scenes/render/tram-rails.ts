@@ -7,7 +7,9 @@ const HALF_GAUGE = 0.72;
 
 /** Draws rails along the whole route of a tram; other road users have none. */
 export function drawTramRails({ spec, plan }: RoadUser, { frame }: Layout): string {
-  if (spec.type !== 'tram') return '';
+  if (spec.type !== 'tram') {
+    return '';
+  }
   const { line } = plan.path.route;
   const routePoints = [line.getPoint(-150), ...line.points];
   const points = routePoints

@@ -1,3 +1,4 @@
+import type { Sprite, SpriteStyle } from './sprite';
 import { COLORS, INK, WHITE } from '../../drawing/colors';
 import {
   drawBothSides,
@@ -11,7 +12,6 @@ import {
   transformMarkup,
 } from '../../drawing/shapes';
 import { ORIGIN } from '../../geometry/vector';
-import type { Sprite, SpriteStyle } from './sprite';
 
 const SKIN = '#EDBE98';
 const HAIR = '#5A3B26';

@@ -2,7 +2,7 @@ import { drawCircle, drawRect, fillPath, formatPolygon, shadeColor } from '../..
 import { movePose, sampleRange, type Point } from '../../geometry/vector';
 import type { Palette } from '../palette';
 
-export const SHADOW = { 'fill-opacity': 0.15 };
+const SHADOW = { 'fill-opacity': 0.15 };
 
 export function drawTree({ x, y }: Point, radius: number, palette: Palette): string {
   return [

@@ -3,9 +3,10 @@ import path from 'node:path';
 
 import { parse } from 'yaml';
 
-import type { Drawing } from '../../svg/drawing';
 import { renderSignpost } from './render';
 import { parseSignpostFile, parseSignpostItem } from './schema';
+import { runWithContext } from '../../content/errors';
+import type { Drawing } from '../../svg/drawing';
 
 function listSignpostFiles(contentDirectory: string): string[] {
   const chaptersDirectory = path.join(contentDirectory, 'chapters');
@@ -15,20 +16,11 @@ function listSignpostFiles(contentDirectory: string): string[] {
     .filter((file) => existsSync(file));
 }
 
-/** Runs `action` and prefixes the message of its error with `location`. */
-function runWithLocation<Result>(location: string, action: () => Result): Result {
-  try {
-    return action();
-  } catch (cause) {
-    throw new Error(`${location}: ${cause instanceof Error ? cause.message : cause}`, { cause });
-  }
-}
-
 /** Returns the drawings of all chapters' signposts by key. */
 export function loadSignposts(contentDirectory: string): Map<string, Drawing> {
   const drawings = new Map<string, Drawing>();
   for (const file of listSignpostFiles(contentDirectory)) {
-    const signposts = runWithLocation(file, () =>
+    const signposts = runWithContext(file, () =>
       parseSignpostFile(parse(readFileSync(file, 'utf8'))),
     );
     for (const { key, items } of signposts) {
@@ -38,7 +30,7 @@ export function loadSignposts(contentDirectory: string): Map<string, Drawing> {
       }
       drawings.set(
         key,
-        runWithLocation(location, () => renderSignpost(items.map(parseSignpostItem))),
+        runWithContext(location, () => renderSignpost(items.map(parseSignpostItem))),
       );
     }
   }
