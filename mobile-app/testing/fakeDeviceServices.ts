@@ -27,6 +27,12 @@ export function createInMemoryFileStorage(): FileStorage {
 
 export function createFakeDeviceServices(): DeviceServices {
   return {
+    audioOutput: {
+      activate: jest.fn(),
+      hasVoice: jest.fn(async () => true),
+      speak: jest.fn(async () => undefined),
+      playRecording: jest.fn(async () => undefined),
+    },
     backgroundTask: { define: jest.fn(), register: jest.fn() },
     dateTimePicker: { isDialog: false, Picker: () => null },
     fileStorage: createInMemoryFileStorage(),

@@ -1,12 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DeviceServices } from 'mobile-app/src/services/device';
 
+import { browserAudioOutput } from './browserAudioOutput';
 import { browserDateTimePicker } from './browserDateTimePicker';
 import { browserFileStorage } from './browserFileStorage';
 import { browserLocalNotifications } from './browserLocalNotifications';
 import { BrowserLottiePlayer } from './BrowserLottiePlayer';
 
 export const browserDeviceServices: DeviceServices = {
+  audioOutput: browserAudioOutput,
   // A closed browser tab runs nothing.
   backgroundTask: { define: () => undefined, register: async () => undefined },
   dateTimePicker: browserDateTimePicker,

@@ -1,5 +1,5 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { type PropsWithChildren, useMemo } from 'react';
+import { type PropsWithChildren, use, useMemo } from 'react';
 
 import { useAccount } from './AccountContext';
 import { createRequiredContext } from './createRequiredContext';
@@ -7,7 +7,7 @@ import { useDeviceServices } from './DeviceServicesContext';
 import { useSettings } from './SettingsContext';
 import { lockPaidContent } from '../models/course';
 import { downloadBundle } from '../services/api/bundleDownload';
-import type { Category, ContentBundle } from '../services/api/generated';
+import type { Category, ContentBundle, Locale } from '../services/api/generated';
 import { loadBundle, saveBundle, type StoredBundle } from '../services/storage/bundleStorage';
 
 interface CourseQuery {
@@ -22,6 +22,12 @@ const [CourseContext, useCourseQuery] = createRequiredContext<CourseQuery>('Cour
 
 /** The active category's content as stored on the phone, in the shape that `QueryBoundary` takes. */
 export { useCourseQuery };
+
+/** The language of course texts. It lags behind the language setting while the phone is offline. */
+export function useContentLocale(): Locale {
+  const { locale } = useSettings().settings;
+  return use(CourseContext)?.data?.locale ?? locale;
+}
 
 /**
  * Reads the stored bundle, then checks for a newer one: at start, on foreground, on reconnect, and

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { createStackNavigator, type StackScreenProps } from '@react-navigation/stack';
 
+import type { Game } from '../services/api/generated';
+
 export type DrivingTabParams = {
   Lessons: undefined;
   Skills: undefined;
@@ -47,7 +49,14 @@ export type RootStackParams = {
   StudentTabs: NavigatorScreenParams<StudentTabParams> | undefined;
 
   // Theory
-  Chapter: { chapterId: string };
+  Chapter: { chapterId: string; sectionIndex?: number };
+  CourseSearch: undefined;
+  Film: { filmId: string };
+  Films: undefined;
+  Game: { game: Game };
+  Games: undefined;
+  Sign: { signId: string };
+  Signs: undefined;
 
   // Tests and downloads
   Downloads: undefined;

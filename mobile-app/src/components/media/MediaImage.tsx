@@ -1,4 +1,4 @@
-import { Image, type ImageContentFit } from 'expo-image';
+import { Image, type ImageContentFit, type ImageStyle } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
@@ -14,7 +14,9 @@ interface MediaImageProps {
   label: string;
   /** Must give the image its size. */
   style: StyleProp<ViewStyle>;
+  imageStyle?: StyleProp<ImageStyle>;
   contentFit?: ImageContentFit;
+  onLoad?: (size: { width: number; height: number }) => void;
   /** A failed thumbnail shows an icon and no Retry button, since it stands inside a button. */
   isThumbnail?: boolean;
 }
@@ -23,7 +25,9 @@ export function MediaImage({
   path,
   label,
   style,
+  imageStyle,
   contentFit = 'contain',
+  onLoad,
   isThumbnail = false,
 }: MediaImageProps) {
   const { t } = useTranslation();
@@ -65,7 +69,8 @@ export function MediaImage({
           accessibilityLabel={label}
           contentFit={contentFit}
           onError={() => setFailedUri(source.uri)}
-          style={StyleSheet.absoluteFill}
+          onLoad={(event) => onLoad?.(event.source)}
+          style={[StyleSheet.absoluteFill, imageStyle]}
         />
       )}
     </View>

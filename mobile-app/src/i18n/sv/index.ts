@@ -1,4 +1,5 @@
 export { access } from './access';
+export { audio } from './audio';
 export { auth } from './auth';
 export { common } from './common';
 export { errors } from './errors';

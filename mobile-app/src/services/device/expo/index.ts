@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { DeviceServices } from '..';
+import { expoAudioOutput } from './expoAudioOutput';
 import { expoBackgroundTask } from './expoBackgroundTask';
 import { expoDateTimePicker } from './expoDateTimePicker';
 import { expoFileStorage } from './expoFileStorage';
@@ -9,6 +10,7 @@ import { ExpoLottiePlayer } from './ExpoLottiePlayer';
 import { expoSecureStorage } from './expoSecureStorage';
 
 export const expoDeviceServices: DeviceServices = {
+  audioOutput: expoAudioOutput,
   backgroundTask: expoBackgroundTask,
   dateTimePicker: expoDateTimePicker,
   fileStorage: expoFileStorage,
