@@ -101,7 +101,7 @@ def book_classmates(accounts: SeededAccounts, slots: list[LessonSlot], random: R
     for slot in slots:
         days_ahead = (slot.starts_at - get_now()).days
         booking_probability = 1 if days_ahead < 0 else 0.8 - 0.03 * days_ahead
-        if slot.status is SlotStatus.OPEN and random.random() < booking_probability:
+        if slot.student_id is None and random.random() < booking_probability:
             assign_student(slot, next(students_by_category[slot.category]))
             slot.is_no_show = slot.status is SlotStatus.COMPLETED and random.random() < 0.02
             if random.random() < 0.15:

@@ -7,8 +7,7 @@ import uvicorn
 from sqlalchemy.exc import OperationalError
 
 from milstolpe.core.commands import load_settings
-from milstolpe.core.settings import DatabaseSettings
-from milstolpe.main import ProductionSettings
+from milstolpe.core.settings import DatabaseSettings, ProductionSettings
 from milstolpe.migrations import upgrade_database
 from milstolpe.modules.content.commands import import_content
 

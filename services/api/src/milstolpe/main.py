@@ -6,12 +6,8 @@ from milstolpe.app import create_app
 from milstolpe.core.commands import load_settings
 from milstolpe.core.database import create_database_engine
 from milstolpe.core.events import PostgresEventBus
-from milstolpe.core.settings import DatabaseSettings, Settings, SmtpSettings
+from milstolpe.core.settings import ProductionSettings
 from milstolpe.core.smtp import SmtpMailer
-
-
-class ProductionSettings(Settings, DatabaseSettings, SmtpSettings):
-    pass
 
 
 def create_production_app() -> FastAPI:

@@ -76,6 +76,16 @@ async def test_line_break_in_a_value_stays_inside_the_subject(
     assert (message["Subject"], message["To"]) == ("Hej Åsa Bcc: other@example.com", RECIPIENT)
 
 
+async def test_swedish_domain_is_sent_in_ascii(
+    database, smtp_mailer, received_messages, enqueue_greeting
+):
+    await enqueue_greeting(recipient="info@körskola.example.com")
+
+    await deliver_due_mail(database, smtp_mailer)
+
+    assert [message["To"] for message in received_messages] == ["info@xn--krskola-90a.example.com"]
+
+
 async def test_mail_is_delivered_after_an_outage(
     database, smtp_mailer, enqueue_greeting, list_sent_mail, time_machine
 ):

@@ -7,6 +7,7 @@ from websockets.asyncio.client import connect
 
 from milstolpe.modules.auth import service as auth_service
 from milstolpe.modules.notifications.socket_connection import MAX_FRAME_LENGTH
+from milstolpe.modules.schools.schemas import InstructorSummary
 from tests.helpers import exchange_frame, receive_frame, wait_for_close_code
 
 TERMINATE_LISTENER_STATEMENT = text(
@@ -117,6 +118,18 @@ async def test_invalid_frame_gets_an_error_and_leaves_the_socket_open(
 
     assert (await receive_frame(websocket))["reason"] == expected_reason
     assert await exchange_frame(websocket, {"type": "ping"}) == {"type": "pong"}
+
+
+async def test_registered_handler_receives_the_user(socket_app, instructor_client, connect_socket):
+    async def describe_sender(db_session, user, frame_json):
+        return InstructorSummary.model_validate(user)
+
+    socket_app.state.socket_hub.frame_handlers = {"describe": describe_sender}
+    websocket = await connect_socket(instructor_client)
+
+    frame = await exchange_frame(websocket, {"type": "describe"})
+
+    assert frame["displayName"] == "Jonas Berg"
 
 
 async def test_error_frame_repeats_the_client_id(student_client, connect_socket):

@@ -11,6 +11,7 @@ from pydantic import (
     EmailStr,
     Field,
     StringConstraints,
+    WithJsonSchema,
 )
 from pydantic.alias_generators import to_camel
 
@@ -44,7 +45,14 @@ TextLine = Annotated[Text, Field(min_length=1, max_length=120, pattern=r"^[^\x00
 
 SearchTerms = Annotated[Text, Field(max_length=200)]
 
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+# The app's forms validate by this schema. Format "email" would refuse info@körskola.se.
+EMAIL_JSON_SCHEMA = {
+    "type": "string",
+    "format": "idn-email",
+    "maxLength": 254,
+    "pattern": r"^[^@\s]+@[^@\s]+\.[^@\s]+$",
+}
+EmailAddress = Annotated[EmailStr, AfterValidator(str.lower), WithJsonSchema(EMAIL_JSON_SCHEMA)]
 
 # The bounds keep date arithmetic and time zone conversion from overflowing.
 Instant = Annotated[

@@ -40,6 +40,10 @@ class SmtpSettings(EnvironmentSettings):
     mail_sender: EmailStr
 
 
+class ProductionSettings(Settings, DatabaseSettings, SmtpSettings):
+    """All that `milstolpe serve` requires."""
+
+
 async def get_settings(connection: HTTPConnection) -> Settings:
     settings: Settings = connection.app.state.settings
     return settings

@@ -1,6 +1,7 @@
 """The production `Mailer`."""
 
 from aiosmtplib import SMTPException
+from email_validator import validate_email
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
 from fastapi_mail.errors import ConnectionErrors
 from pydantic import NameEmail
@@ -9,6 +10,11 @@ from milstolpe.core.mail import Mail, MailDeliveryError
 from milstolpe.core.settings import SmtpSettings
 
 SMTP_TIMEOUT_SEC = 15
+
+
+def encode_domain(address: str) -> str:
+    """Use the ASCII form of a domain such as körskola.se, which every mail server accepts."""
+    return validate_email(address, check_deliverability=False).ascii_email or address
 
 
 class SmtpMailer:
@@ -30,7 +36,7 @@ class SmtpMailer:
 
     async def send_mail(self, mail: Mail) -> None:
         message = MessageSchema(
-            recipients=[NameEmail("", mail.recipient)],
+            recipients=[NameEmail("", encode_domain(mail.recipient))],
             subject=mail.subject,
             body=mail.body,
             subtype=MessageType.plain,

@@ -101,9 +101,14 @@ async def check_limits(db_session: AsyncSession, limits: Sequence[RateLimit]) ->
 
 
 async def delete_expired_counters(database: Database) -> None:
+    expired_key_hashes = (
+        select(ThrottleCounter.key_hash)
+        .where(ThrottleCounter.expires_at <= get_now())
+        .with_for_update(skip_locked=True)
+    )
     async with database.begin_transaction() as db_session:
         await db_session.execute(
-            delete(ThrottleCounter).where(ThrottleCounter.expires_at <= get_now())
+            delete(ThrottleCounter).where(ThrottleCounter.key_hash.in_(expired_key_hashes))
         )
 
 

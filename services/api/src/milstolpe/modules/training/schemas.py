@@ -7,7 +7,7 @@ from pydantic import AfterValidator, Field, computed_field
 from milstolpe.core.enums import Category
 from milstolpe.core.pagination import Page
 from milstolpe.core.schemas import ApiModel, CalendarDate, Text
-from milstolpe.modules.content.enums import StepOwnerRole
+from milstolpe.modules.content.schemas.bundle import ChecklistStepContent, DrivingStepContent
 from milstolpe.modules.users.schemas import DisplayName
 
 
@@ -20,20 +20,11 @@ Note = Annotated[Text, Field(max_length=500)]
 FocusStepIds = Annotated[list[UUID], Field(max_length=50), AfterValidator(remove_duplicates)]
 
 
-class StepRead(ApiModel):
-    id: UUID
-    category: Category
-    order: int
-    title: str
-    help: str
-
-
-class DrivingStepPage(Page[StepRead]):
+class DrivingStepPage(Page[DrivingStepContent]):
     pass
 
 
-class ChecklistStepRead(StepRead):
-    owner_role: StepOwnerRole
+class ChecklistStepRead(ChecklistStepContent):
     done: bool
     done_by: UUID | None
     done_by_name: str | None

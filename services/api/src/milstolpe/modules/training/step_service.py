@@ -10,28 +10,30 @@ from milstolpe.core.enums import Category, Locale
 from milstolpe.core.errors import FieldReason, InvalidFieldError
 from milstolpe.core.pagination import ColumnSelect
 from milstolpe.modules.content.models import ChecklistStep, DrivingStep
-from milstolpe.modules.training.schemas import StepRead
+from milstolpe.modules.content.schemas.bundle import DrivingStepContent
+from milstolpe.modules.content.serializers import select_translation
 
 
 def select_current_steps(model: type[ChecklistStep | DrivingStep], locale: Locale) -> ColumnSelect:
-    is_swedish = locale is Locale.SV
     return (
         select(
             model.id,
             model.category,
             model.order,
-            (model.title_sv if is_swedish else model.title_en).label("title"),
-            (model.help_sv if is_swedish else model.help_en).label("help"),
+            select_translation(locale, model.title_sv, model.title_en).label("title"),
+            select_translation(locale, model.help_sv, model.help_en).label("help"),
         )
         .select_from(model)
         .where(~model.is_retired)
-        .order_by(model.category, model.order)
+        .order_by(model.category, model.order, model.key)
     )
 
 
-async def list_driving_steps(db_session: AsyncSession, *, locale: Locale) -> list[StepRead]:
+async def list_driving_steps(
+    db_session: AsyncSession, *, locale: Locale
+) -> list[DrivingStepContent]:
     rows = await db_session.execute(select_current_steps(DrivingStep, locale))
-    return [StepRead.model_validate(row) for row in rows]
+    return [DrivingStepContent.model_validate(row) for row in rows]
 
 
 async def check_driving_step_ids(
