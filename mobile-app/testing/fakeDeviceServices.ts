@@ -34,6 +34,7 @@ export function createFakeDeviceServices(): DeviceServices {
       playRecording: jest.fn(async () => undefined),
     },
     backgroundTask: { define: jest.fn(), register: jest.fn() },
+    calendar: { addEvent: jest.fn(async () => 'saved' as const) },
     dateTimePicker: { isDialog: false, Picker: () => null },
     fileStorage: createInMemoryFileStorage(),
     keyValueStorage: createInMemoryKeyValueStorage(),
@@ -46,5 +47,6 @@ export function createFakeDeviceServices(): DeviceServices {
     },
     LottiePlayer: () => null,
     secureStorage: createInMemoryKeyValueStorage(),
+    textSharing: { shareText: jest.fn(async () => undefined) },
   };
 }

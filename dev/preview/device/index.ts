@@ -2,19 +2,23 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DeviceServices } from 'mobile-app/src/services/device';
 
 import { browserAudioOutput } from './browserAudioOutput';
+import { browserCalendar } from './browserCalendar';
 import { browserDateTimePicker } from './browserDateTimePicker';
 import { browserFileStorage } from './browserFileStorage';
 import { browserLocalNotifications } from './browserLocalNotifications';
 import { BrowserLottiePlayer } from './BrowserLottiePlayer';
+import { browserTextSharing } from './browserTextSharing';
 
 export const browserDeviceServices: DeviceServices = {
   audioOutput: browserAudioOutput,
   // A closed browser tab runs nothing.
   backgroundTask: { define: () => undefined, register: async () => undefined },
+  calendar: browserCalendar,
   dateTimePicker: browserDateTimePicker,
   fileStorage: browserFileStorage,
   keyValueStorage: AsyncStorage,
   localNotifications: browserLocalNotifications,
   LottiePlayer: BrowserLottiePlayer,
   secureStorage: AsyncStorage,
+  textSharing: browserTextSharing,
 };

@@ -17,6 +17,16 @@ const DATE_PATTERNS = {
   shortWithYear: 'EEE d MMM yyyy',
   /** 12 January 2027 */
   withYear: 'd MMMM yyyy',
+  /** January 2027 */
+  monthWithYear: 'LLLL yyyy',
+  /** Jan */
+  month: 'LLL',
+  /** 12 */
+  day: 'd',
+  /** Tue */
+  weekday: 'EEE',
+  /** T */
+  weekdayInitial: 'EEEEE',
 };
 
 export interface Formatters {

@@ -4,5 +4,7 @@ export { auth } from './auth';
 export { common } from './common';
 export { errors } from './errors';
 export { home } from './home';
+export { lessons } from './lessons';
 export { notifications } from './notifications';
 export { profile } from './profile';
+export { training } from './training';

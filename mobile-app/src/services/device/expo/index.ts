@@ -3,19 +3,23 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DeviceServices } from '..';
 import { expoAudioOutput } from './expoAudioOutput';
 import { expoBackgroundTask } from './expoBackgroundTask';
+import { expoCalendar } from './expoCalendar';
 import { expoDateTimePicker } from './expoDateTimePicker';
 import { expoFileStorage } from './expoFileStorage';
 import { expoLocalNotifications } from './expoLocalNotifications';
 import { ExpoLottiePlayer } from './ExpoLottiePlayer';
 import { expoSecureStorage } from './expoSecureStorage';
+import { expoTextSharing } from './expoTextSharing';
 
 export const expoDeviceServices: DeviceServices = {
   audioOutput: expoAudioOutput,
   backgroundTask: expoBackgroundTask,
+  calendar: expoCalendar,
   dateTimePicker: expoDateTimePicker,
   fileStorage: expoFileStorage,
   keyValueStorage: AsyncStorage,
   localNotifications: expoLocalNotifications,
   LottiePlayer: ExpoLottiePlayer,
   secureStorage: expoSecureStorage,
+  textSharing: expoTextSharing,
 };

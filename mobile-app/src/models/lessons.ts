@@ -1,0 +1,40 @@
+import { getStockholmDate, getStockholmTime } from './time';
+import type { SlotDetail, SlotRead } from '../services/api/generated';
+
+/** 09:30–10:30 */
+export function formatTimeRange({ start, end }: Pick<SlotRead, 'start' | 'end'>): string {
+  return `${getStockholmTime(start)}–${getStockholmTime(end)}`;
+}
+
+/** Jonas Berg · Storgatan 14 */
+export function formatInstructorAndPlace({ instructorName, place }: SlotRead): string {
+  return instructorName ? `${instructorName} · ${place}` : place;
+}
+
+export function hasLessonEnded(lesson: SlotRead, now: Date): boolean {
+  return new Date(lesson.end) <= now;
+}
+
+/** The first booked lesson that has not ended. `lessons` are ordered by start. */
+export function findUpcomingBooking(lessons: SlotRead[], now: Date): SlotRead | undefined {
+  return lessons.find((lesson) => lesson.status === 'booked' && !hasLessonEnded(lesson, now));
+}
+
+export function filterLessonsByDate(lessons: SlotRead[], date: string): SlotRead[] {
+  return lessons.filter((lesson) => getStockholmDate(lesson.start) === date);
+}
+
+export function countAttendedLessons(lessons: SlotRead[]): number {
+  return lessons.filter((lesson) => lesson.status === 'completed' && !lesson.isNoShow).length;
+}
+
+function hasSameFields(cachedSlot: SlotRead, lesson: SlotRead): boolean {
+  const fieldNames = Object.keys(lesson) as (keyof SlotRead)[];
+  return fieldNames.every((name) => String(cachedSlot[name]) === String(lesson[name]));
+}
+
+/** Whether a cached `detail`, and the next lesson that it names, still agree with `lessons`. */
+export function isDetailCurrent(detail: SlotDetail, lessons: SlotRead[]): boolean {
+  const cachedSlots = detail.nextLesson ? [detail, detail.nextLesson] : [detail];
+  return cachedSlots.every((slot) => lessons.some((lesson) => hasSameFields(slot, lesson)));
+}

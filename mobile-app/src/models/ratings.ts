@@ -1,0 +1,1 @@
+export const RATINGS = [1, 2, 3, 4, 5] as const;
