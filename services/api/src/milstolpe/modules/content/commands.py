@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from pathlib import Path
 from typing import Annotated
 
@@ -32,6 +33,8 @@ def import_content(
     content_directory: Annotated[Path, typer.Argument(exists=True, file_okay=False)],
 ) -> None:
     """Validate the course in CONTENT_DIRECTORY and load it, all or nothing."""
+    # Parsing triggers full garbage collections, which need not scan the imported modules.
+    gc.freeze()
     settings = load_settings(ImportSettings)
     try:
         result = asyncio.run(run_import(load_course(content_directory), settings))
