@@ -46,6 +46,7 @@ export function createFakeDeviceServices(): DeviceServices {
       subscribeToTaps: jest.fn(() => jest.fn()),
     },
     LottiePlayer: () => null,
+    photoPicker: { pickPhoto: jest.fn(), openSettings: jest.fn(), removeCopies: jest.fn() },
     secureStorage: createInMemoryKeyValueStorage(),
     textSharing: { shareText: jest.fn(async () => undefined) },
   };

@@ -8,6 +8,7 @@ import { browserFileStorage } from './browserFileStorage';
 import { browserLocalNotifications } from './browserLocalNotifications';
 import { BrowserLottiePlayer } from './BrowserLottiePlayer';
 import { browserTextSharing } from './browserTextSharing';
+import { browserPhotoPicker } from './browserPhotoPicker';
 
 export const browserDeviceServices: DeviceServices = {
   audioOutput: browserAudioOutput,
@@ -19,6 +20,7 @@ export const browserDeviceServices: DeviceServices = {
   keyValueStorage: AsyncStorage,
   localNotifications: browserLocalNotifications,
   LottiePlayer: BrowserLottiePlayer,
+  photoPicker: browserPhotoPicker,
   secureStorage: AsyncStorage,
   textSharing: browserTextSharing,
 };

@@ -66,8 +66,11 @@ export type RootStackParams = {
   LessonDetail: { slotId: string };
   SchoolInfo: undefined;
 
-  // Community
+  // Chat
+  Conversation: { conversationId: string } | { partnerId: string };
   Conversations: undefined;
+
+  // Community
 
   // Staff
   StaffTabs: NavigatorScreenParams<StaffTabParams> | undefined;

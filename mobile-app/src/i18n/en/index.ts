@@ -6,5 +6,6 @@ export { errors } from './errors';
 export { home } from './home';
 export { lessons } from './lessons';
 export { notifications } from './notifications';
+export { photos } from './photos';
 export { profile } from './profile';
 export { training } from './training';

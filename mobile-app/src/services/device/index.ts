@@ -9,6 +9,7 @@ import type { KeyValueStorage, SecureStorage } from './KeyValueStorage';
 import type { LocalNotifications } from './LocalNotifications';
 import type { LottiePlayerProps } from './LottiePlayer';
 import type { TextSharing } from './TextSharing';
+import type { PhotoPicker } from './PhotoPicker';
 
 export type * from './AudioOutput';
 export type * from './BackgroundTask';
@@ -19,6 +20,7 @@ export type * from './KeyValueStorage';
 export type * from './LocalNotifications';
 export type * from './LottiePlayer';
 export type * from './TextSharing';
+export type * from './PhotoPicker';
 
 /** Everything that needs the phone's native modules. The entry point provides the implementations. */
 export interface DeviceServices {
@@ -30,6 +32,7 @@ export interface DeviceServices {
   keyValueStorage: KeyValueStorage;
   localNotifications: LocalNotifications;
   LottiePlayer: ComponentType<LottiePlayerProps>;
+  photoPicker: PhotoPicker;
   secureStorage: SecureStorage;
   textSharing: TextSharing;
 }

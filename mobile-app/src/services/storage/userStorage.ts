@@ -8,12 +8,14 @@ export async function clearUserData({
   fileStorage,
   keyValueStorage,
   localNotifications,
+  photoPicker,
 }: DeviceServices): Promise<void> {
   const keys = await keyValueStorage.getAllKeys();
   await Promise.all([
     keyValueStorage.multiRemove(keys.filter((key) => key.startsWith(USER_DATA_PREFIX))),
     fileStorage.removeDirectory(USER_DATA_PREFIX),
     localNotifications.clear(),
+    photoPicker.removeCopies(),
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
   ]);

@@ -8,6 +8,7 @@ import { expoDateTimePicker } from './expoDateTimePicker';
 import { expoFileStorage } from './expoFileStorage';
 import { expoLocalNotifications } from './expoLocalNotifications';
 import { ExpoLottiePlayer } from './ExpoLottiePlayer';
+import { expoPhotoPicker } from './expoPhotoPicker';
 import { expoSecureStorage } from './expoSecureStorage';
 import { expoTextSharing } from './expoTextSharing';
 
@@ -20,6 +21,7 @@ export const expoDeviceServices: DeviceServices = {
   keyValueStorage: AsyncStorage,
   localNotifications: expoLocalNotifications,
   LottiePlayer: ExpoLottiePlayer,
+  photoPicker: expoPhotoPicker,
   secureStorage: expoSecureStorage,
   textSharing: expoTextSharing,
 };

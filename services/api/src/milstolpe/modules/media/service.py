@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from milstolpe.core.errors import FieldReason, InvalidFieldError
 from milstolpe.modules.media import storage
 from milstolpe.modules.media.models import MediaAsset, MediaKind
 
@@ -71,3 +72,12 @@ async def store_photo(
 
 async def find_asset(db_session: AsyncSession, *, path: str) -> MediaAsset | None:
     return await db_session.scalar(select(MediaAsset).where(MediaAsset.path == path))
+
+
+async def check_own_upload(db_session: AsyncSession, *, photo_path: str, user_id: UUID) -> None:
+    """Raise InvalidFieldError unless the user uploaded the photo at `photo_path`."""
+    asset = await find_asset(db_session, path=photo_path)
+    if asset is None or asset.owner_id != user_id:
+        raise InvalidFieldError(
+            "photoPath", FieldReason.INVALID, "photoPath is not an upload of the caller"
+        )

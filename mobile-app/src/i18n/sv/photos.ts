@@ -1,0 +1,17 @@
+import type * as en from '../en';
+
+export const photos: typeof en.photos = {
+  attach: 'Bifoga ett foto',
+  attached: 'Foto bifogat',
+  uploading: 'Laddar upp fotot',
+  remove: 'Ta bort fotot',
+  from: 'Foto från {{name}}',
+  openHint: 'Öppnar fotot i helskärm',
+  pickFailed: 'Fotot kunde inte öppnas. Välj ett annat.',
+  accessDenied: {
+    title: 'Tillåt åtkomst till foton',
+    message:
+      'Milstolpe har inte åtkomst till dina foton. Öppna Inställningar och tillåt Bilder för att bifoga ett. Du kan fortfarande skicka text.',
+    openSettings: 'Öppna Inställningar',
+  },
+};
