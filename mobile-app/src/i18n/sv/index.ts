@@ -8,4 +8,5 @@ export { lessons } from './lessons';
 export { notifications } from './notifications';
 export { photos } from './photos';
 export { profile } from './profile';
+export { theory } from './theory';
 export { training } from './training';

@@ -8,7 +8,14 @@ export const INSTALLATION_KEY = 'installation.v1';
 /** Sign-out removes every key and file path that starts with this. */
 export const USER_DATA_PREFIX = 'users/';
 
+type VersionedName = `${string}.v${number}${string}`;
+
 /** A key in key-value storage, or a path in file storage, that belongs to one user. */
-export function getUserKey(userId: string, name: `${string}.v${number}${string}`): string {
+export function getUserKey(userId: string, name: VersionedName): string {
   return `${USER_DATA_PREFIX}${userId}/${name}`;
+}
+
+/** A key for what the server has not yet received. Sign-out keeps it for the user's next sign-in. */
+export function getUnsentDataKey(userId: string, name: VersionedName): string {
+  return `unsent/${userId}/${name}`;
 }
