@@ -2,8 +2,10 @@ import { accountScreens } from './accountScreens';
 import { Stack } from './routes';
 import { StackContainer } from './StackContainer';
 import { StudentTabs } from './StudentTabs';
+import { testScreens } from './testScreens';
 import { useAccount } from '../context/AccountContext';
 import { CourseProvider } from '../context/CourseContext';
+import { StudyProvider } from '../context/StudyContext';
 import { useValidGrant } from '../hooks/grants';
 import { CategoryPickScreen } from '../screens/student/account/CategoryPickScreen';
 import { RedeemCodeScreen } from '../screens/student/account/RedeemCodeScreen';
@@ -15,13 +17,16 @@ export function StudentNavigator() {
 
   return (
     <CourseProvider hasFullAccess={grant !== undefined}>
-      <StackContainer initialRouteNames={[activeCategory ? 'StudentTabs' : 'CategoryPick']}>
-        <Stack.Screen name="StudentTabs" component={StudentTabs} />
-        <Stack.Screen name="CategoryPick" component={CategoryPickScreen} />
-        <Stack.Screen name="SchoolPick" component={SchoolPickScreen} />
-        <Stack.Screen name="RedeemCode" component={RedeemCodeScreen} />
-        {accountScreens}
-      </StackContainer>
+      <StudyProvider>
+        <StackContainer initialRouteNames={[activeCategory ? 'StudentTabs' : 'CategoryPick']}>
+          <Stack.Screen name="StudentTabs" component={StudentTabs} />
+          <Stack.Screen name="CategoryPick" component={CategoryPickScreen} />
+          <Stack.Screen name="SchoolPick" component={SchoolPickScreen} />
+          <Stack.Screen name="RedeemCode" component={RedeemCodeScreen} />
+          {accountScreens}
+          {testScreens}
+        </StackContainer>
+      </StudyProvider>
     </CourseProvider>
   );
 }

@@ -3,21 +3,25 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useMainTabsProps } from './MainTabBar';
 import type { StudentTabParams } from './routes';
 import { useAccountLocaleSync } from '../hooks/account';
+import { useFinalTestDeadline } from '../hooks/runningTest';
 import { useNotificationDelivery } from '../hooks/useNotificationDelivery';
 import { useNotificationTaps } from '../hooks/useNotificationNavigation';
 import { ProfileScreen } from '../screens/common/ProfileScreen';
 import { HomeScreen } from '../screens/student/home/HomeScreen';
+import { TestsScreen } from '../screens/student/tests/TestsScreen';
 
 const Tab = createBottomTabNavigator<StudentTabParams>();
 
 export function StudentTabs() {
   useAccountLocaleSync();
+  useFinalTestDeadline();
   useNotificationDelivery();
   useNotificationTaps();
 
   return (
     <Tab.Navigator {...useMainTabsProps()}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Tests" component={TestsScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

@@ -59,7 +59,13 @@ export type RootStackParams = {
   Signs: undefined;
 
   // Tests and downloads
+  CustomTest: undefined;
   Downloads: undefined;
+  QuestionReport: { questionId: string; questionText: string };
+  Readiness: undefined;
+  Test: { attemptId: string };
+  TestHistory: undefined;
+  TestResult: { attemptId: string };
 
   // Driving
   LessonBooking: undefined;

@@ -1,6 +1,6 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,8 @@ export interface SheetProps {
   onClose: () => void;
   title: string;
   overline?: string;
+  /** Actions that stay in view while long content scrolls. */
+  footer?: ReactNode;
 }
 
 export function Sheet({
@@ -22,6 +24,7 @@ export function Sheet({
   onClose,
   title,
   overline,
+  footer,
   children,
 }: PropsWithChildren<SheetProps>) {
   const { t } = useTranslation();
@@ -65,6 +68,9 @@ export function Sheet({
             <Heading overline={overline} title={title} />
             {children}
           </ScrollView>
+          {footer ? (
+            <View style={[styles.footer, { borderColor: colors.border.divider }]}>{footer}</View>
+          ) : null}
         </Animated.View>
       </KeyboardAvoidingView>
       <BannerHost />
@@ -84,4 +90,10 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
   },
   content: { padding: spacing.lg, paddingTop: spacing.xxl, gap: spacing.md },
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    gap: spacing.xs,
+    borderTopWidth: 1,
+  },
 });

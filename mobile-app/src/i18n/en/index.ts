@@ -8,5 +8,6 @@ export { lessons } from './lessons';
 export { notifications } from './notifications';
 export { photos } from './photos';
 export { profile } from './profile';
+export { tests } from './tests';
 export { theory } from './theory';
 export { training } from './training';

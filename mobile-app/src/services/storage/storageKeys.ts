@@ -15,7 +15,11 @@ export function getUserKey(userId: string, name: VersionedName): string {
   return `${USER_DATA_PREFIX}${userId}/${name}`;
 }
 
+export function getUnsentDataPrefix(userId: string): string {
+  return `unsent/${userId}/`;
+}
+
 /** A key for what the server has not yet received. Sign-out keeps it for the user's next sign-in. */
 export function getUnsentDataKey(userId: string, name: VersionedName): string {
-  return `unsent/${userId}/${name}`;
+  return getUnsentDataPrefix(userId) + name;
 }

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 
-import type { DeviceServices } from '../device';
-import { USER_DATA_PREFIX } from './storageKeys';
+import type { DeviceServices, KeyValueStorage } from '../device';
+import { getUnsentDataPrefix, USER_DATA_PREFIX } from './storageKeys';
 
 /** Removes what the phone holds about its user, so that the next one sees none of it. */
 export async function clearUserData({
@@ -19,4 +19,10 @@ export async function clearUserData({
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
   ]);
+}
+
+/** For a deleted account: removes what sign-out keeps, such as the result queue and a running test. */
+export async function clearUnsentData(storage: KeyValueStorage, userId: string): Promise<void> {
+  const keys = await storage.getAllKeys();
+  await storage.multiRemove(keys.filter((key) => key.startsWith(getUnsentDataPrefix(userId))));
 }

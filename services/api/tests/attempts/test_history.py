@@ -81,3 +81,11 @@ async def test_detail_has_the_questions_as_they_were_answered(
     response = await student_client.get(f"/attempts/{attempt['id']}")
 
     assert response.json() == attempt | {"questions": questions}
+
+
+async def test_limits_equal_those_of_the_bundle(student_client):
+    bundle = (await student_client.get("/content/bundle")).json()
+
+    response = await student_client.get("/test-limits")
+
+    assert response.json() == bundle["testLimits"]

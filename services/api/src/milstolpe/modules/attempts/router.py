@@ -17,6 +17,7 @@ from milstolpe.modules.attempts.schemas import (
     ChapterCompletions,
 )
 from milstolpe.modules.auth.dependencies import CurrentUser
+from milstolpe.modules.content.limits import ATTEMPT_LIMITS, AttemptLimits
 
 router = APIRouter(tags=["attempts"])
 
@@ -45,6 +46,12 @@ async def get_attempt(
     return await attempt_service.get_attempt_detail(
         db_session, attempt_id=attempt_id, user_id=user.id, locale=locale or user.locale
     )
+
+
+@router.get("/test-limits")
+async def get_test_limits() -> AttemptLimits:
+    """Return the bundle's `testLimits`, for staff, who download no bundle."""
+    return ATTEMPT_LIMITS
 
 
 @router.post("/chapter-completions")

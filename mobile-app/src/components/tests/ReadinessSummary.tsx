@@ -1,0 +1,101 @@
+import { useTranslation } from 'react-i18next';
+
+import { AccuracyBar } from './AccuracyBar';
+import { ReadinessCard } from './ReadinessCard';
+import { type Accuracy, roundDownToPercent } from '../../models/accuracy';
+import { type Readiness, REQUIRED_STREAK_LENGTH } from '../../models/readiness';
+import { Card, Column, DividedItems, MetricRow, Notice, ProgressBar, Section, Text } from '../ui';
+
+interface ReadinessSummaryProps {
+  readiness: Readiness;
+  /** Lists only this many of the weakest chapters. */
+  maxChapterCount?: number;
+}
+
+export function ReadinessSummary({ readiness, maxChapterCount }: ReadinessSummaryProps) {
+  const { t } = useTranslation();
+  const { recommendation, limits, areas, chapters } = readiness;
+  const chapter = 'chapter' in recommendation ? recommendation.chapter.title : '';
+
+  function renderAccuracy(key: string, label: string, accuracy: Accuracy) {
+    const percent = roundDownToPercent(accuracy.correctCount, accuracy.answerCount);
+    const valueText = t('tests.percent', { percent });
+    return (
+      <AccuracyBar
+        key={key}
+        label={label}
+        valueText={valueText}
+        accuracy={accuracy}
+        limits={limits}
+      />
+    );
+  }
+
+  return (
+    <Column gap="md">
+      <ReadinessCard readiness={readiness} />
+      <Notice
+        icon="navigate"
+        title={t('tests.readiness.nextStep')}
+        message={t(`tests.readiness.recommendations.${recommendation.action}`, { chapter })}
+      />
+      <ReadinessMetrics readiness={readiness} />
+      {chapters.length > 0 && (
+        <>
+          <Section title={t('tests.readiness.byArea')}>
+            <Card>
+              {areas.map((area) =>
+                renderAccuracy(
+                  area.subjectArea,
+                  t(`common.subjectAreas.${area.subjectArea}`),
+                  area,
+                ),
+              )}
+            </Card>
+          </Section>
+          <Section
+            title={t(`tests.readiness.${maxChapterCount ? 'weakestChapters' : 'byChapter'}`)}
+          >
+            <Card>
+              {chapters
+                .slice(0, maxChapterCount)
+                .map((accuracy) =>
+                  renderAccuracy(accuracy.chapter.id, accuracy.chapter.title, accuracy),
+                )}
+            </Card>
+            <Text variant="caption" color="tertiary">
+              {t('tests.readiness.basis')}
+            </Text>
+          </Section>
+        </>
+      )}
+    </Column>
+  );
+}
+
+function ReadinessMetrics({ readiness }: { readiness: Readiness }) {
+  const { t } = useTranslation();
+  const { finalCount, streakLength, seenQuestionCount, questionCount, limits } = readiness;
+
+  return (
+    <Card>
+      <Column>
+        <DividedItems>
+          <MetricRow label={t('tests.readiness.finalCount')} value={finalCount} />
+          <MetricRow
+            label={t('tests.readiness.streak', { officialScore: limits.finalOfficialLevelScore })}
+            value={`${Math.min(streakLength, REQUIRED_STREAK_LENGTH)}/${REQUIRED_STREAK_LENGTH}`}
+          />
+          <MetricRow
+            label={t('tests.readiness.seen')}
+            value={`${seenQuestionCount}/${questionCount}`}
+          />
+        </DividedItems>
+        <ProgressBar
+          label={t('tests.readiness.seen')}
+          fraction={seenQuestionCount / Math.max(1, questionCount)}
+        />
+      </Column>
+    </Card>
+  );
+}

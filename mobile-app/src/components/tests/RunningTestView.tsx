@@ -1,0 +1,110 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type LayoutChangeEvent, type ScrollView, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { AnswerExplanation } from './AnswerExplanation';
+import { LeaveTestGuard } from './LeaveTestGuard';
+import { QuestionView } from './QuestionView';
+import { TestControls } from './TestControls';
+import { type OverviewMode, TestOverviewSheet } from './TestOverviewSheet';
+import { TestTimer } from './TestTimer';
+import { useSaveTest, useSubmitTest } from '../../hooks/runningTest';
+import { getItemAt } from '../../models/arrays';
+import {
+  isCurrentAnswerRevealed,
+  type RunningTest,
+  setCurrentAnswer,
+} from '../../models/runningTest';
+import { ProgressBar, Screen, ScrollContent, StackHeader } from '../ui';
+
+export function RunningTestView({ test }: { test: RunningTest }) {
+  const { t } = useTranslation();
+  const saveTest = useSaveTest();
+  const submitTest = useSubmitTest();
+  const [overviewMode, setOverviewMode] = useState<OverviewMode | null>(null);
+  const number = test.currentIndex + 1;
+  const position = t('tests.question.position', { number, questionCount: test.questions.length });
+
+  function showQuestion(currentIndex: number): void {
+    setOverviewMode(null);
+    saveTest({ ...test, currentIndex });
+  }
+
+  function requestSubmission(): void {
+    if (test.answers.includes(null) && overviewMode !== 'confirmation') {
+      setOverviewMode('confirmation');
+    } else if (test.flags.includes(true) && overviewMode === null) {
+      setOverviewMode('overview');
+    } else {
+      submitTest.mutate();
+    }
+  }
+
+  return (
+    <Screen
+      hidesRetryBanner
+      header={
+        <StackHeader title={position} leadingAction="close">
+          {test.finalRules && <TestTimer deadline={test.finalRules.deadline} />}
+        </StackHeader>
+      }
+    >
+      <ProgressBar height={3} fraction={number / test.questions.length} label={position} />
+      <CurrentQuestion key={test.currentIndex} test={test} />
+      <TestControls
+        test={test}
+        isSubmitting={submitTest.isPending}
+        onShowQuestion={showQuestion}
+        onShowOverview={() => setOverviewMode('overview')}
+        onSubmit={requestSubmission}
+      />
+      {overviewMode && (
+        <TestOverviewSheet
+          test={test}
+          mode={overviewMode}
+          isSubmitting={submitTest.isPending}
+          onSelect={showQuestion}
+          onSubmit={requestSubmission}
+          onClose={() => setOverviewMode(null)}
+        />
+      )}
+      <LeaveTestGuard test={test} />
+    </Screen>
+  );
+}
+
+function CurrentQuestion({ test }: { test: RunningTest }) {
+  const saveTest = useSaveTest();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const windowHeight = useWindowDimensions().height;
+  const isMotionReduced = useReducedMotion();
+  const question = getItemAt(test.questions, test.currentIndex);
+  const answer = getItemAt(test.answers, test.currentIndex);
+  const isRevealed = isCurrentAnswerRevealed(test);
+
+  function saveAnswer(optionIndex: number): void {
+    saveTest(setCurrentAnswer(test, optionIndex, new Date()));
+  }
+
+  function scrollToExplanation({ nativeEvent }: LayoutChangeEvent): void {
+    const y = Math.max(0, nativeEvent.layout.y - windowHeight / 3);
+    scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+  }
+
+  return (
+    <ScrollContent ref={scrollViewRef}>
+      <QuestionView
+        question={question}
+        selectedIndex={answer}
+        correctIndex={isRevealed ? question.correctIndex : undefined}
+        onSelect={isRevealed ? undefined : saveAnswer}
+      />
+      {isRevealed && (
+        <View onLayout={scrollToExplanation}>
+          <AnswerExplanation question={question} answer={answer} />
+        </View>
+      )}
+    </ScrollContent>
+  );
+}

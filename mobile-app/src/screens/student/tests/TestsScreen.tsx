@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ReadinessCard } from '../../../components/tests/ReadinessCard';
+import { ReadinessSummary } from '../../../components/tests/ReadinessSummary';
+import { TestMenu } from '../../../components/tests/TestMenu';
+import {
+  Column,
+  IconButton,
+  QueryBoundary,
+  Row,
+  Screen,
+  ScrollContent,
+  Skeleton,
+  SkeletonBlock,
+  SkeletonList,
+  TabHeader,
+} from '../../../components/ui';
+import { useStudyQuery } from '../../../context/StudyContext';
+import { useActiveCategory } from '../../../hooks/account';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsTablet } from '../../../hooks/useIsTablet';
+
+export function TestsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatLicence } = useFormatters();
+  const category = useActiveCategory();
+  const isTablet = useIsTablet();
+  const studyQuery = useStudyQuery();
+
+  return (
+    <Screen
+      header={
+        <TabHeader overline={formatLicence(category)} title={t('common.tabs.Tests')}>
+          <IconButton
+            icon="time-outline"
+            label={t('tests.history.title')}
+            onPress={() => navigation.navigate('TestHistory')}
+          />
+        </TabHeader>
+      }
+    >
+      <QueryBoundary query={studyQuery} skeleton={<TestsSkeleton />}>
+        {(study) => (
+          <ScrollContent isWide={isTablet} onRefresh={studyQuery.refetch}>
+            {isTablet ? (
+              <Row align="flex-start" gap="lg">
+                <Column fill gap="md">
+                  <TestMenu study={study} />
+                </Column>
+                <Column fill>
+                  <ReadinessSummary readiness={study.readiness} />
+                </Column>
+              </Row>
+            ) : (
+              <>
+                <ReadinessCard
+                  readiness={study.readiness}
+                  onPress={() => navigation.navigate('Readiness')}
+                />
+                <TestMenu study={study} />
+              </>
+            )}
+          </ScrollContent>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+function TestsSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={236} />
+      <SkeletonBlock height={142} />
+      <SkeletonList rowCount={3} />
+    </Skeleton>
+  );
+}
