@@ -2,7 +2,6 @@
 
 from collections import defaultdict
 from datetime import date, time, timedelta
-from itertools import cycle
 from random import Random
 from uuid import UUID, uuid4
 
@@ -18,10 +17,11 @@ from milstolpe.modules.content.models import DrivingStep
 from milstolpe.modules.lessons.models import LessonFeedback, LessonSlot, SlotStatus
 from milstolpe.modules.users.models import User
 
-SCHEDULE_DAY_OFFSETS = range(-40, 22)
+SCHEDULE_DAY_OFFSETS = range(-56, 22)
 WORKDAY_START_TIMES = [time(8), time(9, 15), time(10, 45), time(13), time(14, 15)]
 WEEKEND_START_TIMES = [time(9, 15), time(10, 45), time(13)]
 LAST_WORKDAY = 5
+HOLIDAYS = {"01-01", "01-06", "05-01", "06-06", "12-24", "12-25", "12-26", "12-31"}
 
 TEST_STUDENT_START_TIME = time(10, 45)
 TEST_STUDENT_INTERVAL_WORKDAYS = 3
@@ -51,7 +51,7 @@ def build_slot(instructor: User, category: Category, day: date, start_time: time
 
 def build_day(accounts: SeededAccounts, day: date, random: Random) -> list[LessonSlot]:
     """The test instructor always works today, so that the Today screen has lessons."""
-    if day.isoweekday() > LAST_WORKDAY:
+    if day.isoweekday() > LAST_WORKDAY or f"{day:%m-%d}" in HOLIDAYS:
         start_times = WEEKEND_START_TIMES if day == get_today() else []
         return [build_slot(accounts.instructor, Category.CAR, day, start) for start in start_times]
 
@@ -93,19 +93,26 @@ def book_test_student(accounts: SeededAccounts, slots: list[LessonSlot]) -> None
 
 
 def book_classmates(accounts: SeededAccounts, slots: list[LessonSlot], random: Random) -> None:
-    """Assign students in rotation, so none has two lessons at once. Later days are emptier."""
-    students_by_category = {
-        category: cycle([user for user in accounts.classmates if user.active_category is category])
-        for category in Category
+    """Classmates start on different days and drive at most once a day. Later weeks are emptier."""
+    available_from_by_student = {
+        student: get_now() - timedelta(days=random.randint(4, 32))
+        for student in accounts.classmates
     }
     for slot in slots:
-        days_ahead = (slot.starts_at - get_now()).days
-        booking_probability = 1 if days_ahead < 0 else 0.8 - 0.03 * days_ahead
-        if slot.student_id is None and random.random() < booking_probability:
-            assign_student(slot, next(students_by_category[slot.category]))
-            slot.is_no_show = slot.status is SlotStatus.COMPLETED and random.random() < 0.02
-            if random.random() < 0.15:
-                slot.student_request = random.choice(lesson_texts.GENERAL_STUDENT_REQUESTS)
+        candidates = [
+            student
+            for student, available_from in available_from_by_student.items()
+            if student.active_category is slot.category and available_from <= slot.starts_at
+        ]
+        booking_probability = 0.8 - 0.03 * (slot.starts_at - get_now()).days
+        if slot.student_id or not candidates or random.random() > booking_probability:
+            continue
+        student = random.choice(candidates)
+        available_from_by_student[student] = slot.ends_at + timedelta(days=1)
+        assign_student(slot, student)
+        slot.is_no_show = slot.status is SlotStatus.COMPLETED and random.random() < 0.02
+        if random.random() < 0.15:
+            slot.student_request = random.choice(lesson_texts.GENERAL_STUDENT_REQUESTS)
 
 
 def reset_latest_lessons_to_booked(accounts: SeededAccounts, slots: list[LessonSlot]) -> None:
@@ -164,7 +171,7 @@ async def seed_lessons(db_session: AsyncSession, accounts: SeededAccounts) -> No
     book_test_student(accounts, slots)
     book_classmates(accounts, slots, random)
     reset_latest_lessons_to_booked(accounts, slots)
-    db_session.add_all(slots)
+    db_session.add_all(slot for slot in slots if slot.student_id or not slot.has_started)
     await db_session.flush()
 
     steps = await db_session.scalars(select(DrivingStep).order_by(DrivingStep.order))

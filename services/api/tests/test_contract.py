@@ -82,7 +82,7 @@ async def test_eleventh_wrong_code_is_429(trial_client):
 
 
 @pytest.mark.parametrize(
-    "now", ["2027-03-22T00:30+01:00", "2027-03-24T11:00+01:00", "2027-03-28T22:00+02:00"]
+    "now", ["2027-01-11T00:30+01:00", "2027-03-24T11:00+01:00", "2027-03-28T22:00+02:00"]
 )
 async def test_seeded_student_has_lessons_at_any_time_of_the_week(
     now, database, anonymous_client, time_machine
