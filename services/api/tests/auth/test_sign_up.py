@@ -72,6 +72,7 @@ async def test_simultaneous_sign_ups_create_one_account(sign_up):
     ("field", "value", "expected_reason"),
     [
         ("email", "elsa", "invalid"),
+        ("email", "åsa@example.com", "invalid"),
         ("password", "short", "too_short"),
         ("displayName", "   ", "too_short"),
         ("displayName", "x" * 81, "too_long"),

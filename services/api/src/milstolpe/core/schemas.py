@@ -32,6 +32,14 @@ def convert_to_utc(instant: datetime) -> datetime:
     return instant.astimezone(UTC)
 
 
+def normalize_email(address: str) -> str:
+    """Mail cannot be delivered to a non-ASCII local part. The domain may be international."""
+    local_part, _, _ = address.rpartition("@")
+    if not local_part.isascii():
+        raise ValueError("The part before @ must be ASCII")
+    return address.lower()
+
+
 # PostgreSQL cannot store NUL in text.
 WITHOUT_NUL_PATTERN = r"^[^\x00]*$"
 
@@ -50,9 +58,11 @@ EMAIL_JSON_SCHEMA = {
     "type": "string",
     "format": "idn-email",
     "maxLength": 254,
-    "pattern": r"^[^@\s]+@[^@\s]+\.[^@\s]+$",
+    "pattern": r"^[!-~]+@[^@\s]+\.[^@\s]+$",
 }
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower), WithJsonSchema(EMAIL_JSON_SCHEMA)]
+EmailAddress = Annotated[
+    EmailStr, AfterValidator(normalize_email), WithJsonSchema(EMAIL_JSON_SCHEMA)
+]
 
 # The bounds keep date arithmetic and time zone conversion from overflowing.
 Instant = Annotated[
