@@ -8,3 +8,8 @@ export const LICENCE_BY_CATEGORY: Record<Category, { code: string; minimumAge: n
   motorcycle: { code: 'A', minimumAge: 16 },
   moped: { code: 'AM', minimumAge: 15 },
 };
+
+/** Only an authorised trainer may supervise moped practice. */
+export function allowsPrivateDriving(category: Category): boolean {
+  return category !== 'moped';
+}

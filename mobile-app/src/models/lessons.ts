@@ -1,5 +1,5 @@
 import { getStockholmDate, getStockholmTime } from './time';
-import type { SlotDetail, SlotRead } from '../services/api/generated';
+import type { LessonPlanRead, SlotDetail, SlotRead } from '../services/api/generated';
 
 /** 09:30–10:30 */
 export function formatTimeRange({ start, end }: Pick<SlotRead, 'start' | 'end'>): string {
@@ -15,13 +15,27 @@ export function hasLessonEnded(lesson: SlotRead, now: Date): boolean {
   return new Date(lesson.end) <= now;
 }
 
-/** The first booked lesson that has not ended. `lessons` are ordered by start. */
-export function findUpcomingBooking(lessons: SlotRead[], now: Date): SlotRead | undefined {
-  return lessons.find((lesson) => lesson.status === 'booked' && !hasLessonEnded(lesson, now));
+/** A booked lesson is upcoming until it ends. */
+export function isUpcomingBooking(lesson: SlotRead, now: Date): boolean {
+  return lesson.status === 'booked' && !hasLessonEnded(lesson, now);
 }
 
-export function filterLessonsByDate(lessons: SlotRead[], date: string): SlotRead[] {
-  return lessons.filter((lesson) => getStockholmDate(lesson.start) === date);
+/** `lessons` are ordered by start. */
+export function findUpcomingBooking(lessons: SlotRead[], now: Date): SlotRead | undefined {
+  return lessons.find((lesson) => isUpcomingBooking(lesson, now));
+}
+
+export function indexLessonsByDate(lessons: SlotRead[]): Map<string, SlotRead[]> {
+  const lessonsByDate = new Map<string, SlotRead[]>();
+  for (const lesson of lessons) {
+    const date = getStockholmDate(lesson.start);
+    lessonsByDate.set(date, [...(lessonsByDate.get(date) ?? []), lesson]);
+  }
+  return lessonsByDate;
+}
+
+export function isPlanEmpty({ focusStepIds, nextPlan }: LessonPlanRead): boolean {
+  return focusStepIds.length === 0 && nextPlan === '';
 }
 
 export function countAttendedLessons(lessons: SlotRead[]): number {

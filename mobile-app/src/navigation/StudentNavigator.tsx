@@ -1,4 +1,5 @@
 import { accountScreens } from './accountScreens';
+import { drivingScreens } from './drivingScreens';
 import { Stack } from './routes';
 import { StackContainer } from './StackContainer';
 import { StudentTabs } from './StudentTabs';
@@ -27,6 +28,14 @@ export function StudentNavigator() {
           {testScreens}
         </StackContainer>
       </StudyProvider>
+      <StackContainer initialRouteNames={[activeCategory ? 'StudentTabs' : 'CategoryPick']}>
+        <Stack.Screen name="StudentTabs" component={StudentTabs} />
+        <Stack.Screen name="CategoryPick" component={CategoryPickScreen} />
+        <Stack.Screen name="SchoolPick" component={SchoolPickScreen} />
+        <Stack.Screen name="RedeemCode" component={RedeemCodeScreen} />
+        {accountScreens}
+        {drivingScreens}
+      </StackContainer>
     </CourseProvider>
   );
 }

@@ -1,9 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { DrivingTabs } from './DrivingTabs';
 import { useMainTabsProps } from './MainTabBar';
 import type { StudentTabParams } from './routes';
 import { useAccountLocaleSync } from '../hooks/account';
 import { useFinalTestDeadline } from '../hooks/runningTest';
+import { useLessonSync } from '../hooks/useLessonSync';
 import { useNotificationDelivery } from '../hooks/useNotificationDelivery';
 import { useNotificationTaps } from '../hooks/useNotificationNavigation';
 import { ProfileScreen } from '../screens/common/ProfileScreen';
@@ -15,6 +17,7 @@ const Tab = createBottomTabNavigator<StudentTabParams>();
 export function StudentTabs() {
   useAccountLocaleSync();
   useFinalTestDeadline();
+  useLessonSync();
   useNotificationDelivery();
   useNotificationTaps();
 
@@ -22,6 +25,7 @@ export function StudentTabs() {
     <Tab.Navigator {...useMainTabsProps()}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Tests" component={TestsScreen} />
+      <Tab.Screen name="Driving" component={DrivingTabs} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

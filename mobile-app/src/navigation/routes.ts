@@ -1,10 +1,11 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { MaterialTopTabScreenProps } from '@react-navigation/material-top-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import { createStackNavigator, type StackScreenProps } from '@react-navigation/stack';
 
 import type { Game } from '../services/api/generated';
 
 export type DrivingTabParams = {
-  Lessons: undefined;
+  Lessons: { date?: string; slotId?: string } | undefined;
   Skills: undefined;
   PrivateDriving: undefined;
   Checklist: undefined;
@@ -70,7 +71,10 @@ export type RootStackParams = {
   // Driving
   LessonBooking: undefined;
   LessonDetail: { slotId: string };
+  PrivateSession: { privateSessionId: string } | undefined;
   SchoolInfo: undefined;
+  SelfAssessment: { drivingStepId: string };
+  StudentRequest: { slotId: string };
 
   // Chat
   Conversation: { conversationId: string } | { partnerId: string };
@@ -89,6 +93,11 @@ export type RootStackParams = {
 export type ScreenProps<Name extends keyof RootStackParams> = StackScreenProps<
   RootStackParams,
   Name
+>;
+
+export type DrivingScreenProps<Name extends keyof DrivingTabParams> = CompositeScreenProps<
+  MaterialTopTabScreenProps<DrivingTabParams, Name>,
+  ScreenProps<'StudentTabs'>
 >;
 
 export const Stack = createStackNavigator<RootStackParams>();

@@ -2,6 +2,7 @@ import { setLocale } from '../i18n';
 import { type AuthSession, parseToken } from '../models/authSession';
 import { setApiToken } from './api/client';
 import type { DeviceServices } from './device';
+import { refreshLessonReminders } from './lessonReminders';
 import { pollNotifications } from './notifications';
 import { getDefaultSettings, loadChosenSettings, type Settings } from './storage/settingsStorage';
 import { loadToken } from './storage/tokenStorage';
@@ -26,5 +27,8 @@ export async function runBackgroundTask(deviceServices: DeviceServices): Promise
   const { authSession } = await restoreStoredState(deviceServices);
   if (authSession) {
     await pollNotifications(deviceServices, authSession.userId);
+  }
+  if (authSession?.role === 'student') {
+    await refreshLessonReminders(deviceServices);
   }
 }

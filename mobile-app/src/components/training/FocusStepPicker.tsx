@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDrivingSteps } from '../../hooks/training';
 import { getErrorMessage } from '../../services/api/errors';
-import type { Category, StepRead } from '../../services/api/generated';
+import type { Category, DrivingStepContent } from '../../services/api/generated';
 import { Button, Chip, FieldFrame, Row, SkeletonBlock, Text } from '../ui';
 
 interface FocusStepPickerProps {
@@ -40,7 +40,7 @@ export function FocusStepPicker({
   const suggestedSteps = steps.filter((step) => suggestedStepIds.includes(step.id));
   const otherSteps = steps.filter((step) => !suggestedStepIds.includes(step.id));
 
-  function renderChip({ id, title }: StepRead) {
+  function renderChip({ id, title }: DrivingStepContent) {
     const isSelected = value.includes(id);
     const toggledIds = isSelected ? value.filter((stepId) => stepId !== id) : [...value, id];
 

@@ -14,6 +14,7 @@ export interface SheetProps {
   isOpen: boolean;
   onClose: () => void;
   title: string;
+  titleVariant?: 'title' | 'display';
   overline?: string;
   /** Actions that stay in view while long content scrolls. */
   footer?: ReactNode;
@@ -23,6 +24,7 @@ export function Sheet({
   isOpen,
   onClose,
   title,
+  titleVariant,
   overline,
   footer,
   children,
@@ -65,7 +67,7 @@ export function Sheet({
             bounces={false}
             contentContainerStyle={styles.content}
           >
-            <Heading overline={overline} title={title} />
+            <Heading overline={overline} title={title} variant={titleVariant} />
             {children}
           </ScrollView>
           {footer ? (

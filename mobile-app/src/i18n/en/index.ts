@@ -2,6 +2,7 @@ export { access } from './access';
 export { audio } from './audio';
 export { auth } from './auth';
 export { common } from './common';
+export { driving } from './driving';
 export { errors } from './errors';
 export { home } from './home';
 export { lessons } from './lessons';

@@ -37,6 +37,17 @@ async def test_deadline_is_inclusive(
     assert response.status_code == expected_status
 
 
+@pytest.mark.parametrize(("hours_to_start", "expected_value"), [(25, False), (20, True)])
+async def test_detail_reports_whether_the_deadline_has_passed(
+    hours_to_start, expected_value, student_client, create_booking
+):
+    slot = await create_booking(starts_in=timedelta(hours=hours_to_start))
+
+    response = await student_client.get(f"/slots/{slot.id}")
+
+    assert response.json()["isDeadlinePassed"] is expected_value
+
+
 async def test_deadline_is_24_elapsed_hours_across_a_clock_change(student_client, create_booking):
     await create_booking(starts_at=datetime.fromisoformat("2027-03-28T10:00+02:00"))
 

@@ -1,20 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { TrialBanner } from '../../../components/account/TrialBanner';
+import { NextStepItem } from '../../../components/home/NextStepItem';
+import { ProgressCard } from '../../../components/home/ProgressCard';
+import { UpcomingLessonCard } from '../../../components/home/UpcomingLessonCard';
 import { InboxButton } from '../../../components/notifications/InboxButton';
-import { Screen, ScrollContent, TabHeader } from '../../../components/ui';
+import { ReviewItem } from '../../../components/tests/ReviewItem';
+import { ContinueReadingItem } from '../../../components/theory/ContinueReadingItem';
+import { Column, ListCard, Row, Screen, ScrollContent, TabHeader } from '../../../components/ui';
 import { useAccount } from '../../../context/AccountContext';
 import { useActiveCategory } from '../../../hooks/account';
 import { useValidGrant } from '../../../hooks/grants';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsTablet } from '../../../hooks/useIsTablet';
+import { useRefresh } from '../../../hooks/useRefresh';
 import { getFirstName } from '../../../models/names';
 
 export function HomeScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatLicence } = useFormatters();
   const { displayName } = useAccount();
   const category = useActiveCategory();
   const grant = useValidGrant();
+  const isTablet = useIsTablet();
+  const refresh = useRefresh(['account', 'lessons', 'notifications', 'training']);
+
+  function openChecklist(): void {
+    navigation.navigate('StudentTabs', { screen: 'Driving', params: { screen: 'Checklist' } });
+  }
+
+  const progress = <ProgressCard onPress={openChecklist} />;
+  const nextActions = (
+    <>
+      {!grant && <TrialBanner />}
+      <UpcomingLessonCard />
+      <ListCard>
+        <ContinueReadingItem />
+        <ReviewItem />
+        <NextStepItem onPress={openChecklist} />
+      </ListCard>
+    </>
+  );
 
   return (
     <Screen
@@ -27,7 +55,21 @@ export function HomeScreen() {
         </TabHeader>
       }
     >
-      <ScrollContent>{!grant && <TrialBanner />}</ScrollContent>
+      <ScrollContent isWide={isTablet} onRefresh={refresh}>
+        {isTablet ? (
+          <Row align="flex-start" gap="lg">
+            <Column fill>{progress}</Column>
+            <Column fill gap="md">
+              {nextActions}
+            </Column>
+          </Row>
+        ) : (
+          <>
+            {progress}
+            {nextActions}
+          </>
+        )}
+      </ScrollContent>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, computed_field
 
+from milstolpe.core.clock import get_now
 from milstolpe.core.enums import Category
 from milstolpe.core.errors import SlotConflict
 from milstolpe.core.pagination import Page, PageLimit, PageQuery
@@ -102,6 +103,12 @@ class SlotDetail(SlotRead):
     cancellations: list[CancellationRead] = Field(
         description="Newest first. A student sees only their own."
     )
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def is_deadline_passed(self) -> bool:
+        """Whether `cancellableUntil` has passed by the server's clock."""
+        return get_now() > self.cancellable_until
 
 
 class OpenDayRead(ApiModel):

@@ -12,7 +12,7 @@ from milstolpe.modules.schools.dependencies import CurrentStaff
 from milstolpe.modules.student_overview import service as overview_service
 from milstolpe.modules.student_overview.schemas import StudentDetail, StudentPage, StudentQuery
 
-router = APIRouter(tags=["students"], responses=describe_errors(403))
+router = APIRouter(tags=["student_overview"], responses=describe_errors(403))
 
 
 @router.get("/students")

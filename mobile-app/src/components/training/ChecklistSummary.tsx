@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { findNextStep } from '../../models/checklist';
+import type { ChecklistPage, ChecklistStepRead } from '../../services/api/generated';
+import type { Tone } from '../../theme';
+import { Card, Row, SegmentedBar, Text } from '../ui';
+
+export function ChecklistSummary({ checklist }: { checklist: ChecklistPage }) {
+  const { t } = useTranslation();
+  const { doneStepCount: done, stepCount: total, progressPercent: percent } = checklist;
+  const nextStep = findNextStep(checklist);
+
+  function getStepTone(step: ChecklistStepRead): Tone | null {
+    if (step.done) {
+      return 'accent';
+    }
+    return step === nextStep ? 'info' : null;
+  }
+
+  return (
+    <Card>
+      <Row wrap align="baseline" justify="space-between">
+        <Text variant="number">{t('training.checklist.percent', { percent })}</Text>
+        <Text variant="label" color={nextStep ? 'secondary' : 'success'}>
+          {nextStep
+            ? t('training.checklist.stepCount', { done, total })
+            : t('training.checklist.complete')}
+        </Text>
+      </Row>
+      <SegmentedBar height={8} tones={checklist.items.map(getStepTone)} />
+    </Card>
+  );
+}

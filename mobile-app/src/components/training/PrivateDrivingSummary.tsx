@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { FocusStepTags } from './FocusStepTags';
+import { useLessonPlan } from '../../hooks/training';
+import { useFormatters } from '../../hooks/useFormatters';
+import { Card, Column, Divider, IconTile, Row, Text } from '../ui';
+
+/** The student's total of private driving, and the instructor's latest focus steps. */
+export function PrivateDrivingSummary({ totalDoneMin }: { totalDoneMin: number }) {
+  const { t } = useTranslation();
+  const { formatMinutes } = useFormatters();
+  const focusStepIds = useLessonPlan().data?.focusStepIds ?? [];
+
+  return (
+    <Card>
+      <Row>
+        <Column fill accessible>
+          <Text variant="label" color="accent">
+            {t('training.private.total')}
+          </Text>
+          <Text variant="number">{formatMinutes(totalDoneMin)}</Text>
+        </Column>
+        <IconTile icon="speedometer" tone="accent" />
+      </Row>
+      {focusStepIds.length > 0 && (
+        <>
+          <Divider />
+          <Text variant="label" color="secondary">
+            {t('training.suggestedSteps')}
+          </Text>
+          <FocusStepTags stepIds={focusStepIds} />
+        </>
+      )}
+    </Card>
+  );
+}

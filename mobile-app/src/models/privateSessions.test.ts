@@ -1,0 +1,16 @@
+import { createPrivateSessionDraft, roundToHours } from './privateSessions';
+
+test('a draft has the supervisor of the latest private session', () => {
+  const privateSessions = [{ supervisorName: 'Eva' }, { supervisorName: 'Per' }];
+
+  expect(createPrivateSessionDraft('2027-01-16', privateSessions).supervisorName).toBe('Eva');
+});
+
+test.each([
+  [0, 0],
+  [10, 0.2],
+  [90, 1.5],
+  [1260, 21],
+])('%i minutes are %f hours', (minuteCount, expectedHours) => {
+  expect(roundToHours(minuteCount)).toBe(expectedHours);
+});

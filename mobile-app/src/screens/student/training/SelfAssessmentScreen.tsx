@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { MissingRecordState } from '../../../components/training/MissingRecordState';
+import { RatingBar } from '../../../components/training/RatingBar';
+import { RatingInput } from '../../../components/training/RatingInput';
+import {
+  Button,
+  Card,
+  DiscardChangesGuard,
+  FieldFrame,
+  Footer,
+  FormContent,
+  FormTextField,
+  Heading,
+  QueryBoundary,
+  Screen,
+  StackHeader,
+} from '../../../components/ui';
+import { useSelfAssessments, useUpdateSelfAssessment } from '../../../hooks/training';
+import { useApiForm } from '../../../hooks/useApiForm';
+import type { ScreenProps } from '../../../navigation/routes';
+import type { SelfAssessmentRead } from '../../../services/api/generated';
+import { zSelfAssessmentUpdate } from '../../../services/api/generated/zod.gen';
+import { playSuccessHaptic } from '../../../services/haptics';
+
+export function SelfAssessmentScreen({ route }: ScreenProps<'SelfAssessment'>) {
+  const { t } = useTranslation();
+  const assessmentsQuery = useSelfAssessments();
+
+  function renderForm(assessments: SelfAssessmentRead[]) {
+    const assessment = assessments.find(
+      ({ drivingStepId }) => drivingStepId === route.params.drivingStepId,
+    );
+    return assessment ? <SelfAssessmentForm assessment={assessment} /> : <MissingRecordState />;
+  }
+
+  return (
+    <Screen header={<StackHeader title={t('training.assessment.title')} />}>
+      <QueryBoundary query={assessmentsQuery}>{renderForm}</QueryBoundary>
+    </Screen>
+  );
+}
+
+function SelfAssessmentForm({ assessment }: { assessment: SelfAssessmentRead }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const updateAssessment = useUpdateSelfAssessment({ isErrorHandled: true });
+  const { control, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
+    schema: zSelfAssessmentUpdate,
+    defaultValues: { studentRating: assessment.studentRating, note: assessment.note },
+    onSubmit: async (body) => {
+      const path = { driving_step_id: assessment.drivingStepId };
+      await updateAssessment.mutateAsync({ path, body });
+      playSuccessHaptic();
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <>
+      <FormContent>
+        <Heading
+          overline={t('training.assessment.step', { number: assessment.order })}
+          title={assessment.title}
+          subtitle={assessment.help}
+        />
+        <FieldFrame label={t('training.assessment.rating')}>
+          <Controller
+            control={control}
+            name="studentRating"
+            render={({ field }) => (
+              <RatingInput
+                label={t('training.assessment.rating')}
+                value={field.value ?? null}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        </FieldFrame>
+        <FieldFrame label={t('training.assessment.instructorRating')}>
+          <Card>
+            <RatingBar
+              tone="info"
+              label={t('common.roles.instructor')}
+              rating={assessment.instructorRating}
+            />
+          </Card>
+        </FieldFrame>
+        <FormTextField
+          control={control}
+          name="note"
+          multiline
+          label={t('training.assessment.note')}
+          hint={t('training.assessment.noteHint')}
+        />
+      </FormContent>
+      <Footer>
+        <Button label={t('common.save')} isPending={isSubmitting} onPress={submit} />
+      </Footer>
+      <DiscardChangesGuard hasUnsavedChanges={hasUnsavedChanges} />
+    </>
+  );
+}
