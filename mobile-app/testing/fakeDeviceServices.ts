@@ -47,7 +47,9 @@ export function createFakeDeviceServices(): DeviceServices {
     },
     LottiePlayer: () => null,
     photoPicker: { pickPhoto: jest.fn(), openSettings: jest.fn(), removeCopies: jest.fn() },
+    Pager: ({ children, pageIndex }) => children[pageIndex],
     secureStorage: createInMemoryKeyValueStorage(),
+    VideoPlayer: () => null,
     textSharing: { shareText: jest.fn(async () => undefined) },
   };
 }

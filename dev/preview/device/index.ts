@@ -7,8 +7,10 @@ import { browserDateTimePicker } from './browserDateTimePicker';
 import { browserFileStorage } from './browserFileStorage';
 import { browserLocalNotifications } from './browserLocalNotifications';
 import { BrowserLottiePlayer } from './BrowserLottiePlayer';
-import { browserTextSharing } from './browserTextSharing';
+import { BrowserPager } from './BrowserPager';
 import { browserPhotoPicker } from './browserPhotoPicker';
+import { browserTextSharing } from './browserTextSharing';
+import { BrowserVideoPlayer } from './BrowserVideoPlayer';
 
 export const browserDeviceServices: DeviceServices = {
   audioOutput: browserAudioOutput,
@@ -21,6 +23,8 @@ export const browserDeviceServices: DeviceServices = {
   localNotifications: browserLocalNotifications,
   LottiePlayer: BrowserLottiePlayer,
   photoPicker: browserPhotoPicker,
+  Pager: BrowserPager,
   secureStorage: AsyncStorage,
+  VideoPlayer: BrowserVideoPlayer,
   textSharing: browserTextSharing,
 };

@@ -51,7 +51,7 @@ export function applyServerCompletions(
   };
 }
 
-export function isCompleted(progress: ReadingProgress, chapter: ChapterRead): boolean {
+function isCompleted(progress: ReadingProgress, chapter: ChapterRead): boolean {
   return progress.completedChapterIds.includes(chapter.id);
 }
 
@@ -70,6 +70,33 @@ export function getSectionIndex(
   const position = progress.positions.find(({ chapterId }) => chapterId === chapter.id);
   // An editor can remove sections after the position was stored.
   return position && clampSectionIndex(chapter, position.sectionIndex);
+}
+
+type ChapterStatus = 'locked' | 'completed' | 'started' | 'unread';
+
+export function getChapterStatus(progress: ReadingProgress, chapter: ChapterRead): ChapterStatus {
+  if (chapter.isLocked) {
+    return 'locked';
+  }
+  if (isCompleted(progress, chapter)) {
+    return 'completed';
+  }
+  return getSectionIndex(progress, chapter) === undefined ? 'unread' : 'started';
+}
+
+/** The next unread chapter in the list, wrapping around. A locked one only if no open one is left. */
+export function findNextChapter(
+  progress: ReadingProgress,
+  chapters: readonly ChapterRead[],
+  currentChapter: ChapterRead,
+): ChapterRead | undefined {
+  const sortedChapters = sortChapters(chapters);
+  const index = sortedChapters.findIndex(({ id }) => id === currentChapter.id);
+  const unreadChapters = [
+    ...sortedChapters.slice(index + 1),
+    ...sortedChapters.slice(0, index),
+  ].filter((chapter) => !isCompleted(progress, chapter));
+  return unreadChapters.find((chapter) => !chapter.isLocked) ?? unreadChapters[0];
 }
 
 /** The unread chapter opened last, otherwise the first unread one. Never a locked chapter. */

@@ -4,6 +4,7 @@ import { Stack } from './routes';
 import { StackContainer } from './StackContainer';
 import { StudentTabs } from './StudentTabs';
 import { testScreens } from './testScreens';
+import { theoryScreens } from './theoryScreens';
 import { useAccount } from '../context/AccountContext';
 import { CourseProvider } from '../context/CourseContext';
 import { StudyProvider } from '../context/StudyContext';
@@ -26,6 +27,7 @@ export function StudentNavigator() {
           <Stack.Screen name="RedeemCode" component={RedeemCodeScreen} />
           {accountScreens}
           {testScreens}
+          {theoryScreens}
         </StackContainer>
       </StudyProvider>
       <StackContainer initialRouteNames={[activeCategory ? 'StudentTabs' : 'CategoryPick']}>

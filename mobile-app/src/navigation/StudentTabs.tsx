@@ -11,6 +11,7 @@ import { useNotificationTaps } from '../hooks/useNotificationNavigation';
 import { ProfileScreen } from '../screens/common/ProfileScreen';
 import { HomeScreen } from '../screens/student/home/HomeScreen';
 import { TestsScreen } from '../screens/student/tests/TestsScreen';
+import { TheoryScreen } from '../screens/student/theory/TheoryScreen';
 
 const Tab = createBottomTabNavigator<StudentTabParams>();
 
@@ -24,6 +25,7 @@ export function StudentTabs() {
   return (
     <Tab.Navigator {...useMainTabsProps()}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Theory" component={TheoryScreen} />
       <Tab.Screen name="Tests" component={TestsScreen} />
       <Tab.Screen name="Driving" component={DrivingTabs} />
       <Tab.Screen name="Profile" component={ProfileScreen} />

@@ -2,6 +2,7 @@ import type { MaterialTopTabScreenProps } from '@react-navigation/material-top-t
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import { createStackNavigator, type StackScreenProps } from '@react-navigation/stack';
 
+import type { SignSelection } from '../models/signs';
 import type { Game } from '../services/api/generated';
 
 export type DrivingTabParams = {
@@ -56,7 +57,7 @@ export type RootStackParams = {
   Films: undefined;
   Game: { game: Game };
   Games: undefined;
-  Sign: { signId: string };
+  Sign: SignSelection;
   Signs: undefined;
 
   // Tests and downloads

@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { MediaImage } from './MediaImage';
 import { useTheme } from '../../context/ThemeContext';
+import { PICTURE_ASPECT_RATIO } from '../../models/pictures';
 import { radii } from '../../theme';
 
-/** The shape of every scene, diagram and film. */
-export const PICTURE_ASPECT_RATIO = 14 / 9;
 const ASPECT_RATIO_TOLERANCE = 0.005;
 
 interface ContentPictureProps {

@@ -28,6 +28,8 @@ function getButtonColors(colors: Colors): Record<ButtonVariant, ButtonColors> {
 
 interface ButtonProps {
   label: string;
+  /** Read by screen readers instead of `label`. */
+  spokenLabel?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   size?: 'large' | 'small';
@@ -40,6 +42,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  spokenLabel = label,
   onPress,
   variant = 'primary',
   size = 'large',
@@ -52,7 +55,7 @@ export function Button({
 
   return (
     <Touchable
-      aria-label={label}
+      aria-label={spokenLabel}
       aria-busy={isPending}
       disabled={isPending || isDisabled}
       onPress={() => onPress()}

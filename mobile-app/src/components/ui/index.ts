@@ -26,6 +26,7 @@ export * from './ListItem';
 export * from './ListToolbar';
 export * from './MetricRow';
 export * from './Notice';
+export * from './NumberBadge';
 export * from './ProgressBar';
 export * from './ProgressDial';
 export * from './QueryBoundary';

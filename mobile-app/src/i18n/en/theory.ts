@@ -5,7 +5,7 @@ export const theory = {
   chapterSummary_other: '{{minutes}} min · {{count}} questions',
   downloads: 'Downloads',
   shortcuts: { Signs: 'Signs', Films: 'Films', Games: 'Games' },
-  statuses: { completed: 'Read', started: 'Reading', locked: 'Locked' },
+  statuses: { completed: 'Read', started: 'Reading', locked: 'Locked', unread: 'Not read' },
   continue: {
     start: 'Read next · {{minutes}} min',
     resume: 'Continue reading · section {{number}} of {{total}}',
@@ -50,7 +50,7 @@ export const theory = {
     next: 'Next step',
   },
   games: {
-    overline: 'Game',
+    link: 'Play: {{title}}',
     signs: { title: 'Signs against the clock', message: 'How many signs can you name in time?' },
     priority: { title: 'Who drives first?', message: 'Put the traffic in order and see it move.' },
     braking: { title: 'Braking', message: 'React in time and see where the car stops.' },
@@ -65,7 +65,7 @@ export const theory = {
     resultCount_one: '{{count}} result',
     resultCount_other: '{{count}} results',
     chapter: 'Chapter',
-    sign: 'Road sign {{code}}',
+    lockedChapter: 'Locked chapter',
   },
   source_one: 'Source: {{sources}}',
   source_other: 'Sources: {{sources}}',

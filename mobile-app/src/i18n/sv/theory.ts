@@ -7,7 +7,7 @@ export const theory: typeof en.theory = {
   chapterSummary_other: '{{minutes}} min · {{count}} frågor',
   downloads: 'Nedladdningar',
   shortcuts: { Signs: 'Märken', Films: 'Filmer', Games: 'Spel' },
-  statuses: { completed: 'Läst', started: 'Läser', locked: 'Låst' },
+  statuses: { completed: 'Läst', started: 'Läser', locked: 'Låst', unread: 'Inte läst' },
   continue: {
     start: 'Läs härnäst · {{minutes}} min',
     resume: 'Fortsätt läsa · avsnitt {{number}} av {{total}}',
@@ -52,7 +52,7 @@ export const theory: typeof en.theory = {
     next: 'Nästa steg',
   },
   games: {
-    overline: 'Spel',
+    link: 'Spela: {{title}}',
     signs: { title: 'Vägmärken på tid', message: 'Hur många märken hinner du känna igen?' },
     priority: { title: 'Vem kör först?', message: 'Bestäm ordningen och se trafiken köra.' },
     braking: { title: 'Bromsa', message: 'Reagera i tid och se var bilen stannar.' },
@@ -67,7 +67,7 @@ export const theory: typeof en.theory = {
     resultCount_one: '{{count}} träff',
     resultCount_other: '{{count}} träffar',
     chapter: 'Kapitel',
-    sign: 'Vägmärke {{code}}',
+    lockedChapter: 'Låst kapitel',
   },
   source_one: 'Källa: {{sources}}',
   source_other: 'Källor: {{sources}}',

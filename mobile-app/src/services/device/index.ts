@@ -8,8 +8,10 @@ import type { FileStorage } from './FileStorage';
 import type { KeyValueStorage, SecureStorage } from './KeyValueStorage';
 import type { LocalNotifications } from './LocalNotifications';
 import type { LottiePlayerProps } from './LottiePlayer';
-import type { TextSharing } from './TextSharing';
+import type { PagerProps } from './Pager';
 import type { PhotoPicker } from './PhotoPicker';
+import type { TextSharing } from './TextSharing';
+import type { VideoPlayerProps } from './VideoPlayer';
 
 export type * from './AudioOutput';
 export type * from './BackgroundTask';
@@ -19,6 +21,8 @@ export type * from './FileStorage';
 export type * from './KeyValueStorage';
 export type * from './LocalNotifications';
 export type * from './LottiePlayer';
+export type * from './Pager';
+export type * from './VideoPlayer';
 export type * from './TextSharing';
 export type * from './PhotoPicker';
 
@@ -33,6 +37,8 @@ export interface DeviceServices {
   localNotifications: LocalNotifications;
   LottiePlayer: ComponentType<LottiePlayerProps>;
   photoPicker: PhotoPicker;
+  Pager: ComponentType<PagerProps>;
   secureStorage: SecureStorage;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
   textSharing: TextSharing;
 }

@@ -13,6 +13,8 @@ export interface Settings {
   appearance: (typeof APPEARANCES)[number];
   audioSpeed: number;
   locale: Locale;
+  readerTextPercent: number;
+  speaksFilmCaptions: boolean;
 }
 
 function getDeviceLocale(): Locale {
@@ -21,7 +23,13 @@ function getDeviceLocale(): Locale {
 }
 
 export function getDefaultSettings(): Settings {
-  return { appearance: 'dark', audioSpeed: 1, locale: getDeviceLocale() };
+  return {
+    appearance: 'dark',
+    audioSpeed: 1,
+    locale: getDeviceLocale(),
+    readerTextPercent: 100,
+    speaksFilmCaptions: true,
+  };
 }
 
 /** Only the user's own choices are stored, so the language follows the phone until one is chosen. */

@@ -8,9 +8,11 @@ import { expoDateTimePicker } from './expoDateTimePicker';
 import { expoFileStorage } from './expoFileStorage';
 import { expoLocalNotifications } from './expoLocalNotifications';
 import { ExpoLottiePlayer } from './ExpoLottiePlayer';
+import { ExpoPager } from './ExpoPager';
 import { expoPhotoPicker } from './expoPhotoPicker';
 import { expoSecureStorage } from './expoSecureStorage';
 import { expoTextSharing } from './expoTextSharing';
+import { ExpoVideoPlayer } from './ExpoVideoPlayer';
 
 export const expoDeviceServices: DeviceServices = {
   audioOutput: expoAudioOutput,
@@ -22,6 +24,8 @@ export const expoDeviceServices: DeviceServices = {
   localNotifications: expoLocalNotifications,
   LottiePlayer: ExpoLottiePlayer,
   photoPicker: expoPhotoPicker,
+  Pager: ExpoPager,
   secureStorage: expoSecureStorage,
+  VideoPlayer: ExpoVideoPlayer,
   textSharing: expoTextSharing,
 };

@@ -1,0 +1,93 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { SignTile } from './SignTile';
+import { buildSignGrid, type SignFilter, type SignGridRow } from '../../models/signs';
+import type { SignGroup, SignRead } from '../../services/api/generated';
+import { Column, EmptyState, Row, Section, VirtualList } from '../ui';
+
+/** A tile and its share of the gutters, at normal text size. */
+const MIN_COLUMN_WIDTH = 120;
+const MIN_COLUMN_COUNT = 2;
+
+interface SignGridProps {
+  signs: readonly SignRead[];
+  filter: SignFilter;
+  selectedSignId: string | undefined;
+  onSelectGroup: (group: SignGroup | null) => void;
+  onOpenSign: (sign: SignRead) => void;
+}
+
+export function SignGrid({
+  signs,
+  filter,
+  selectedSignId,
+  onSelectGroup,
+  onOpenSign,
+}: SignGridProps) {
+  const { t } = useTranslation();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const columnCount = Math.max(
+    MIN_COLUMN_COUNT,
+    Math.floor((measuredWidth || windowWidth) / (MIN_COLUMN_WIDTH * Math.max(1, fontScale))),
+  );
+  const rows = useMemo(
+    () => buildSignGrid(signs, filter, columnCount),
+    [signs, filter, columnCount],
+  );
+
+  function renderRow(row: SignGridRow) {
+    if (row.type === 'signs') {
+      const cells = Array.from({ length: columnCount }, (_, index) => row.signs[index]);
+      return (
+        <Row align="stretch">
+          {cells.map((sign, index) => (
+            <Column key={index} fill>
+              {sign && (
+                <SignTile
+                  sign={sign}
+                  isSelected={sign.id === selectedSignId}
+                  onPress={() => onOpenSign(sign)}
+                />
+              )}
+            </Column>
+          ))}
+        </Row>
+      );
+    }
+    const { group, signCount } = row;
+    if (group === null) {
+      return <Section title={t('theory.search.resultCount', { count: signCount })} />;
+    }
+    return (
+      <Section
+        title={t(`signs.groups.${group}.title`)}
+        detail={filter.group ? t('signs.allGroups') : t('signs.showAll', { total: signCount })}
+        onPressDetail={() => onSelectGroup(filter.group ? null : group)}
+      />
+    );
+  }
+
+  return (
+    <Column fill onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}>
+      <VirtualList
+        // A new filter starts at the top.
+        key={`${filter.group}/${filter.searchText}`}
+        layout="cards"
+        items={rows}
+        getKey={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={renderRow}
+        emptyState={
+          <EmptyState
+            icon="search"
+            title={t('signs.empty.title')}
+            message={t('signs.empty.message')}
+          />
+        }
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,21 @@
+export const films = {
+  title: 'Films',
+  film: 'Film',
+  overline: 'Film · {{seconds}} s',
+  summary: '{{seconds}} s · {{chapter}}',
+  play: 'Play the film',
+  pause: 'Pause the film',
+  replay: 'Play the film again',
+  restart: 'Play from the start',
+  mute: 'Turn the voice off',
+  unmute: 'Turn the voice on',
+  progress: 'Film progress',
+  failed: 'The film could not be loaded',
+  continue: 'Carry on with',
+  readChapter: 'Read about this in the chapter',
+  transcript: 'What is said',
+  empty: {
+    title: 'No films to show',
+    message: 'Films appear here when a chapter that you can open has one.',
+  },
+};

@@ -1,0 +1,37 @@
+import type * as en from '../en';
+
+export const signs: typeof en.signs = {
+  title: 'Vägmärken',
+  sign: 'Vägmärke',
+  search: 'Namn, kod eller betydelse',
+  group: 'Grupp av vägmärken',
+  showAll: 'Alla {{total}}',
+  allGroups: 'Översikt',
+  position: '{{number}} av {{total}}',
+  previous: 'Föregående märke',
+  next: 'Nästa märke',
+  empty: {
+    title: 'Inget märke hittades',
+    message: 'Prova ett annat ord, eller en kod som B1.',
+  },
+  groups: {
+    warning: { chip: 'Varning', title: 'Varningsmärken' },
+    priority: { chip: 'Väjningsplikt', title: 'Väjningspliktsmärken' },
+    prohibitory: { chip: 'Förbud', title: 'Förbudsmärken' },
+    mandatory: { chip: 'Påbud', title: 'Påbudsmärken' },
+    instruction: { chip: 'Anvisning', title: 'Anvisningsmärken' },
+    direction: { chip: 'Vägvisning', title: 'Vägvisning' },
+    facility: { chip: 'Inrättningar', title: 'Allmänna inrättningar' },
+    service: { chip: 'Service', title: 'Serviceanläggningar' },
+    tourist: { chip: 'Turistmål', title: 'Turistmål' },
+    information: { chip: 'Upplysning', title: 'Upplysningsmärken' },
+    symbol: { chip: 'Symboler', title: 'Symboler' },
+    plate: { chip: 'Tilläggstavlor', title: 'Tilläggstavlor' },
+    signal: { chip: 'Signaler', title: 'Trafiksignaler' },
+    marking: { chip: 'Markeringar', title: 'Vägmarkeringar' },
+    device: { chip: 'Anordningar', title: 'Andra anordningar' },
+    'level-crossing': { chip: 'Plankorsning', title: 'Signaler vid plankorsning' },
+    police: { chip: 'Polis', title: 'Polismans tecken' },
+    guard: { chip: 'Vakt', title: 'Vakts tecken' },
+  },
+};
