@@ -25,6 +25,7 @@ def main() -> None:
             mailer,
         )
         app.state.mailer = mailer
+        app.state.database_url = database_url
         app.include_router(fixtures_router)
         # The fixture routes need no token, so the server is reachable from this machine only.
         run_until_signal(serve_app(app, host="127.0.0.1", port=settings.api_port))

@@ -4,6 +4,7 @@ import asyncio
 import signal
 from collections.abc import Coroutine
 from contextlib import suppress
+from typing import Literal
 
 import uvicorn
 from fastapi import FastAPI
@@ -44,20 +45,31 @@ async def load_development_data(app: FastAPI) -> None:
         await import_course(
             db_session, course=course, media_directory=app.state.settings.media_directory
         )
-    await seed_database(database)
+    await seed_database(database, app.state.settings.media_directory)
 
 
-async def serve_app(app: FastAPI, *, host: str, port: int) -> None:
-    await load_development_data(app)
-    await print_startup_summary(app.state.database, port=port)
+def create_server(
+    app: FastAPI, *, host: str, port: int, lifespan: Literal["on", "off"] = "on"
+) -> uvicorn.Server:
     # The browser preview runs on another origin. Phones need no CORS, so production has none.
     app_with_cors = CORSMiddleware(
         app, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"], expose_headers=["ETag"]
     )
     config = uvicorn.Config(
-        app_with_cors, host=host, port=port, log_level="warning", timeout_graceful_shutdown=2
+        app_with_cors,
+        host=host,
+        port=port,
+        lifespan=lifespan,
+        log_level="warning",
+        timeout_graceful_shutdown=2,
     )
-    await uvicorn.Server(config).serve()
+    return uvicorn.Server(config)
+
+
+async def serve_app(app: FastAPI, *, host: str, port: int) -> None:
+    await load_development_data(app)
+    await print_startup_summary(app.state.database, port=port)
+    await create_server(app, host=host, port=port).serve()
 
 
 def run_until_signal(coroutine: Coroutine[None, None, None]) -> None:

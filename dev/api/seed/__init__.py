@@ -1,7 +1,10 @@
 """Fictional development data, one module per area."""
 
+from pathlib import Path
+
 from dev.api.seed.access_codes import seed_access_codes
 from dev.api.seed.accounts import seed_accounts
+from dev.api.seed.chat import seed_chat
 from dev.api.seed.lessons import seed_lessons
 from dev.api.seed.notifications import seed_notifications
 from dev.api.seed.schools import TEST_SCHOOL_ID, seed_schools
@@ -11,7 +14,7 @@ from milstolpe.core.database import Database
 from milstolpe.modules.schools.models import School
 
 
-async def seed_database(database: Database) -> None:
+async def seed_database(database: Database, media_directory: Path) -> None:
     """Seed in one transaction, unless the database has been seeded before."""
     async with database.begin_transaction() as db_session:
         if await db_session.get(School, TEST_SCHOOL_ID) is not None:
@@ -22,4 +25,5 @@ async def seed_database(database: Database) -> None:
         await seed_study_history(db_session, accounts)
         await seed_lessons(db_session, accounts)
         await seed_training(db_session, accounts)
+        await seed_chat(db_session, accounts, media_directory)
         await seed_notifications(db_session, accounts)

@@ -21,7 +21,7 @@ export function useSchoolSearch(searchText: string) {
 export function useRequestSchoolLink() {
   return useMutation({
     ...createSchoolLinkMutation(),
-    meta: { invalidates: ['account', 'lessons', 'training'] },
+    meta: { invalidates: ['account', 'chat', 'lessons', 'training'] },
   });
 }
 
@@ -39,6 +39,6 @@ export function useLinkedSchool() {
 export function useLeaveSchool() {
   return useMutation({
     ...endSchoolLinkMutation(),
-    meta: { isErrorHandled: true, invalidates: ['account', 'lessons', 'training'] },
+    meta: { isErrorHandled: true, invalidates: ['account', 'chat', 'lessons', 'training'] },
   });
 }

@@ -12,6 +12,7 @@ import { deliverNotification, markDelivered } from '../services/notifications';
 /** The data that another user's action can change. */
 const SHARED_DATA_TAGS: ApiTag[] = [
   'account',
+  'chat',
   'lessons',
   'membership',
   'notifications',
@@ -57,7 +58,11 @@ export function useNotificationDelivery(): void {
       realtimeClient.frames.subscribe((frame) => {
         if (frame.type === 'notification') {
           void deliverNotification(deviceServices, userId, frame);
-          void invalidateTags(queryClient, SHARED_DATA_TAGS);
+          // A chat message arrives in a frame of its own and changes no other data.
+          void invalidateTags(
+            queryClient,
+            frame.kind === 'chat_message' ? ['notifications'] : SHARED_DATA_TAGS,
+          );
         }
       }),
     [realtimeClient, deviceServices, queryClient, userId],

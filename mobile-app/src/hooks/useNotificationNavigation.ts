@@ -19,6 +19,8 @@ export function useOpenNotificationSubject(): (subject: NotificationSubject) => 
       case 'link_rejected':
       case 'link_ended':
         return navigation.navigate('SchoolPick');
+      case 'chat_message':
+        return navigation.navigate('Conversation', { conversationId: subjectId });
       case 'lesson_booked':
       case 'lesson_cancelled':
       case 'lesson_moved':

@@ -1,6 +1,7 @@
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 import { useAuth } from '../context/AuthContext';
+import { ChatProvider } from '../context/ChatContext';
 import { QueryProvider } from '../context/QueryProvider';
 import { RealtimeProvider } from '../context/RealtimeContext';
 
@@ -11,7 +12,9 @@ export function RootNavigator() {
     <QueryProvider key={authSession?.token}>
       {authSession ? (
         <RealtimeProvider>
-          <SignedInNavigator />
+          <ChatProvider>
+            <SignedInNavigator />
+          </ChatProvider>
         </RealtimeProvider>
       ) : (
         <SignedOutNavigator />

@@ -1,5 +1,6 @@
 import { accountScreens } from './accountScreens';
 import { drivingScreens } from './drivingScreens';
+import { chatScreens } from './chatScreens';
 import { Stack } from './routes';
 import { StackContainer } from './StackContainer';
 import { StudentTabs } from './StudentTabs';
@@ -25,6 +26,7 @@ export function StudentNavigator() {
           <Stack.Screen name="CategoryPick" component={CategoryPickScreen} />
           <Stack.Screen name="SchoolPick" component={SchoolPickScreen} />
           <Stack.Screen name="RedeemCode" component={RedeemCodeScreen} />
+          {chatScreens}
           {accountScreens}
           {testScreens}
           {theoryScreens}

@@ -21,6 +21,10 @@ export type StudentTabParams = {
   Profile: undefined;
 };
 
+export type MessagesTabParams = {
+  Chats: undefined;
+};
+
 export type StaffTabParams = {
   Today: undefined;
   Schedule: undefined;

@@ -37,17 +37,28 @@ export function markDelivered(
   return keyValueStorage.setItem(getDeliveredUntilKey(userId), notification.createdAt);
 }
 
+const mutedSubjectIds = new Set<string>();
+
+/** Raises no local notification about `subjectId` until the returned function is called. */
+export function muteNotificationSubject(subjectId: string): () => void {
+  mutedSubjectIds.add(subjectId);
+  return () => void mutedSubjectIds.delete(subjectId);
+}
+
 export async function deliverNotification(
   deviceServices: DeviceServices,
   userId: string,
   notification: NotificationRead,
 ): Promise<void> {
   const { id, kind, subjectId } = notification;
-  await deviceServices.localNotifications.show({
-    id,
-    subject: { kind, subjectId },
-    ...describeNotification(notification),
-  });
+  if (!mutedSubjectIds.has(subjectId)) {
+    await deviceServices.localNotifications.show({
+      // A conversation's notification replaces its previous one.
+      id: kind === 'chat_message' ? subjectId : id,
+      subject: { kind, subjectId },
+      ...describeNotification(notification),
+    });
+  }
   await markDelivered(deviceServices, userId, notification);
 }
 

@@ -4,4 +4,5 @@ pytest_plugins = [
     "tests.fixtures.sockets",
     "tests.fixtures.content",
     "tests.fixtures.lessons",
+    "tests.fixtures.chat",
 ]

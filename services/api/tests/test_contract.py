@@ -85,10 +85,10 @@ async def test_eleventh_wrong_code_is_429(trial_client):
     "now", ["2027-01-11T00:30+01:00", "2027-03-24T11:00+01:00", "2027-03-28T22:00+02:00"]
 )
 async def test_seeded_student_has_lessons_at_any_time_of_the_week(
-    now, database, anonymous_client, time_machine
+    now, database, settings, anonymous_client, time_machine
 ):
     time_machine.move_to(now)
-    await seed_database(database)
+    await seed_database(database, settings.media_directory)
     credentials = {"email": "student@example.com", "password": TEST_PASSWORD}
     headers = build_auth_headers(await anonymous_client.post("/auth/signin", json=credentials))
 

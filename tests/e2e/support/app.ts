@@ -5,11 +5,11 @@ import {
   TOKEN_KEY,
 } from 'mobile-app/src/services/storage/storageKeys';
 
-import { PREVIEW_URL } from './addresses';
+import { API_PORT, getPreviewUrl } from './addresses';
 import type { Login } from './api';
 
 /** Opens the app in the browser's colour scheme, signed in if `login` is given. `page.reload()` restarts it. */
-export async function openApp(page: Page, login?: Login) {
+export async function openApp(page: Page, login?: Login, apiPort = API_PORT) {
   const storedItems = {
     [SETTINGS_KEY]: JSON.stringify({ appearance: 'system' }),
     ...(login && { [INSTALLATION_KEY]: new Date().toISOString(), [TOKEN_KEY]: login.token }),
@@ -19,7 +19,7 @@ export async function openApp(page: Page, login?: Login) {
       Object.assign(localStorage, items);
     }
   }, storedItems);
-  await page.goto(PREVIEW_URL);
+  await page.goto(getPreviewUrl(apiPort));
 }
 
 export function getButton(scope: Page | Locator, name: string | RegExp) {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../context/AccountContext';
 import { useActiveCategory } from '../../hooks/account';
 import { useFormatters } from '../../hooks/useFormatters';
+import { ConversationsButton } from '../chat/ConversationsButton';
 import { IconButton, TabHeader } from '../ui';
 
 export function DrivingHeader() {
@@ -18,6 +19,7 @@ export function DrivingHeader() {
       overline={schoolLink?.schoolName ?? formatLicence(category)}
       title={t('common.tabs.Driving')}
     >
+      <ConversationsButton />
       {schoolLink && (
         <IconButton
           icon="call-outline"

@@ -13,6 +13,7 @@ const TILE_BY_KIND: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   link_approved: { icon: 'business', tone: 'success' },
   link_rejected: { icon: 'business', tone: 'warning' },
   link_ended: { icon: 'business', tone: 'warning' },
+  chat_message: { icon: 'chatbubbles', tone: 'info' },
   lesson_booked: { icon: 'calendar', tone: 'accent' },
   lesson_cancelled: { icon: 'close-circle', tone: 'danger' },
   lesson_moved: { icon: 'swap-horizontal', tone: 'warning' },

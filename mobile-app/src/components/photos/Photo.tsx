@@ -34,7 +34,7 @@ export function Photo({ path, label, style }: PhotoProps) {
           path={path}
           label=""
           contentFit="cover"
-          style={[styles.frame, { backgroundColor: colors.background.inset }]}
+          style={[photoStyles.frame, { backgroundColor: colors.background.inset }]}
         />
       </Touchable>
       {viewer.isOpen && <PhotoViewer path={path} label={label} onClose={viewer.close} />}
@@ -42,6 +42,6 @@ export function Photo({ path, label, style }: PhotoProps) {
   );
 }
 
-const styles = StyleSheet.create({
+export const photoStyles = StyleSheet.create({
   frame: { width: '100%', aspectRatio: 4 / 3, borderRadius: radii.control },
 });

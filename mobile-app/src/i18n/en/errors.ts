@@ -44,6 +44,7 @@ export const errors = {
     invalid_invitation: 'The invitation code is wrong, used or too old.',
     already_staff: 'This person already works at a school.',
     cannot_remove_self: 'You cannot remove yourself.',
+    conversation_read_only: 'This conversation has ended and cannot receive new messages.',
     category_required: 'A licence category must be chosen first.',
     slot_unavailable: 'Slot no longer available',
     slot_in_past: 'That time has already passed.',

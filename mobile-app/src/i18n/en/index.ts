@@ -1,6 +1,7 @@
 export { access } from './access';
 export { audio } from './audio';
 export { auth } from './auth';
+export { chat } from './chat';
 export { common } from './common';
 export { driving } from './driving';
 export { errors } from './errors';

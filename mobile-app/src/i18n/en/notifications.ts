@@ -31,6 +31,10 @@ export const notifications = {
       title: 'No longer a student',
       body: 'You are no longer a student at {{school}}.',
     },
+    chat_message: {
+      title: 'New message',
+      body: '{{name}} sent you a message.',
+    },
     lesson_booked: {
       title: 'Lesson booked',
       body: '{{name}} booked a lesson on {{start}}.',

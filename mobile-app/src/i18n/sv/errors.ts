@@ -44,6 +44,7 @@ export const errors: typeof en.errors = {
     invalid_invitation: 'Inbjudningskoden är fel, använd eller för gammal.',
     already_staff: 'Personen arbetar redan på en trafikskola.',
     cannot_remove_self: 'Du kan inte ta bort dig själv.',
+    conversation_read_only: 'Konversationen är avslutad och kan inte ta emot nya meddelanden.',
     category_required: 'En behörighet måste väljas först.',
     slot_unavailable: 'Tiden är inte längre ledig',
     slot_in_past: 'Den tiden har redan passerat.',

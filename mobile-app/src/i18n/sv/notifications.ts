@@ -31,6 +31,10 @@ export const notifications: typeof en.notifications = {
       title: 'Inte längre elev',
       body: 'Du är inte längre elev hos {{school}}.',
     },
+    chat_message: {
+      title: 'Nytt meddelande',
+      body: '{{name}} har skickat ett meddelande.',
+    },
     lesson_booked: {
       title: 'Lektion bokad',
       body: '{{name}} bokade en lektion {{start}}.',

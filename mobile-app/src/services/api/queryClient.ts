@@ -6,6 +6,7 @@ import { isConnectionError, showErrorBanner } from './errors';
 export type ApiTag =
   | 'account'
   | 'attempts'
+  | 'chat'
   | 'grants'
   | 'lessons'
   | 'membership'

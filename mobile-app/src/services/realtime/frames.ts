@@ -1,5 +1,13 @@
-import type { ErrorFrame, NotificationFrame, PingFrame, PongFrame } from '../api/generated';
+import type {
+  AckFrame,
+  ErrorFrame,
+  MessageFrame,
+  NotificationFrame,
+  PingFrame,
+  PongFrame,
+  SendMessageFrame,
+} from '../api/generated';
 
-export type ClientFrame = PingFrame;
+export type ClientFrame = PingFrame | SendMessageFrame;
 
-export type ServerFrame = ErrorFrame | NotificationFrame | PongFrame;
+export type ServerFrame = AckFrame | ErrorFrame | MessageFrame | NotificationFrame | PongFrame;

@@ -27,6 +27,10 @@ from milstolpe.modules.attempts.router import router as attempts_router
 from milstolpe.modules.auth import service as auth_service
 from milstolpe.modules.auth.passwords import PasswordHasher
 from milstolpe.modules.auth.router import router as auth_router
+from milstolpe.modules.chat import socket_handlers as chat_handlers
+from milstolpe.modules.chat.message_service import MESSAGE_TOPIC
+from milstolpe.modules.chat.router import router as chat_router
+from milstolpe.modules.chat.schemas import CHAT_FRAME_MODELS
 from milstolpe.modules.content.cache import ContentCache
 from milstolpe.modules.content.router import router as content_router
 from milstolpe.modules.grants.router import router as grants_router
@@ -54,6 +58,7 @@ ROUTERS = (
     media_access_router,
     training_router,
     lessons_router,
+    chat_router,
     membership_router,
     student_overview_router,
     account_router,
@@ -62,8 +67,9 @@ ROUTERS = (
 
 def create_socket_hub() -> SocketHub:
     return SocketHub(
-        frame_handlers={},
+        frame_handlers={"message": chat_handlers.handle_message_frame},
         frame_loaders={
+            MESSAGE_TOPIC: chat_handlers.load_message_frame,
             notification_service.NOTIFICATION_TOPIC: notification_service.load_notification_frame,
         },
     )
@@ -118,5 +124,5 @@ def create_app(
     app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=3)
     for router in ROUTERS:
         app.include_router(router)
-    add_component_schemas(app, SOCKET_FRAME_MODELS)
+    add_component_schemas(app, [*SOCKET_FRAME_MODELS, *CHAT_FRAME_MODELS])
     return app

@@ -5,6 +5,7 @@ import { TrialBanner } from '../../../components/account/TrialBanner';
 import { NextStepItem } from '../../../components/home/NextStepItem';
 import { ProgressCard } from '../../../components/home/ProgressCard';
 import { UpcomingLessonCard } from '../../../components/home/UpcomingLessonCard';
+import { ConversationsButton } from '../../../components/chat/ConversationsButton';
 import { InboxButton } from '../../../components/notifications/InboxButton';
 import { ReviewItem } from '../../../components/tests/ReviewItem';
 import { ContinueReadingItem } from '../../../components/theory/ContinueReadingItem';
@@ -51,6 +52,7 @@ export function HomeScreen() {
           overline={formatLicence(category)}
           title={t('home.greeting', { name: getFirstName(displayName) })}
         >
+          <ConversationsButton />
           <InboxButton />
         </TabHeader>
       }

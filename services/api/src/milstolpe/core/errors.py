@@ -63,6 +63,9 @@ class ErrorReason(StrEnum):
     LATE_CANCELLATION = auto()
     LESSON_NOT_STARTED = auto()
 
+    # Chat
+    CONVERSATION_READ_ONLY = auto()
+
 
 class FieldReason(StrEnum):
     REQUIRED = auto()

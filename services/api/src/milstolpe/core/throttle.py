@@ -63,6 +63,16 @@ async def increment_counter(db_session: AsyncSession, limit: RateLimit) -> Throt
     return (await db_session.scalars(upsert.returning(ThrottleCounter))).one()
 
 
+async def count_attempt_in_transaction(
+    db_session: AsyncSession, limits: Sequence[RateLimit]
+) -> None:
+    """Like `count_attempt`, but the attempt counts only if `db_session` commits."""
+    for limit in limits:
+        counter = await increment_counter(db_session, limit)
+        if counter.attempt_count > limit.max_count:
+            raise ThrottledError(counter.remaining_sec)
+
+
 async def count_attempt(database: Database, limits: Sequence[RateLimit]) -> None:
     """Count one attempt, or raise ThrottledError if it exceeds one of `limits`.
 
@@ -70,10 +80,7 @@ async def count_attempt(database: Database, limits: Sequence[RateLimit]) -> None
     this before the request's transaction opens, for example from a route's `dependencies`.
     """
     async with database.begin_transaction() as db_session:
-        for limit in limits:
-            counter = await increment_counter(db_session, limit)
-            if counter.attempt_count > limit.max_count:
-                raise ThrottledError(counter.remaining_sec)
+        await count_attempt_in_transaction(db_session, limits)
 
 
 async def refund_attempt(db_session: AsyncSession, limits: Sequence[RateLimit]) -> None:

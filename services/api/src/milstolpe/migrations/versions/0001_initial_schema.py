@@ -189,6 +189,41 @@ def upgrade() -> None:
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
 
     op.create_table(
+        "chat_conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("instructor_id", sa.Uuid(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("student_read_sequence", sa.Integer(), nullable=False),
+        sa.Column("instructor_read_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_activity_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["instructor_id"],
+            ["users.id"],
+            name=op.f("fk_chat_conversations_instructor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"],
+            ["users.id"],
+            name=op.f("fk_chat_conversations_student_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_conversations")),
+        sa.UniqueConstraint(
+            "student_id",
+            "instructor_id",
+            name=op.f("uq_chat_conversations_student_id_instructor_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_chat_conversations_instructor_id"),
+        "chat_conversations",
+        ["instructor_id"],
+        unique=False,
+    )
+
+    op.create_table(
         "checklist_progress",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("step_id", sa.Uuid(), nullable=False),
@@ -479,6 +514,43 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_chapters")),
         sa.UniqueConstraint("key", name=op.f("uq_chapters_key")),
+    )
+
+    op.create_table(
+        "chat_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_path", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["chat_conversations.id"],
+            name=op.f("fk_chat_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_path"], ["media_assets.path"], name=op.f("fk_chat_messages_photo_path")
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_chat_messages_sender_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_messages")),
+        sa.UniqueConstraint(
+            "conversation_id", "sequence", name=op.f("uq_chat_messages_conversation_id_sequence")
+        ),
+        sa.UniqueConstraint(
+            "sender_id",
+            "conversation_id",
+            "client_id",
+            name=op.f("uq_chat_messages_sender_id_conversation_id_client_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_chat_messages_photo_path"), "chat_messages", ["photo_path"], unique=False
     )
 
     op.create_table(
@@ -810,6 +882,7 @@ def downgrade() -> None:
     op.drop_table("priority_rounds")
     op.drop_table("lesson_feedback")
     op.drop_table("lesson_cancellations")
+    op.drop_table("chat_messages")
     op.drop_table("chapters")
     op.drop_table("staff_members")
     op.drop_table("staff_invitations")
@@ -821,6 +894,7 @@ def downgrade() -> None:
     op.drop_table("media_assets")
     op.drop_table("lesson_slots")
     op.drop_table("checklist_progress")
+    op.drop_table("chat_conversations")
     op.drop_table("auth_sessions")
     op.drop_table("attempts")
     op.drop_table("access_grants")

@@ -22,6 +22,9 @@ class NotificationKind(StrEnum):
     LESSON_FEEDBACK = auto()
     SLOT_OPENED = auto()
 
+    # The subject is a conversation.
+    CHAT_MESSAGE = auto()
+
 
 class Notification(Base):
     """Holds data rather than text: the app builds the sentence in its current language."""

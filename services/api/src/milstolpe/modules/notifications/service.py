@@ -30,6 +30,7 @@ KINDS_WITH_DISPLAY_NAME = (
     NotificationKind.LESSON_CANCELLED,
     NotificationKind.LESSON_MOVED,
     NotificationKind.LESSON_FEEDBACK,
+    NotificationKind.CHAT_MESSAGE,
 )
 
 NOTIFICATION_READ_STATEMENT = select(
@@ -111,6 +112,12 @@ async def mark_notifications_read(
     if notification_ids is not None:
         statement = statement.where(Notification.id.in_(notification_ids))
     await db_session.execute(statement.values(read_at=get_now()))
+
+
+async def delete_subject_notifications(
+    db_session: AsyncSession, *, user_id: UUID, subject_id: UUID
+) -> None:
+    await db_session.execute(delete(Notification).filter_by(user_id=user_id, subject_id=subject_id))
 
 
 async def load_notification_frame(

@@ -1,0 +1,50 @@
+export const chat = {
+  title: 'Messages',
+  tab: 'Chats',
+  message: 'Message',
+  writeMessage: 'Write a message',
+  send: 'Send',
+  sending: 'Sending',
+  notSent: 'Not sent',
+  sendAgain: 'Send again',
+  sentAt: 'Sent at {{time}}',
+  receivedAt: 'From {{name}} at {{time}}',
+  throttled: 'You have sent a lot in a short time. Wait a while and try again.',
+  photo: 'Photo',
+  ownPreview: 'You: {{text}}',
+  unreadCount_one: '{{count}} unread message',
+  unreadCount_other: '{{count}} unread messages',
+  showOlder: 'Older messages',
+  findStudent: 'Find a student',
+  readOnly: {
+    tag: 'Ended',
+    message: 'You are no longer at the same school, so this conversation can only be read.',
+  },
+  noMessages: {
+    title: 'Say hello',
+    message: 'Only you and {{name}} can see the messages and photos that you send here.',
+  },
+  noConversations: {
+    title: 'No messages yet',
+    message: 'Questions from your students show up here. To write first, search for a student.',
+  },
+  noStudents: {
+    title: 'No student found',
+    message: 'Check the spelling. You can write to students whom the school has approved.',
+  },
+  noInstructors: {
+    title: 'Ask your instructor',
+    noSchool: 'Join a traffic school to send questions and photos to its instructors.',
+    pending: 'You can write to the instructors as soon as {{school}} has approved you.',
+    active: '{{school}} has no instructors in the app yet. Call the school for now.',
+    chooseSchool: 'Choose a school',
+  },
+  noSelection: {
+    title: 'Choose a conversation',
+    message: 'Pick a name in the list to read and write messages.',
+  },
+  unavailable: {
+    title: 'Not available',
+    message: 'This person has left the school or deleted their account.',
+  },
+};

@@ -1,0 +1,34 @@
+import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+import { useTranslation } from 'react-i18next';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { MessagesTabParams } from './routes';
+import { topTabsProps } from './TopTabBar';
+import { Screen, TabHeader } from '../components/ui';
+import { useAccount } from '../context/AccountContext';
+import { StaffChatsScreen } from '../screens/instructor/StaffChatsScreen';
+
+const Tab = createMaterialTopTabNavigator<MessagesTabParams>();
+
+export function MessagesTabs() {
+  const { t } = useTranslation();
+  const { schoolName } = useAccount();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Screen
+      header={<TabHeader overline={schoolName ?? undefined} title={t('common.tabs.Messages')} />}
+    >
+      {/* The header covers the top inset, so a tablet's detail pane must not pad it again. */}
+      <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
+        <Tab.Navigator {...topTabsProps}>
+          <Tab.Screen
+            name="Chats"
+            component={StaffChatsScreen}
+            options={{ title: t('chat.tab') }}
+          />
+        </Tab.Navigator>
+      </SafeAreaInsetsContext>
+    </Screen>
+  );
+}
