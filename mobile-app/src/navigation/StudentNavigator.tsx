@@ -26,20 +26,13 @@ export function StudentNavigator() {
           <Stack.Screen name="CategoryPick" component={CategoryPickScreen} />
           <Stack.Screen name="SchoolPick" component={SchoolPickScreen} />
           <Stack.Screen name="RedeemCode" component={RedeemCodeScreen} />
-          {chatScreens}
           {accountScreens}
+          {chatScreens}
+          {drivingScreens}
           {testScreens}
           {theoryScreens}
         </StackContainer>
       </StudyProvider>
-      <StackContainer initialRouteNames={[activeCategory ? 'StudentTabs' : 'CategoryPick']}>
-        <Stack.Screen name="StudentTabs" component={StudentTabs} />
-        <Stack.Screen name="CategoryPick" component={CategoryPickScreen} />
-        <Stack.Screen name="SchoolPick" component={SchoolPickScreen} />
-        <Stack.Screen name="RedeemCode" component={RedeemCodeScreen} />
-        {accountScreens}
-        {drivingScreens}
-      </StackContainer>
     </CourseProvider>
   );
 }
