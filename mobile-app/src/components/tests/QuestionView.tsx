@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AnswerOption, type OptionState } from './AnswerOption';
+import { PICTURE_ASPECT_RATIO } from '../../models/pictures';
 import type { QuestionRead } from '../../services/api/generated';
 import { playSelectionHaptic } from '../../services/haptics';
 import { AudioButton } from '../audio/AudioButton';
-import { ContentPicture, PICTURE_ASPECT_RATIO } from '../media/ContentPicture';
+import { ContentPicture } from '../media/ContentPicture';
 import { Column, Row, Text } from '../ui';
 
 /** Leaves room for the options on a short phone and on a tablet in landscape. */
