@@ -70,3 +70,23 @@ async def test_redeemed_code_cannot_be_revoked(admin_client, classmate, create_g
     grant = await create_grant(user=classmate)
 
     assert get_error(await admin_client.post(f"/grants/{grant.id}/revoke")) == (409, "used")
+
+
+@pytest.mark.parametrize("search", ["abcde-23456", "akesson", "noah"])
+async def test_search_matches_code_note_or_redeemer(search, admin_client, classmate, create_grant):
+    await create_grant(code="ABCDE23456", buyer_note="Familjen Åkesson", user=classmate)
+    await create_grant()
+
+    response = await admin_client.get("/grants", params={"q": search})
+
+    assert list_values(response, "code") == ["ABCDE23456"]
+
+
+async def test_list_selects_one_batch(admin_client):
+    batch = await admin_client.post("/grants", json=build_batch(codeCount=2, buyerNote="9B"))
+    await admin_client.post("/grants", json=build_batch(buyerNote="9C"))
+    created_at = list_values(batch, "createdAt")[0]
+
+    response = await admin_client.get("/grants", params={"createdAt": created_at})
+
+    assert list_values(response, "buyerNote") == ["9B", "9B"]

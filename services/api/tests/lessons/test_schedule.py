@@ -108,6 +108,36 @@ async def test_preview_marks_the_conflicting_occurrence(instructor_client, serie
     ]
 
 
+async def test_preview_ignores_the_moved_slot(instructor_client, create_slot):
+    slot = await create_slot()
+    query = build_slot_body(slot.starts_at, weekCount=1, movedSlotId=str(slot.id))
+
+    response = await instructor_client.get("/slot-series/preview", params=query)
+
+    assert list_values(response, "conflict") == [None]
+
+
+async def test_series_repeats_consecutive_slots_with_breaks(instructor_client):
+    body = build_slot_body("2100-01-04T08:00Z", weekCount=2, consecutiveCount=2, breakMin=15)
+
+    response = await instructor_client.post("/slot-series", json=body)
+
+    assert list_values(response, "start") == [
+        "2100-01-04T08:00:00Z",
+        "2100-01-04T09:15:00Z",
+        "2100-01-11T08:00:00Z",
+        "2100-01-11T09:15:00Z",
+    ]
+
+
+async def test_series_fits_around_an_adjacent_slot(instructor_client, create_slot):
+    slot = await create_slot()
+    start = slot.starts_at - timedelta(hours=1)
+    body = build_slot_body(start, weekCount=1, consecutiveCount=2, breakMin=60)
+
+    assert (await instructor_client.post("/slot-series", json=body)).status_code == 201
+
+
 async def test_series_with_a_conflict_creates_nothing(instructor_client, series_with_conflict):
     response = await instructor_client.post("/slot-series", json=series_with_conflict)
 

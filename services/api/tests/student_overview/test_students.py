@@ -1,5 +1,6 @@
 from datetime import datetime, timedelta
 
+from milstolpe.core.enums import Category
 from milstolpe.modules.lessons.models import SlotStatus
 from milstolpe.modules.schools.models import LinkStatus
 from tests.helpers import list_values
@@ -54,3 +55,33 @@ async def test_next_lesson_is_the_first_future_booking(instructor_client, studen
     response = await instructor_client.get(f"/students/{student.id}")
 
     assert datetime.fromisoformat(response.json()["nextLessonStart"]) == next_lesson.starts_at
+
+
+async def test_list_filters_by_instructor(
+    instructor_client, instructor, admin, student, classmate, create_booking
+):
+    await create_booking()
+    await create_booking(student=classmate, instructor=admin)
+
+    response = await instructor_client.get(f"/students?instructorId={instructor.id}")
+
+    assert list_values(response, "id") == [str(student.id)]
+
+
+async def test_list_filters_students_without_a_future_lesson(
+    instructor_client, classmate, create_booking
+):
+    await create_booking()
+    await create_booking(student=classmate, starts_in=timedelta(days=-1))
+
+    response = await instructor_client.get("/students?withoutBooking=true")
+
+    assert list_values(response, "id") == [str(classmate.id)]
+
+
+async def test_list_filters_by_category(instructor_client, student, create_student):
+    moped_student = await create_student(active_category=Category.MOPED)
+
+    response = await instructor_client.get("/students?category=moped")
+
+    assert list_values(response, "id") == [str(moped_student.id)]

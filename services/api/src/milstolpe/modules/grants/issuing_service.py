@@ -16,6 +16,7 @@ from milstolpe.core.errors import (
     NotFoundError,
 )
 from milstolpe.core.pagination import ColumnSelect, fetch_page
+from milstolpe.core.search import match_search_terms
 from milstolpe.modules.grants.models import AccessGrant
 from milstolpe.modules.grants.schemas import (
     AccessCodeBatchCreate,
@@ -52,7 +53,14 @@ def select_access_codes(school_id: UUID) -> ColumnSelect:
 async def list_access_codes(
     db_session: AsyncSession, *, school_id: UUID, query: AccessCodeQuery
 ) -> AccessCodePage:
-    statement = select_access_codes(school_id)
+    # The app shows a code with a hyphen, which is not stored.
+    search = query.q.replace("-", " ")
+    statement = select_access_codes(school_id).where(
+        match_search_terms(AccessGrant.search_text, search)
+        | match_search_terms(User.search_text, search)
+    )
+    if query.created_at is not None:
+        statement = statement.where(AccessGrant.created_at == query.created_at)
     if query.status is not None:
         statement = statement.where(statement.selected_columns.status == query.status.value)
     page = await fetch_page(

@@ -1,11 +1,12 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, event
 from sqlalchemy.orm import Mapped, mapped_column
 
 from milstolpe.core.enums import Category
 from milstolpe.core.models import Base, CreatedAt, UuidPrimaryKey
+from milstolpe.core.search import build_search_text
 
 
 class AccessGrant(Base):
@@ -28,4 +29,11 @@ class AccessGrant(Base):
     )
     redeemed_at: Mapped[datetime | None]
     revoked_at: Mapped[datetime | None]
+    search_text: Mapped[str]
     created_at: Mapped[CreatedAt]
+
+
+@event.listens_for(AccessGrant, "before_insert")
+@event.listens_for(AccessGrant, "before_update")
+def update_search_text(_mapper: object, _connection: object, grant: AccessGrant) -> None:
+    grant.search_text = build_search_text(grant.code, grant.buyer_note or "")

@@ -8,7 +8,7 @@ from pydantic import Field
 from milstolpe.core.codes import EnteredCode
 from milstolpe.core.enums import Category
 from milstolpe.core.pagination import Page, PageQuery
-from milstolpe.core.schemas import ApiModel, CalendarDate, Text
+from milstolpe.core.schemas import ApiModel, CalendarDate, Instant, SearchTerms, Text
 
 
 class AccessCodeStatus(StrEnum):
@@ -45,6 +45,8 @@ class AccessCodePage(Page[AccessCodeRead]):
 
 class AccessCodeQuery(PageQuery):
     status: AccessCodeStatus | None = None
+    q: SearchTerms = Field(default="", description="Matches code, buyer note or redeemer.")
+    created_at: Instant | None = Field(default=None, description="Selects one batch.")
 
 
 class AccessCodeBatchCreate(ApiModel):

@@ -1,6 +1,6 @@
 """Overlap checks. A result holds only while the user's row is locked."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
@@ -11,11 +11,11 @@ from milstolpe.modules.lessons.errors import OverlapError
 from milstolpe.modules.lessons.models import LessonSlot, SlotStatus
 
 
-async def find_conflict(
+async def list_conflicts(
     db_session: AsyncSession, *filters: ColumnElement[bool], starts_at: datetime, ends_at: datetime
-) -> SlotConflict | None:
-    """Return the first slot that matches `filters` and overlaps. Adjacent slots do not."""
-    slot = await db_session.scalar(
+) -> list[SlotConflict]:
+    """Return the slots that match `filters` and overlap, by start. Adjacent slots do not."""
+    slots = await db_session.scalars(
         select(LessonSlot)
         .where(
             *filters,
@@ -24,11 +24,21 @@ async def find_conflict(
             LessonSlot.ends_at > starts_at,
         )
         .order_by(LessonSlot.starts_at)
-        .limit(1)
     )
-    if slot is None:
-        return None
-    return SlotConflict(slot_id=slot.id, start=slot.starts_at, duration_min=slot.duration_min)
+    return [
+        SlotConflict(slot_id=slot.id, start=slot.starts_at, duration_min=slot.duration_min)
+        for slot in slots
+    ]
+
+
+def find_conflict(
+    candidates: list[SlotConflict], *, starts_at: datetime, ends_at: datetime
+) -> SlotConflict | None:
+    for candidate in candidates:
+        candidate_end = candidate.start + timedelta(minutes=candidate.duration_min)
+        if candidate.start < ends_at and candidate_end > starts_at:
+            return candidate
+    return None
 
 
 async def check_no_overlap(
@@ -48,6 +58,6 @@ async def check_no_overlap(
         if user_id is None:
             continue
         filters = (column == user_id, LessonSlot.id != slot_id)
-        conflict = await find_conflict(db_session, *filters, starts_at=starts_at, ends_at=ends_at)
-        if conflict is not None:
-            raise OverlapError(reason, conflict)
+        conflicts = await list_conflicts(db_session, *filters, starts_at=starts_at, ends_at=ends_at)
+        if conflicts:
+            raise OverlapError(reason, conflicts[0])

@@ -23,8 +23,8 @@ from milstolpe.modules.lessons.schemas import (
     SlotAssignment,
     SlotCreate,
     SlotPage,
+    SlotPreviewQuery,
     SlotRead,
-    SlotRecurrence,
     SlotSeriesCreate,
     SlotUpdate,
 )
@@ -41,11 +41,11 @@ async def create_slot(body: SlotCreate, staff: CurrentStaff, db_session: DbSessi
 
 @router.get("/slot-series/preview")
 async def preview_slot_series(
-    recurrence: Annotated[SlotRecurrence, Query()], staff: CurrentStaff, db_session: DbSession
+    query: Annotated[SlotPreviewQuery, Query()], staff: CurrentStaff, db_session: DbSession
 ) -> OccurrencePage:
     """List the starts of a weekly series, each with the slot that it would overlap."""
     occurrences = await schedule_service.list_occurrences(
-        db_session, recurrence=recurrence, staff=staff
+        db_session, recurrence=query, staff=staff, moved_slot_id=query.moved_slot_id
     )
     return OccurrencePage(items=occurrences, next_cursor=None)
 

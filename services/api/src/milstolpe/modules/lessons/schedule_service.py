@@ -30,23 +30,44 @@ def list_weekly_starts(first_start: datetime, week_count: int) -> list[datetime]
     ]
 
 
+def list_series_starts(recurrence: SlotRecurrence) -> list[datetime]:
+    interval = timedelta(minutes=recurrence.duration_min + recurrence.break_min)
+    return [
+        first_start + slot_index * interval
+        for first_start in list_weekly_starts(recurrence.start, recurrence.week_count)
+        for slot_index in range(recurrence.consecutive_count)
+    ]
+
+
 async def list_occurrences(
-    db_session: AsyncSession, *, recurrence: SlotRecurrence, staff: StaffCaller
+    db_session: AsyncSession,
+    *,
+    recurrence: SlotRecurrence,
+    staff: StaffCaller,
+    moved_slot_id: UUID | None = None,
 ) -> list[OccurrenceRead]:
     """Return each start with the slot it overlaps. The schedule stays locked until the commit."""
     instructor = await access.lock_managed_instructor(
         db_session, instructor_id=recurrence.instructor_id, staff=staff
     )
-    occurrences = []
-    for start in list_weekly_starts(recurrence.start, recurrence.week_count):
-        conflict = await overlaps.find_conflict(
-            db_session,
-            LessonSlot.instructor_id == instructor.id,
-            starts_at=start,
-            ends_at=start + timedelta(minutes=recurrence.duration_min),
+    starts = list_series_starts(recurrence)
+    duration = timedelta(minutes=recurrence.duration_min)
+    existing_slots = await overlaps.list_conflicts(
+        db_session,
+        LessonSlot.instructor_id == instructor.id,
+        LessonSlot.id != moved_slot_id,
+        starts_at=starts[0],
+        ends_at=starts[-1] + duration,
+    )
+    return [
+        OccurrenceRead(
+            start=start,
+            conflict=overlaps.find_conflict(
+                existing_slots, starts_at=start, ends_at=start + duration
+            ),
         )
-        occurrences.append(OccurrenceRead(start=start, conflict=conflict))
-    return occurrences
+        for start in starts
+    ]
 
 
 async def create_slot_series(

@@ -132,7 +132,13 @@ class SlotCreate(SlotTime):
 
 
 class SlotRecurrence(SlotTime):
-    week_count: int = Field(ge=1, le=26, description="Occurrences, including the first.")
+    week_count: int = Field(ge=1, le=26, description="Weeks, including the first.")
+    consecutive_count: int = Field(default=1, ge=1, le=12, description="Slots in a row each week.")
+    break_min: int = Field(default=0, ge=0, le=120, description="Between consecutive slots.")
+
+
+class SlotPreviewQuery(SlotRecurrence):
+    moved_slot_id: UUID | None = Field(default=None, description="Never reported as a conflict.")
 
 
 class SlotSeriesCreate(SlotCreate, SlotRecurrence):

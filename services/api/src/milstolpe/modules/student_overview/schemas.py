@@ -11,6 +11,11 @@ from milstolpe.modules.training.schemas import ChecklistTotals
 
 class StudentQuery(PageQuery):
     q: SearchTerms = ""
+    category: Category | None = None
+    instructor_id: UUID | None = Field(
+        default=None, description="Students with a booked or completed lesson with this instructor."
+    )
+    without_booking: bool = Field(default=False, description="Students with no future lesson.")
 
 
 class StudentSummary(ChecklistTotals):

@@ -61,6 +61,17 @@ async def list_students(
     statement = select_student_summaries(school_id).where(
         match_search_terms(User.search_text, query.q)
     )
+    if query.category:
+        statement = statement.where(User.active_category == query.category)
+    if query.instructor_id:
+        taught_student_ids = select(LessonSlot.student_id).where(
+            LessonSlot.school_id == school_id,
+            LessonSlot.instructor_id == query.instructor_id,
+            LessonSlot.status != SlotStatus.CANCELLED,
+        )
+        statement = statement.where(User.id.in_(taught_student_ids))
+    if query.without_booking:
+        statement = statement.where(statement.selected_columns.next_lesson_start.is_(None))
     page = await fetch_page(db_session, statement, query=query, order_by=[User.sort_key, User.id])
     return StudentPage.model_validate(page)
 
