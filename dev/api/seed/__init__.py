@@ -4,7 +4,9 @@ from pathlib import Path
 
 from dev.api.seed.access_codes import seed_access_codes
 from dev.api.seed.accounts import seed_accounts
+from dev.api.seed.battles import seed_battles
 from dev.api.seed.chat import seed_chat
+from dev.api.seed.forum import seed_forum
 from dev.api.seed.lessons import seed_lessons
 from dev.api.seed.notifications import seed_notifications
 from dev.api.seed.schools import TEST_SCHOOL_ID, seed_schools
@@ -23,6 +25,8 @@ async def seed_database(database: Database, media_directory: Path) -> None:
         accounts = await seed_accounts(db_session)
         await seed_access_codes(db_session, accounts)
         await seed_study_history(db_session, accounts)
+        await seed_forum(db_session, accounts)
+        await seed_battles(db_session, accounts)
         await seed_lessons(db_session, accounts)
         await seed_training(db_session, accounts)
         await seed_chat(db_session, accounts, media_directory)

@@ -12,7 +12,9 @@ import { deliverNotification, markDelivered } from '../services/notifications';
 /** The data that another user's action can change. */
 const SHARED_DATA_TAGS: ApiTag[] = [
   'account',
+  'battles',
   'chat',
+  'forum',
   'lessons',
   'membership',
   'notifications',

@@ -28,6 +28,20 @@ export function useOpenNotificationSubject(): (subject: NotificationSubject) => 
         return navigation.navigate(role === 'student' ? 'LessonDetail' : 'SlotDetail', {
           slotId: subjectId,
         });
+      case 'forum_reply':
+      case 'post_hidden':
+      case 'post_restored':
+        return navigation.navigate('Thread', { threadId: subjectId });
+      case 'post_removed':
+      case 'forum_suspended':
+      case 'forum_reinstated':
+        return navigation.navigate('Inbox');
+      case 'battle_invitation':
+      case 'battle_accepted':
+      case 'battle_declined':
+      case 'battle_finished':
+      case 'battle_expired':
+        return navigation.navigate('Battle', { battleId: subjectId });
     }
   };
 }

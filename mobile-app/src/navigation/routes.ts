@@ -3,7 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import { createStackNavigator, type StackScreenProps } from '@react-navigation/stack';
 
 import type { SignSelection } from '../models/signs';
-import type { Game } from '../services/api/generated';
+import type { Category, Game } from '../services/api/generated';
 
 export type DrivingTabParams = {
   Lessons: { date?: string; slotId?: string } | undefined;
@@ -86,6 +86,12 @@ export type RootStackParams = {
   Conversations: undefined;
 
   // Community
+  Battle: { battleId: string };
+  BattleInvitation: undefined;
+  BattleRound: { battleId: string };
+  BlockedUsers: undefined;
+  NewThread: { category: Category };
+  Thread: { threadId: string };
 
   // Staff
   StaffTabs: NavigatorScreenParams<StaffTabParams> | undefined;

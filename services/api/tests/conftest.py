@@ -3,6 +3,7 @@ pytest_plugins = [
     "tests.fixtures.accounts",
     "tests.fixtures.sockets",
     "tests.fixtures.content",
+    "tests.fixtures.community",
     "tests.fixtures.lessons",
     "tests.fixtures.chat",
 ]

@@ -95,3 +95,20 @@ async def test_seeded_student_has_lessons_at_any_time_of_the_week(
     response = await anonymous_client.get("/slots", headers=headers)
 
     assert list_values(response, "status") == ["completed"] * 9 + ["booked"] * 3
+
+
+async def test_hidden_thread_is_404(thread, post_reply, hide_post, classmate_client):
+    await post_reply(classmate_client)
+    await hide_post(thread)
+
+    response = await classmate_client.get(f"/threads/{thread['id']}")
+
+    assert get_error(response) == (404, "not_found")
+
+
+async def test_second_battle_round_is_409(battle_path, play_round, student_client):
+    await play_round(student_client, battle_path)
+
+    response = await student_client.post(f"{battle_path}/round")
+
+    assert get_error(response) == (409, "round_submitted")

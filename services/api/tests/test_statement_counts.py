@@ -52,3 +52,31 @@ async def test_student_route_has_a_fixed_statement_count(
 )
 async def test_staff_list_takes_two_statements(path, admin_client, count_statements):
     assert await count_statements(admin_client, path) == 2
+
+
+@pytest.mark.parametrize(
+    ("path_template", "expected_count"),
+    [
+        ("/threads?category=car", 2),
+        ("/threads?category=car&q=text", 2),
+        ("/threads/{thread_id}/replies", 3),
+        ("/blocks", 2),
+    ],
+)
+async def test_forum_route_has_a_fixed_statement_count(
+    path_template, expected_count, thread, post_thread, post_reply, trial_client, count_statements
+):
+    for body in "ABC":
+        await post_thread()
+        await post_reply(trial_client, body)
+    path = path_template.format(thread_id=thread["id"])
+
+    assert await count_statements(trial_client, path) == expected_count
+
+
+@pytest.mark.usefixtures("bundle")
+async def test_battle_list_takes_three_statements(student_client, create_student, count_statements):
+    for _ in range(3):
+        await student_client.post("/battles", json={"username": (await create_student()).username})
+
+    assert await count_statements(student_client, "/battles") == 3

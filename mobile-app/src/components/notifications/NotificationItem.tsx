@@ -19,6 +19,17 @@ const TILE_BY_KIND: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   lesson_moved: { icon: 'swap-horizontal', tone: 'warning' },
   lesson_feedback: { icon: 'chatbox-ellipses', tone: 'info' },
   slot_opened: { icon: 'time', tone: 'success' },
+  forum_reply: { icon: 'chatbubbles', tone: 'info' },
+  post_hidden: { icon: 'eye-off', tone: 'warning' },
+  post_restored: { icon: 'eye', tone: 'success' },
+  post_removed: { icon: 'trash', tone: 'danger' },
+  forum_suspended: { icon: 'ban', tone: 'danger' },
+  forum_reinstated: { icon: 'chatbubbles', tone: 'success' },
+  battle_invitation: { icon: 'flash', tone: 'accent' },
+  battle_accepted: { icon: 'flash', tone: 'success' },
+  battle_declined: { icon: 'flash-off', tone: 'warning' },
+  battle_finished: { icon: 'trophy', tone: 'accent' },
+  battle_expired: { icon: 'hourglass', tone: 'warning' },
 };
 
 export function NotificationItem({

@@ -56,5 +56,17 @@ export const errors = {
     late_cancellation:
       'The lesson is less than 24 hours away. Call the school on {{phone}} to cancel it.',
     lesson_not_started: 'The lesson has not started yet.',
+    forum_suspended: 'A moderator has suspended you from the forum. You can still read it.',
+    opponent_not_found: 'We found no student with that username. Check the spelling.',
+    opponent_blocked: 'You have blocked this user. Unblock them in your profile first.',
+    cannot_challenge_self: 'That is your own username. Enter a friend’s.',
+    battle_limit: 'You have as many open battles as you can have. Finish one first.',
+    opponent_battle_limit: 'Your friend has too many open battles just now. Try again later.',
+    too_few_questions: 'There are not enough questions for a battle in this category.',
+    battle_accepted: 'You have already accepted this battle.',
+    battle_not_accepted: 'Accept the battle before you play.',
+    battle_closed: 'This battle has ended.',
+    round_not_started: 'Your round has not started yet.',
+    round_submitted: 'You have already played this battle.',
   } satisfies Record<ErrorReason, string>,
 };

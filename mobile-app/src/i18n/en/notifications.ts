@@ -55,5 +55,49 @@ export const notifications = {
       title: 'A lesson opened up',
       body: 'You can now book {{start}}.',
     },
+    forum_reply: {
+      title: 'New reply',
+      body: '{{name}} replied in a thread where you have posted.',
+    },
+    post_hidden: {
+      title: 'Your post is hidden',
+      body: 'Several users reported it. A moderator will review it.',
+    },
+    post_restored: {
+      title: 'Your post is visible again',
+      body: 'A moderator has reviewed and restored it.',
+    },
+    post_removed: {
+      title: 'Your post was removed',
+      body: 'A moderator found that it does not belong in the forum.',
+    },
+    forum_suspended: {
+      title: 'Suspended from the forum',
+      body: 'You can read the forum, but not post in it.',
+    },
+    forum_reinstated: {
+      title: 'Welcome back to the forum',
+      body: 'You can post again.',
+    },
+    battle_invitation: {
+      title: 'You have been challenged',
+      body: '{{name}} wants a battle. You have 24 hours.',
+    },
+    battle_accepted: {
+      title: 'The battle is on',
+      body: '{{name}} accepted your challenge.',
+    },
+    battle_declined: {
+      title: 'Challenge declined',
+      body: '{{name}} declined your challenge.',
+    },
+    battle_finished: {
+      title: 'The battle is decided',
+      body: 'See how it went against {{name}}.',
+    },
+    battle_expired: {
+      title: 'No result',
+      body: 'Your battle against {{name}} ended without a result.',
+    },
   } satisfies Record<NotificationKind, { title: string; body: string }>,
 };

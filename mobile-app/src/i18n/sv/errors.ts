@@ -56,5 +56,17 @@ export const errors: typeof en.errors = {
     late_cancellation:
       'Det är mindre än 24 timmar till lektionen. Ring trafikskolan på {{phone}} för att avboka.',
     lesson_not_started: 'Lektionen har inte börjat än.',
+    forum_suspended: 'En moderator har stängt av dig från forumet. Du kan fortfarande läsa det.',
+    opponent_not_found: 'Vi hittar ingen elev med det användarnamnet. Kontrollera stavningen.',
+    opponent_blocked: 'Du har blockerat användaren. Häv blockeringen i din profil först.',
+    cannot_challenge_self: 'Det är ditt eget användarnamn. Skriv en väns.',
+    battle_limit: 'Du har så många pågående dueller som det går att ha. Spela klart en först.',
+    opponent_battle_limit: 'Din vän har för många pågående dueller just nu. Försök senare.',
+    too_few_questions: 'Det finns för få frågor för en duell i den här behörigheten.',
+    battle_accepted: 'Du har redan tackat ja till duellen.',
+    battle_not_accepted: 'Tacka ja till duellen innan du spelar.',
+    battle_closed: 'Duellen är avslutad.',
+    round_not_started: 'Din omgång har inte börjat än.',
+    round_submitted: 'Du har redan spelat den här duellen.',
   },
 };

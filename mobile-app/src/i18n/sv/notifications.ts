@@ -55,5 +55,49 @@ export const notifications: typeof en.notifications = {
       title: 'En lektion blev ledig',
       body: 'Nu kan du boka {{start}}.',
     },
+    forum_reply: {
+      title: 'Nytt svar',
+      body: '{{name}} har svarat i en tråd där du har skrivit.',
+    },
+    post_hidden: {
+      title: 'Ditt inlägg är dolt',
+      body: 'Flera användare har anmält det. En moderator kommer att granska det.',
+    },
+    post_restored: {
+      title: 'Ditt inlägg syns igen',
+      body: 'En moderator har granskat och återställt det.',
+    },
+    post_removed: {
+      title: 'Ditt inlägg är borttaget',
+      body: 'En moderator bedömde att det inte hör hemma i forumet.',
+    },
+    forum_suspended: {
+      title: 'Avstängd från forumet',
+      body: 'Du kan läsa forumet men inte skriva i det.',
+    },
+    forum_reinstated: {
+      title: 'Välkommen tillbaka till forumet',
+      body: 'Du kan skriva inlägg igen.',
+    },
+    battle_invitation: {
+      title: 'Du är utmanad',
+      body: '{{name}} vill möta dig i en duell. Du har 24 timmar på dig.',
+    },
+    battle_accepted: {
+      title: 'Duellen är igång',
+      body: '{{name}} antog din utmaning.',
+    },
+    battle_declined: {
+      title: 'Utmaningen avböjd',
+      body: '{{name}} tackade nej till din utmaning.',
+    },
+    battle_finished: {
+      title: 'Duellen är avgjord',
+      body: 'Se hur det gick mot {{name}}.',
+    },
+    battle_expired: {
+      title: 'Inget resultat',
+      body: 'Duellen mot {{name}} slutade utan resultat.',
+    },
   },
 };

@@ -6,7 +6,10 @@ import { isConnectionError, showErrorBanner } from './errors';
 export type ApiTag =
   | 'account'
   | 'attempts'
+  | 'battles'
+  | 'blocking'
   | 'chat'
+  | 'forum'
   | 'grants'
   | 'lessons'
   | 'membership'

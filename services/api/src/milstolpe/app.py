@@ -27,12 +27,16 @@ from milstolpe.modules.attempts.router import router as attempts_router
 from milstolpe.modules.auth import service as auth_service
 from milstolpe.modules.auth.passwords import PasswordHasher
 from milstolpe.modules.auth.router import router as auth_router
+from milstolpe.modules.battles.closing_service import close_overdue_battles
+from milstolpe.modules.battles.router import router as battles_router
+from milstolpe.modules.blocking.router import router as blocking_router
 from milstolpe.modules.chat import socket_handlers as chat_handlers
 from milstolpe.modules.chat.message_service import MESSAGE_TOPIC
 from milstolpe.modules.chat.router import router as chat_router
 from milstolpe.modules.chat.schemas import CHAT_FRAME_MODELS
 from milstolpe.modules.content.cache import ContentCache
 from milstolpe.modules.content.router import router as content_router
+from milstolpe.modules.forum.router import router as forum_router
 from milstolpe.modules.grants.router import router as grants_router
 from milstolpe.modules.lessons.router import router as lessons_router
 from milstolpe.modules.media.router import router as media_router
@@ -60,6 +64,9 @@ ROUTERS = (
     lessons_router,
     chat_router,
     membership_router,
+    forum_router,
+    battles_router,
+    blocking_router,
     student_overview_router,
     account_router,
 )
@@ -78,6 +85,7 @@ def create_socket_hub() -> SocketHub:
 def list_periodic_jobs(mailer: Mailer) -> list[PeriodicJob]:
     return [
         PeriodicJob(partial(deliver_due_mail, mailer=mailer), timedelta(seconds=2)),
+        PeriodicJob(close_overdue_battles, timedelta(minutes=1)),
         PeriodicJob(delete_undeliverable_mail, timedelta(hours=1)),
         PeriodicJob(delete_expired_counters, timedelta(hours=1)),
         PeriodicJob(auth_service.delete_expired_credentials, timedelta(hours=6)),

@@ -66,6 +66,20 @@ class ErrorReason(StrEnum):
     # Chat
     CONVERSATION_READ_ONLY = auto()
 
+    # Forum and battles
+    FORUM_SUSPENDED = auto()
+    OPPONENT_NOT_FOUND = auto()
+    OPPONENT_BLOCKED = auto()
+    CANNOT_CHALLENGE_SELF = auto()
+    BATTLE_LIMIT = auto()
+    OPPONENT_BATTLE_LIMIT = auto()
+    TOO_FEW_QUESTIONS = auto()
+    BATTLE_ACCEPTED = auto()
+    BATTLE_NOT_ACCEPTED = auto()
+    BATTLE_CLOSED = auto()
+    ROUND_NOT_STARTED = auto()
+    ROUND_SUBMITTED = auto()
+
 
 class FieldReason(StrEnum):
     REQUIRED = auto()

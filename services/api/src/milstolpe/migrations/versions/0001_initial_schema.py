@@ -11,6 +11,8 @@ down_revision = None
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
 
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+
     op.create_table(
         "checklist_steps",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -190,6 +192,34 @@ def upgrade() -> None:
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
 
     op.create_table(
+        "battles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("challenger_id", sa.Uuid(), nullable=True),
+        sa.Column("opponent_id", sa.Uuid(), nullable=True),
+        sa.Column("category", sa.String(length=32), nullable=False),
+        sa.Column("question_ids", postgresql.JSONB(), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("is_declined", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["challenger_id"],
+            ["users.id"],
+            name=op.f("fk_battles_challenger_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["opponent_id"], ["users.id"], name=op.f("fk_battles_opponent_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_battles")),
+    )
+    op.create_index(op.f("ix_battles_challenger_id"), "battles", ["challenger_id"], unique=False)
+    op.create_index(op.f("ix_battles_opponent_id"), "battles", ["opponent_id"], unique=False)
+    op.create_index(
+        op.f("ix_battles_status_expires_at"), "battles", ["status", "expires_at"], unique=False
+    )
+
+    op.create_table(
         "chat_conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("student_id", sa.Uuid(), nullable=False),
@@ -249,6 +279,16 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_checklist_progress_done_by"), "checklist_progress", ["done_by"], unique=False
+    )
+
+    op.create_table(
+        "forum_suspensions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_forum_suspensions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_forum_suspensions")),
     )
 
     op.create_table(
@@ -495,6 +535,38 @@ def upgrade() -> None:
     )
 
     op.create_table(
+        "user_blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["users.id"], name=op.f("fk_user_blocks_blocked_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["users.id"], name=op.f("fk_user_blocks_blocker_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_user_blocks")),
+    )
+    op.create_index(op.f("ix_user_blocks_blocked_id"), "user_blocks", ["blocked_id"], unique=False)
+
+    op.create_table(
+        "battle_rounds",
+        sa.Column("battle_id", sa.Uuid(), nullable=False),
+        sa.Column("side", sa.String(length=32), nullable=False),
+        sa.Column("answers", postgresql.JSONB(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("score", sa.Integer(), nullable=True),
+        sa.Column("duration_ms", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["battle_id"],
+            ["battles.id"],
+            name=op.f("fk_battle_rounds_battle_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("battle_id", "side", name=op.f("pk_battle_rounds")),
+    )
+
+    op.create_table(
         "chapters",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.Text(), nullable=False),
@@ -552,6 +624,72 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_chat_messages_photo_path"), "chat_messages", ["photo_path"], unique=False
+    )
+
+    op.create_table(
+        "forum_posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(length=32), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("category", sa.String(length=32), nullable=True),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("photo_path", sa.Text(), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=True),
+        sa.Column("last_activity_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("thread_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_forum_posts_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_path"],
+            ["media_assets.path"],
+            name=op.f("fk_forum_posts_photo_path"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["forum_posts.id"],
+            name=op.f("fk_forum_posts_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_forum_posts")),
+    )
+    op.create_index(
+        op.f("ix_forum_posts_author_id_created_at"),
+        "forum_posts",
+        ["author_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_forum_posts_category_last_activity_at_id"),
+        "forum_posts",
+        ["category", "last_activity_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_forum_posts_hidden"),
+        "forum_posts",
+        ["hidden"],
+        unique=False,
+        postgresql_where=sa.text("hidden"),
+    )
+    op.create_index(op.f("ix_forum_posts_photo_path"), "forum_posts", ["photo_path"], unique=False)
+    op.create_index(
+        op.f("ix_forum_posts_search_text"),
+        "forum_posts",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_forum_posts_thread_id_created_at_id"),
+        "forum_posts",
+        ["thread_id", "created_at", "id"],
+        unique=False,
     )
 
     op.create_table(
@@ -757,6 +895,38 @@ def upgrade() -> None:
     )
 
     op.create_table(
+        "post_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"],
+            ["users.id"],
+            name=op.f("fk_post_reports_reporter_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["target_id"],
+            ["forum_posts.id"],
+            name=op.f("fk_post_reports_target_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_post_reports")),
+        sa.UniqueConstraint(
+            "target_id", "reporter_id", name=op.f("uq_post_reports_target_id_reporter_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_post_reports_reporter_id"), "post_reports", ["reporter_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_post_reports_resolved_at"), "post_reports", ["resolved_at"], unique=False
+    )
+
+    op.create_table(
         "questions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.Text(), nullable=False),
@@ -876,6 +1046,7 @@ def downgrade() -> None:
     op.drop_table("question_reports")
     op.drop_table("chapter_blocks")
     op.drop_table("questions")
+    op.drop_table("post_reports")
     op.drop_table("films")
     op.drop_table("exercises")
     op.drop_table("chapter_completions")
@@ -883,8 +1054,11 @@ def downgrade() -> None:
     op.drop_table("priority_rounds")
     op.drop_table("lesson_feedback")
     op.drop_table("lesson_cancellations")
+    op.drop_table("forum_posts")
     op.drop_table("chat_messages")
     op.drop_table("chapters")
+    op.drop_table("battle_rounds")
+    op.drop_table("user_blocks")
     op.drop_table("staff_members")
     op.drop_table("staff_invitations")
     op.drop_table("self_assessments")
@@ -894,8 +1068,10 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_table("media_assets")
     op.drop_table("lesson_slots")
+    op.drop_table("forum_suspensions")
     op.drop_table("checklist_progress")
     op.drop_table("chat_conversations")
+    op.drop_table("battles")
     op.drop_table("auth_sessions")
     op.drop_table("attempts")
     op.drop_table("access_grants")

@@ -74,10 +74,12 @@ async def find_asset(db_session: AsyncSession, *, path: str) -> MediaAsset | Non
     return await db_session.scalar(select(MediaAsset).where(MediaAsset.path == path))
 
 
-async def check_own_upload(db_session: AsyncSession, *, photo_path: str, user_id: UUID) -> None:
-    """Raise InvalidFieldError unless the user uploaded the photo at `photo_path`."""
+async def check_own_upload(
+    db_session: AsyncSession, *, photo_path: str, user_id: UUID, field: str = "photoPath"
+) -> None:
+    """Raise InvalidFieldError for `field` unless the user uploaded the photo at `photo_path`."""
     asset = await find_asset(db_session, path=photo_path)
     if asset is None or asset.owner_id != user_id:
         raise InvalidFieldError(
-            "photoPath", FieldReason.INVALID, "photoPath is not an upload of the caller"
+            field, FieldReason.INVALID, f"{field} is not an upload of the caller"
         )

@@ -9,6 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from milstolpe.modules.attempts import service as attempt_service
+from milstolpe.modules.battles.query_service import has_battle_with_any_question
 from milstolpe.modules.content.cache import ContentCache, get_content_version
 from milstolpe.modules.content.models import (
     Chapter,
@@ -83,13 +84,17 @@ async def can_read_locked_media(
 ) -> bool:
     """Any grant opens a file without `usage`, which a phone's older bundle may still refer to.
 
-    The media of the questions in one's own history stays readable after the grant expires.
+    The media of the questions in one's attempts and battles stays readable after the grant expires.
     """
     unlocked_categories = await grant_service.get_unlocked_categories(db_session, user=user)
     if usage is None:
         return bool(unlocked_categories)
     if usage.categories & unlocked_categories:
         return True
-    return await attempt_service.has_attempted_any_question(
+    if await attempt_service.has_attempted_any_question(
         db_session, user_id=user.id, question_ids=usage.question_ids
+    ):
+        return True
+    return await has_battle_with_any_question(
+        db_session, player_id=user.id, question_ids=usage.question_ids
     )

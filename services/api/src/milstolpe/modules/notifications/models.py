@@ -25,6 +25,23 @@ class NotificationKind(StrEnum):
     # The subject is a conversation.
     CHAT_MESSAGE = auto()
 
+    # The subject is a forum thread.
+    FORUM_REPLY = auto()
+    POST_HIDDEN = auto()
+    POST_RESTORED = auto()
+    POST_REMOVED = auto()
+
+    # The subject is the notified user.
+    FORUM_SUSPENDED = auto()
+    FORUM_REINSTATED = auto()
+
+    # The subject is a battle.
+    BATTLE_INVITATION = auto()
+    BATTLE_ACCEPTED = auto()
+    BATTLE_DECLINED = auto()
+    BATTLE_FINISHED = auto()
+    BATTLE_EXPIRED = auto()
+
 
 class Notification(Base):
     """Holds data rather than text: the app builds the sentence in its current language."""
