@@ -7,6 +7,7 @@ import { type Study, useObservable, useStudyStore } from '../context/StudyContex
 import type { Attempt } from '../models/attempts';
 import { computeReadiness } from '../models/readiness';
 import { listDueQuestions } from '../models/reviewSchedule';
+import { fetchAllPages } from '../services/api/fetchAllPages';
 import {
   type Category,
   type ContentBundle,
@@ -19,7 +20,6 @@ import {
   listStudentAttemptsQueryKey,
   reportQuestionMutation,
 } from '../services/api/generated/@tanstack/react-query.gen';
-import { fetchAllAttempts } from '../services/study/fetchAllAttempts';
 
 export function useDueQuestionCount({ course, schedule }: Study): number {
   const now = useNow();
@@ -65,7 +65,7 @@ export function useStudentReadiness({ studentId, category, hasFullAccess }: Stud
     ],
     async queryFn({ signal }) {
       const [attempts, { data: chapterPage }, { data: testLimits }] = await Promise.all([
-        fetchAllAttempts((pageQuery) =>
+        fetchAllPages((pageQuery) =>
           listStudentAttempts({ path, query: { ...pageQuery, category }, signal }),
         ),
         listChapters({ query: { category, locale }, signal }),

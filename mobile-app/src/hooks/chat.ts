@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { cursorPagination, selectItems } from './pagination';
 import type { ConversationTarget } from '../models/chat';
@@ -7,10 +7,7 @@ import {
   getConversation,
   openConversation,
 } from '../services/api/generated';
-import {
-  listConversationsInfiniteOptions,
-  listStudentsInfiniteOptions,
-} from '../services/api/generated/@tanstack/react-query.gen';
+import { listConversationsInfiniteOptions } from '../services/api/generated/@tanstack/react-query.gen';
 
 function getConversationsOptions() {
   return {
@@ -50,14 +47,5 @@ export function useConversation(target: ConversationTarget) {
     queryFn: () => fetchConversation(target),
     initialData: listedConversation,
     initialDataUpdatedAt: 0,
-  });
-}
-
-export function useStudentSearch(searchText: string) {
-  return useInfiniteQuery({
-    ...listStudentsInfiniteOptions({ query: { q: searchText } }),
-    ...cursorPagination,
-    select: selectItems,
-    placeholderData: keepPreviousData,
   });
 }

@@ -1,9 +1,6 @@
 import type { InfiniteData } from '@tanstack/react-query';
 
-interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
-}
+import type { Page } from '../services/api/fetchAllPages';
 
 /** Spread after generated infinite options. */
 export const cursorPagination = {

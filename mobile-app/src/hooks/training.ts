@@ -25,7 +25,7 @@ import {
 import { invalidateTags } from '../services/api/queryClient';
 
 /** The student whose records staff read. Without one, a hook reads the signed-in student's. */
-interface StudentScope {
+export interface StudentScope {
   studentId: string;
   category: Category;
 }

@@ -11,8 +11,9 @@ import type { $ZodType } from 'zod/v4/core';
 
 import { i18n } from '../i18n';
 import { translateIssue } from '../i18n/translateIssue';
-import { getErrorMessage, getErrorResponse, showErrorBanner } from '../services/api/errors';
+import { getErrorMessage, getErrorResponse } from '../services/api/errors';
 import type { ErrorReason } from '../services/api/generated';
+import { showBanner } from '../services/banners';
 
 interface ApiFormOptions<Values extends FieldValues, Body> {
   /** A request body's schema from `generated/zod.gen`, so that the server declares each rule once. */
@@ -54,7 +55,7 @@ export function useApiForm<Values extends FieldValues, Body>({
     if (refusedField) {
       form.setError(refusedField, { message: getMessage(error) }, { shouldFocus: true });
     } else if (invalidFields.length === 0) {
-      showErrorBanner(error);
+      showBanner('danger', getMessage(error));
     }
     for (const { field, reason } of invalidFields) {
       form.setError(field as FieldPath<Values>, { message: i18n.t(`errors.fields.${reason}`) });

@@ -7,7 +7,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 
 import { addDaysToDate } from './time';
 
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 
 function formatIsoDate(day: Date): string {
   return formatISO(day, { representation: 'date' });
@@ -33,4 +33,8 @@ export function listWeeksOfMonth(date: string): string[][] {
 
 export function listDates(firstDate: string, dayCount: number): string[] {
   return Array.from({ length: dayCount }, (_, index) => addDaysToDate(firstDate, index));
+}
+
+export function getLaterDate(firstDate: string, secondDate: string): string {
+  return firstDate > secondDate ? firstDate : secondDate;
 }

@@ -1,7 +1,9 @@
 import { Stack } from './routes';
 import { StackContainer } from './StackContainer';
 import { useAuth } from '../context/AuthContext';
+import { AcceptInvitationScreen } from '../screens/auth/AcceptInvitationScreen';
 import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
+import { InvitationScreen } from '../screens/auth/InvitationScreen';
 import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
@@ -19,6 +21,8 @@ export function SignedOutNavigator() {
       <Stack.Screen name="SignUp" component={SignUpScreen} />
       <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Stack.Screen name="Invitation" component={InvitationScreen} />
+      <Stack.Screen name="AcceptInvitation" component={AcceptInvitationScreen} />
     </StackContainer>
   );
 }

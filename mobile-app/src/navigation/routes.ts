@@ -1,9 +1,11 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { MaterialTopTabScreenProps } from '@react-navigation/material-top-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import { createStackNavigator, type StackScreenProps } from '@react-navigation/stack';
 
 import type { SignSelection } from '../models/signs';
-import type { Category, Game } from '../services/api/generated';
+import type { SlotFormValues } from '../models/slotForm';
+import type { Category, Game, InvitationPreview } from '../services/api/generated';
 
 export type DrivingTabParams = {
   Lessons: { date?: string; slotId?: string } | undefined;
@@ -27,11 +29,20 @@ export type MessagesTabParams = {
 
 export type StaffTabParams = {
   Today: undefined;
-  Schedule: undefined;
+  /** By default today and one's own schedule. An `instructorId` of null is the whole school. */
+  Schedule: { date?: string; instructorId?: string | null } | undefined;
   Students: undefined;
   Messages: undefined;
   School: undefined;
   Profile: undefined;
+};
+
+export type StudentRecordTabParams = {
+  StudentOverview: undefined;
+  StudentLessons: undefined;
+  StudentAssessments: undefined;
+  StudentTests: undefined;
+  StudentPrivateDriving: undefined;
 };
 
 export type RootStackParams = {
@@ -41,6 +52,8 @@ export type RootStackParams = {
   SignUp: undefined;
   ForgotPassword: { email: string };
   ResetPassword: { email: string };
+  Invitation: undefined;
+  AcceptInvitation: { code: string; invitation: InvitationPreview };
 
   // Account
   About: undefined;
@@ -95,10 +108,24 @@ export type RootStackParams = {
 
   // Staff
   StaffTabs: NavigatorScreenParams<StaffTabParams> | undefined;
+  DateRangeCancellation: { date: string; instructorId: string };
+  EditSlot: { slotId: string };
+  Feedback: { slotId: string };
+  NewSlot: { defaultValues: SlotFormValues };
+  PendingFeedback: undefined;
+  SlotAssignment: { slotId: string };
   SlotDetail: { slotId: string };
+  StudentBooking: { studentId: string; category: Category };
+  StudentDetail: { studentId: string };
 
   // School admin
+  AccessCodeBatch: { createdAt: string };
+  AccessCodes: undefined;
+  EditSchool: undefined;
+  NewAccessCodes: undefined;
+  NewInvitation: undefined;
   SchoolLinks: undefined;
+  StaffMembers: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParams> = StackScreenProps<
@@ -109,6 +136,11 @@ export type ScreenProps<Name extends keyof RootStackParams> = StackScreenProps<
 export type DrivingScreenProps<Name extends keyof DrivingTabParams> = CompositeScreenProps<
   MaterialTopTabScreenProps<DrivingTabParams, Name>,
   ScreenProps<'StudentTabs'>
+>;
+
+export type StaffTabScreenProps<Name extends keyof StaffTabParams> = CompositeScreenProps<
+  BottomTabScreenProps<StaffTabParams, Name>,
+  StackScreenProps<RootStackParams>
 >;
 
 export const Stack = createStackNavigator<RootStackParams>();

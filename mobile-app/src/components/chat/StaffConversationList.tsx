@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { ChatPartnerItem, type PartnerSelection } from './ChatPartnerItem';
-import { useConversations, useStudentSearch } from '../../hooks/chat';
+import { useConversations } from '../../hooks/chat';
+import { useStudents } from '../../hooks/students';
 import { useSearchText } from '../../hooks/useSearchText';
 import { listChatPartners } from '../../models/chat';
 import { Column, EmptyState, ListToolbar, QueryBoundary, SearchField, VirtualList } from '../ui';
@@ -56,7 +57,7 @@ function StudentSearchResults({
   ...selection
 }: PartnerSelection & { searchText: string }) {
   const { t } = useTranslation();
-  const studentsQuery = useStudentSearch(searchText);
+  const studentsQuery = useStudents({ q: searchText });
 
   return (
     <QueryBoundary query={studentsQuery}>

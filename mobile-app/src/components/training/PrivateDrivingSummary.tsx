@@ -1,15 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
 import { FocusStepTags } from './FocusStepTags';
-import { useLessonPlan } from '../../hooks/training';
+import { type StudentScope, useLessonPlan } from '../../hooks/training';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Card, Column, Divider, IconTile, Row, Text } from '../ui';
 
+interface PrivateDrivingSummaryProps {
+  totalDoneMin: number;
+  student?: StudentScope;
+}
+
 /** The student's total of private driving, and the instructor's latest focus steps. */
-export function PrivateDrivingSummary({ totalDoneMin }: { totalDoneMin: number }) {
+export function PrivateDrivingSummary({ totalDoneMin, student }: PrivateDrivingSummaryProps) {
   const { t } = useTranslation();
   const { formatMinutes } = useFormatters();
-  const focusStepIds = useLessonPlan().data?.focusStepIds ?? [];
+  const focusStepIds = useLessonPlan(student).data?.focusStepIds ?? [];
 
   return (
     <Card>

@@ -41,6 +41,16 @@ export function SkeletonList({ rowCount = 6 }: { rowCount?: number }) {
   );
 }
 
+/** The loading state of one list on a screen whose other content already shows. */
+export function SectionSkeleton({ rowCount = 4 }: { rowCount?: number }) {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
+      <SkeletonList rowCount={rowCount} />
+    </View>
+  );
+}
+
 /** A screen's loading state: pulsing blocks in the shape of its content. */
 export function Skeleton({ children }: PropsWithChildren) {
   const { t } = useTranslation();

@@ -19,16 +19,20 @@ interface Pagination {
   fetchNextPage: () => unknown;
 }
 
-interface VirtualListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType'> {
+/** The props that do not depend on the type of item. */
+export interface ListBodyProps {
+  header?: ReactNode;
+  emptyState?: ReactElement;
+  onRefresh?: () => Promise<unknown>;
+  pagination?: Pagination;
+}
+
+interface VirtualListProps<Item> extends ListBodyProps, Pick<FlashListProps<Item>, 'getItemType'> {
   items: readonly Item[];
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   /** `rows` joins `ListItem`s into one card; `cards` puts a gap between the items. */
   layout?: 'rows' | 'cards';
-  header?: ReactNode;
-  emptyState?: ReactElement;
-  onRefresh?: () => Promise<unknown>;
-  pagination?: Pagination;
 }
 
 /** The scrolling body of a screen that lists any number of items. */

@@ -39,6 +39,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             label={t('auth.signIn.title')}
             onPress={() => navigation.navigate('SignIn')}
           />
+          <Button
+            variant="text"
+            size="small"
+            label={t('invitation.link')}
+            onPress={() => navigation.navigate('Invitation')}
+          />
           <Column align="center">
             <ChipGroup
               label={t('profile.language')}

@@ -1,10 +1,10 @@
 import { HttpStatusCode, isAxiosError } from 'axios';
 
 import { assertSignedIn } from './assertSignedIn';
-import { fetchAllAttempts } from './fetchAllAttempts';
 import { type Attempt, sortNewestFirst, type StoredAttempt } from '../../models/attempts';
 import type { AuthSession } from '../../models/authSession';
 import { getErrorReason, isConnectionError } from '../api/errors';
+import { fetchAllPages } from '../api/fetchAllPages';
 import { type AttemptRead, listAttempts, submitAttempt } from '../api/generated';
 import { createObservable } from '../createObservable';
 import type { KeyValueStorage } from '../device';
@@ -106,7 +106,7 @@ export class AttemptStore {
 
   private async downloadNewAttempts(): Promise<void> {
     const receivedAfter = this.checkpoint.get()?.receivedAfter ?? null;
-    const attempts = await fetchAllAttempts((pageQuery) =>
+    const attempts = await fetchAllPages((pageQuery) =>
       listAttempts({ auth: this.authSession.token, query: { ...pageQuery, receivedAfter } }),
     );
     if (attempts.length > 0) {

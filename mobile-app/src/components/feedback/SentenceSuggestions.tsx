@@ -1,0 +1,50 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useTheme } from '../../context/ThemeContext';
+import { radii, spacing } from '../../theme';
+import { Icon, Text, Touchable } from '../ui';
+
+interface SentenceSuggestionsProps {
+  sentences: string[];
+  onSelect: (sentence: string) => void;
+}
+
+/** One scrolling line of sentences that a tap adds to a text. */
+export function SentenceSuggestions({ sentences, onSelect }: SentenceSuggestionsProps) {
+  const { colors } = useTheme();
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
+      {sentences.map((sentence) => (
+        <Touchable
+          key={sentence}
+          onPress={() => onSelect(sentence)}
+          style={[styles.suggestion, { backgroundColor: colors.background.inset }]}
+        >
+          <Icon name="add" size={16} color="accent" />
+          <Text variant="caption" color="secondary">
+            {sentence}
+          </Text>
+        </Touchable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { marginHorizontal: -spacing.lg },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  suggestion: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.chip,
+  },
+});

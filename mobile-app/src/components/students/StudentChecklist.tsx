@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { type StudentScope, useChecklist } from '../../hooks/training';
+import { findNextStep } from '../../models/checklist';
+import { ChecklistItem } from '../training/ChecklistItem';
+import { ListCard, QueryBoundary, Section, SectionSkeleton } from '../ui';
+
+export function StudentChecklist({ scope }: { scope: StudentScope }) {
+  const { t } = useTranslation();
+  const checklistQuery = useChecklist(scope);
+
+  return (
+    <Section title={t('students.checklist')}>
+      <QueryBoundary query={checklistQuery} skeleton={<SectionSkeleton />}>
+        {(checklist) => (
+          <ListCard>
+            {checklist.items.map((step) => (
+              <ChecklistItem
+                key={step.id}
+                step={step}
+                studentId={scope.studentId}
+                isNext={step === findNextStep(checklist)}
+              />
+            ))}
+          </ListCard>
+        )}
+      </QueryBoundary>
+    </Section>
+  );
+}

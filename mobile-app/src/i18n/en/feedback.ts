@@ -1,0 +1,26 @@
+export const feedback = {
+  text: 'How did it go?',
+  textPlaceholder: 'Write to the student, or tap a sentence below.',
+  emptyError: 'Write a few words, rate a step or choose a focus.',
+  ratings: 'Rate what you practised',
+  currentRating: 'Now {{rating}}',
+  chooseSteps: 'Choose steps to rate',
+  practisedSteps: 'What did you practise?',
+  nextPlan: 'Plan for the next lesson',
+  nextPlanPlaceholder: 'For example, town traffic at rush hour',
+  save: 'Save feedback',
+  saved: 'The feedback is saved',
+  sentences: {
+    progress: 'Good progress today.',
+    calm: 'Calm and safe driving.',
+    observation: 'Look further ahead.',
+    mirrors: 'Remember mirrors and blind spots.',
+    speed: 'Adjust your speed earlier.',
+    practice: 'We will practise this again.',
+  },
+  pending: {
+    title: 'Feedback to write',
+    emptyTitle: 'All caught up',
+    emptyMessage: 'Lessons show up here when they have ended.',
+  },
+};

@@ -1,0 +1,47 @@
+export const students = {
+  search: 'Search students',
+  filter: 'Show',
+  filters: {
+    all: 'All',
+    own: 'My students',
+    withoutBooking: 'No booking',
+  },
+  showAll: 'All students',
+  open: 'Open student',
+  message: 'Message the student',
+  noBooking: 'No lesson booked',
+  noCategory: 'No category yet',
+  noCategoryMessage: 'Progress appears once the student has chosen a licence category.',
+  fullAccess: 'Full access',
+  trial: 'Trial',
+  checklist: 'Checklist',
+  enrolment: 'Enrolment',
+  assessmentHint: 'Tap a step to rate it. The student sees your rating beside their own.',
+  selectTitle: 'Choose a student',
+  selectMessage: 'Their checklist, lessons and results appear here.',
+  leftTitle: 'No longer your student',
+  leftMessage: 'The student has left the school, so their records are not shown.',
+  tabs: {
+    StudentOverview: 'Overview',
+    StudentLessons: 'Lessons',
+    StudentAssessments: 'Skills',
+    StudentTests: 'Tests',
+    StudentPrivateDriving: 'Private',
+  },
+  empty: {
+    title: 'No students yet',
+    message: 'Students choose your school in the app and appear here once an admin approves them.',
+  },
+  noMatch: {
+    title: 'No student found',
+    message: 'Check the spelling, or choose All.',
+  },
+  noLessons: {
+    title: 'No lessons yet',
+    message: 'Book the first one below.',
+  },
+  noPrivateDriving: {
+    title: 'No private driving',
+    message: 'Sessions that the student plans with a supervisor appear here.',
+  },
+};

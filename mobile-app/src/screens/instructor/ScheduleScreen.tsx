@@ -1,0 +1,141 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DaySchedule } from '../../components/schedule/DaySchedule';
+import { ScheduleFilter } from '../../components/schedule/ScheduleFilter';
+import { SlotDetailPane } from '../../components/schedule/SlotDetailPane';
+import { WeekOverview } from '../../components/schedule/WeekOverview';
+import {
+  Button,
+  EmptyState,
+  Footer,
+  IconButton,
+  QueryBoundary,
+  Row,
+  Screen,
+  ScrollContent,
+  SectionSkeleton,
+  SplitView,
+  TabHeader,
+} from '../../components/ui';
+import { useAccount } from '../../context/AccountContext';
+import { useIsSchoolAdmin, useOwnSchool } from '../../hooks/ownSchool';
+import { useSchedule } from '../../hooks/schedule';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { useNow } from '../../hooks/useNow';
+import { getWeekRange, listSlotsOnDate } from '../../models/schedule';
+import { suggestSlot } from '../../models/slotForm';
+import { getStockholmDate } from '../../models/time';
+import type { StaffTabScreenProps } from '../../navigation/routes';
+
+export function ScheduleScreen({ navigation, route }: StaffTabScreenProps<'Schedule'>) {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const now = useNow();
+  const isTablet = useIsTablet();
+  const isAdmin = useIsSchoolAdmin();
+  const school = useOwnSchool().data;
+  const [selectedSlotId, setSelectedSlotId] = useState<string | null>(null);
+  const today = getStockholmDate(now);
+  const { date = today, instructorId = account.id } = route.params ?? {};
+  const weekQuery = useSchedule({
+    ...getWeekRange(date),
+    instructorId,
+    allInstructors: instructorId === null,
+  });
+  const formDefaults = { date, instructorId: instructorId ?? account.id };
+
+  function openSlot(slotId: string): void {
+    if (isTablet) {
+      setSelectedSlotId(slotId);
+    } else {
+      navigation.navigate('SlotDetail', { slotId });
+    }
+  }
+
+  function openSlotEditor(): void {
+    const defaultValues = suggestSlot({
+      ...formDefaults,
+      slots: weekQuery.data ?? [],
+      defaultPlace: school?.address ?? '',
+      now,
+    });
+    navigation.navigate('NewSlot', { defaultValues });
+  }
+
+  const header = (
+    <TabHeader overline={account.schoolName ?? undefined} title={t('common.tabs.Schedule')}>
+      {date !== today && (
+        <IconButton
+          icon="today-outline"
+          label={t('schedule.week.goToToday')}
+          onPress={() => navigation.setParams({ date: undefined })}
+        />
+      )}
+    </TabHeader>
+  );
+
+  const list = (
+    <Screen header={header}>
+      <ScrollContent onRefresh={weekQuery.refetch}>
+        {isAdmin && (
+          <ScheduleFilter
+            instructorId={instructorId}
+            onChange={(value) => navigation.setParams({ instructorId: value })}
+          />
+        )}
+        <WeekOverview
+          selectedDate={date}
+          slots={weekQuery.data}
+          now={now}
+          onSelectDate={(value) => navigation.setParams({ date: value })}
+        />
+        <QueryBoundary query={weekQuery} skeleton={<SectionSkeleton />}>
+          {(slots) => (
+            <DaySchedule
+              date={date}
+              slots={listSlotsOnDate(slots, date)}
+              now={now}
+              showsInstructor={instructorId === null}
+              selectedSlotId={selectedSlotId}
+              onPressSlot={openSlot}
+            />
+          )}
+        </QueryBoundary>
+      </ScrollContent>
+      <Footer>
+        <Row wrap>
+          <Button
+            variant="secondary"
+            label={t('schedule.rangeCancellation.action')}
+            onPress={() => navigation.navigate('DateRangeCancellation', formDefaults)}
+          />
+          <View style={styles.primaryAction}>
+            <Button icon="add" label={t('schedule.editor.newSlot')} onPress={openSlotEditor} />
+          </View>
+        </Row>
+      </Footer>
+    </Screen>
+  );
+
+  const detail = selectedSlotId ? (
+    <SlotDetailPane
+      key={selectedSlotId}
+      slotId={selectedSlotId}
+      onDeleted={() => setSelectedSlotId(null)}
+    />
+  ) : (
+    <EmptyState
+      icon="calendar"
+      title={t('schedule.detail.selectTitle')}
+      message={t('schedule.detail.selectMessage')}
+    />
+  );
+
+  return <SplitView list={list} detail={detail} />;
+}
+
+const styles = StyleSheet.create({
+  primaryAction: { flexGrow: 1 },
+});

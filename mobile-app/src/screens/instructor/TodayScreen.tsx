@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { InboxButton } from '../../components/notifications/InboxButton';
+import { InstructorLessonCard } from '../../components/schedule/InstructorLessonCard';
+import { PendingWorkCard } from '../../components/schedule/PendingWorkCard';
+import { TodayLessons } from '../../components/schedule/TodayLessons';
+import { OwnStudents } from '../../components/students/OwnStudents';
+import {
+  Column,
+  QueryBoundary,
+  Screen,
+  ScrollContent,
+  Skeleton,
+  SkeletonBlock,
+  SkeletonList,
+  TabHeader,
+} from '../../components/ui';
+import { useUpcomingSchedule } from '../../hooks/schedule';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { useNow } from '../../hooks/useNow';
+import { useRefresh } from '../../hooks/useRefresh';
+import { findUpcomingBooking } from '../../models/lessons';
+import { getStockholmDate } from '../../models/time';
+import { spacing } from '../../theme';
+
+export function TodayScreen() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const now = useNow();
+  const isTablet = useIsTablet();
+  const scheduleQuery = useUpcomingSchedule();
+  const refresh = useRefresh([
+    'chat',
+    'lessons',
+    'membership',
+    'notifications',
+    'student_overview',
+  ]);
+  const nextLesson = findUpcomingBooking(scheduleQuery.data ?? [], now);
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          overline={formatDate(getStockholmDate(now), 'long')}
+          title={t('common.tabs.Today')}
+        >
+          <InboxButton />
+        </TabHeader>
+      }
+    >
+      <QueryBoundary
+        query={scheduleQuery}
+        skeleton={
+          <Skeleton>
+            <SkeletonBlock height={200} />
+            <SkeletonBlock height={90} />
+            <SkeletonList rowCount={4} />
+          </Skeleton>
+        }
+      >
+        {(slots) => (
+          <ScrollContent isWide onRefresh={refresh}>
+            <Column gap="md" style={isTablet && styles.twoColumns}>
+              <Column gap="md" fill={isTablet}>
+                {nextLesson && <InstructorLessonCard lesson={nextLesson} now={now} />}
+                <PendingWorkCard />
+                {isTablet && <OwnStudents />}
+              </Column>
+              <Column gap="md" fill={isTablet}>
+                <TodayLessons slots={slots} now={now} />
+                {!isTablet && <OwnStudents />}
+              </Column>
+            </Column>
+          </ScrollContent>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  twoColumns: { flexDirection: 'row', gap: spacing.xxl },
+});
