@@ -1,0 +1,2 @@
+- key: trains-stop-at-track
+  items: [A39, B2]
