@@ -33,7 +33,7 @@ test('lessons of a student in training', async ({ page, api, t, checkScreen }) =
 
 test('records of a student in training', async ({ page, api, t, checkScreen }) => {
   await openApp(page, await api.getSeededLogin('student'));
-  await getItem(page, t('home.metrics.chapters')).click();
+  await getItem(page, '%').click();
   await checkScreen('checklist');
 
   await openTab(page, t('driving.tabs.Skills'));
