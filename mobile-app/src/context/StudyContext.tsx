@@ -12,7 +12,7 @@ import type { ContentBundle } from '../services/api/generated';
 import type { Observable } from '../services/createObservable';
 import { StudyStore } from '../services/study/StudyStore';
 
-const RESEND_INTERVAL_MS = 20_000;
+const SYNC_RETRY_INTERVAL_MS = 20_000;
 
 export interface Study {
   course: ContentBundle;
@@ -82,7 +82,7 @@ export function StudyProvider({ children }: PropsWithChildren) {
     queryFn: () => store.attemptStore.synchronize().then(() => null),
     enabled: isLoaded,
     staleTime: 0,
-    refetchInterval: hasPendingAttempts && RESEND_INTERVAL_MS,
+    refetchInterval: (hasPendingAttempts || !isHistoryRestored) && SYNC_RETRY_INTERVAL_MS,
     gcTime: 0,
   });
 

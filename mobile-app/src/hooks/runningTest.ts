@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 
 import { useObservable, useStudyQuery, useStudyStore } from '../context/StudyContext';
 import { i18n } from '../i18n';
@@ -39,13 +39,16 @@ export function useSubmitTest() {
 /** Reopens a Final test after a restart, and submits it at its deadline on whichever screen. */
 export function useFinalTestDeadline(): void {
   const navigation = useNavigation();
-  const store = useStudyStore();
-  const test = useRunningTest();
+  const { runningTest } = useStudyStore();
   const isLoaded = useStudyQuery().data !== undefined;
   const { mutate: submitTest } = useSubmitTest();
-  const deadline = test?.finalRules?.deadline;
+  const deadline = useSyncExternalStore(
+    runningTest.subscribe,
+    () => runningTest.get()?.finalRules?.deadline,
+  );
 
   const reopenFinalTest = useEffectEvent(() => {
+    const test = runningTest.get();
     if (test?.finalRules) {
       navigation.navigate('Test', { attemptId: test.id });
     }
@@ -62,8 +65,8 @@ export function useFinalTestDeadline(): void {
       return undefined;
     }
     const unsubscribe = subscribeToClock(() => {
-      const currentTest = store.runningTest.get();
-      if (currentTest && isOverdue(currentTest, new Date())) {
+      const test = runningTest.get();
+      if (test && isOverdue(test, new Date())) {
         unsubscribe();
         submitTest(undefined, {
           onSuccess: () => showBanner('info', i18n.t('tests.running.timeIsUp')),
@@ -71,5 +74,5 @@ export function useFinalTestDeadline(): void {
       }
     }, DEADLINE_CHECK_INTERVAL_MS);
     return unsubscribe;
-  }, [isLoaded, deadline, store, submitTest]);
+  }, [isLoaded, deadline, runningTest, submitTest]);
 }

@@ -3,8 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { AnswerExplanation } from './AnswerExplanation';
 import { QuestionView } from './QuestionView';
+import { useTheme } from '../../context/ThemeContext';
 import type { QuestionRead } from '../../services/api/generated';
-import { spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
+import { PICTURE_ASPECT_RATIO } from '../media/ContentPicture';
+import { MediaImage } from '../media/MediaImage';
+import { SourceNote } from '../theory/SourceNote';
 import { Card, Column, Icon, Row, Text, Touchable } from '../ui';
 
 interface AnswerCardProps {
@@ -19,6 +23,7 @@ interface AnswerCardProps {
 /** One answer of a finished test. Expanded, it shows the whole question and its explanation. */
 export function AnswerCard({ number, question, answer, isExpanded, onToggle }: AnswerCardProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const isCorrect = answer === question.correctIndex;
   const chosenText = answer === null ? t('tests.explanation.unanswered') : question.options[answer];
 
@@ -33,10 +38,27 @@ export function AnswerCard({ number, question, answer, isExpanded, onToggle }: A
         </Row>
         {!isExpanded && (
           <>
-            <Text variant="bodyStrong">{question.text}</Text>
+            <Row align="flex-start" gap="md">
+              <Text variant="bodyStrong" fill>
+                {question.text}
+              </Text>
+              {question.imageRef !== null && (
+                <MediaImage
+                  isThumbnail
+                  path={question.imageRef}
+                  label=""
+                  style={[styles.thumbnail, { backgroundColor: colors.background.sign }]}
+                />
+              )}
+            </Row>
             {!isCorrect && <OptionSummary text={chosenText} isCorrect={false} />}
             <OptionSummary text={question.options[question.correctIndex]} isCorrect />
-            {!isCorrect && <Text color="secondary">{question.explanation}</Text>}
+            {!isCorrect && (
+              <>
+                <Text color="secondary">{question.explanation}</Text>
+                <SourceNote source={question.source} />
+              </>
+            )}
           </>
         )}
       </Touchable>
@@ -71,5 +93,6 @@ function OptionSummary({ text, isCorrect }: { text: string | undefined; isCorrec
 
 const styles = StyleSheet.create({
   summary: { padding: spacing.lg, gap: spacing.sm },
+  thumbnail: { width: 96, aspectRatio: PICTURE_ASPECT_RATIO, borderRadius: radii.chip },
   details: { padding: spacing.lg, paddingTop: 0 },
 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccuracyBar } from './AccuracyBar';
@@ -10,9 +11,11 @@ interface ReadinessSummaryProps {
   readiness: Readiness;
   /** Lists only this many of the weakest chapters. */
   maxChapterCount?: number;
+  /** A button below the recommendation. */
+  action?: ReactNode;
 }
 
-export function ReadinessSummary({ readiness, maxChapterCount }: ReadinessSummaryProps) {
+export function ReadinessSummary({ readiness, maxChapterCount, action }: ReadinessSummaryProps) {
   const { t } = useTranslation();
   const { recommendation, limits, areas, chapters } = readiness;
   const chapter = 'chapter' in recommendation ? recommendation.chapter.title : '';
@@ -39,6 +42,7 @@ export function ReadinessSummary({ readiness, maxChapterCount }: ReadinessSummar
         title={t('tests.readiness.nextStep')}
         message={t(`tests.readiness.recommendations.${recommendation.action}`, { chapter })}
       />
+      {action}
       <ReadinessMetrics readiness={readiness} />
       {chapters.length > 0 && (
         <>

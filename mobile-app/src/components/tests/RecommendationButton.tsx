@@ -7,7 +7,12 @@ import { useTestLauncher } from '../../hooks/useTestLauncher';
 import { DEFAULT_CUSTOM_QUESTION_COUNT } from '../../models/questionSelection';
 import { Button } from '../ui';
 
-export function RecommendationButton({ study }: { study: Study }) {
+interface RecommendationButtonProps {
+  study: Study;
+  variant?: 'primary' | 'secondary';
+}
+
+export function RecommendationButton({ study, variant }: RecommendationButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const launcher = useTestLauncher(study);
@@ -41,6 +46,7 @@ export function RecommendationButton({ study }: { study: Study }) {
   return (
     <>
       <Button
+        variant={variant}
         label={t(`tests.readiness.actions.${recommendation.action}`)}
         onPress={followRecommendation}
       />

@@ -48,6 +48,17 @@ export function TrendChart({ scores, limits }: { scores: number[]; limits: Attem
           {t('tests.percent', { percent: getOfficialLevelPercent(limits) })}
         </Text>
       </Row>
+      {scores.length === 0 && (
+        <Text
+          variant="heading"
+          color="tertiary"
+          align="center"
+          maxFontSizeMultiplier={1.3}
+          style={styles.emptyLabel}
+        >
+          {label}
+        </Text>
+      )}
       {scores.map((score, index) => (
         <ScoreBar key={index} score={score} limits={limits} />
       ))}
@@ -98,5 +109,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
     borderRadius: radii.tag,
   },
+  emptyLabel: { position: 'absolute', left: 0, right: LEVEL_LABEL_WIDTH, bottom: 52 },
   emptyBar: { borderWidth: 1, borderStyle: 'dashed', opacity: 0.6 },
 });

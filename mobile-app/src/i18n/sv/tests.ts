@@ -125,6 +125,7 @@ export const tests: typeof en.tests = {
     title: 'Historik',
     pending: 'Inte skickat än',
     rejected: 'Bara i telefonen',
+    notRestored: 'Dina tidigare resultat har inte hämtats till den här telefonen än.',
     emptyTitle: 'Inga prov än',
     emptyMessage: 'Alla prov du lämnar in sparas här, med förklaringar.',
   },

@@ -7,6 +7,7 @@ import { getErrorReason, isConnectionError } from '../api/errors';
 import { fetchAllPages } from '../api/fetchAllPages';
 import { type AttemptRead, listAttempts, submitAttempt } from '../api/generated';
 import { createObservable } from '../createObservable';
+import { createSequentialRunner } from '../createSequentialRunner';
 import type { KeyValueStorage } from '../device';
 import { type DownloadCheckpoint, HistoryStorage } from '../storage/HistoryStorage';
 import { loadQueue, removeQueuedAttempt, saveQueuedAttempt } from '../storage/unsentTestStorage';
@@ -43,7 +44,7 @@ export class AttemptStore {
   readonly checkpoint = createObservable<DownloadCheckpoint | null>(null);
 
   private readonly historyStorage: HistoryStorage;
-  private latestSynchronization: Promise<unknown> = Promise.resolve();
+  private readonly runSequentially = createSequentialRunner();
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -67,12 +68,11 @@ export class AttemptStore {
   }
 
   /** Sends the queue, then downloads what the phone lacks. Concurrent calls run in sequence. */
-  async synchronize(): Promise<void> {
-    this.latestSynchronization = Promise.allSettled([this.latestSynchronization]).then(async () => {
+  synchronize(): Promise<void> {
+    return this.runSequentially(async () => {
       await this.sendQueue();
       await this.downloadNewAttempts();
     });
-    await this.latestSynchronization;
   }
 
   private async sendQueue(): Promise<void> {

@@ -3,6 +3,7 @@ import type { StoredAttempt } from '../../models/attempts';
 import type { AuthSession } from '../../models/authSession';
 import { type ContentBundle, getAttempt, type QuestionRead } from '../api/generated';
 import { createObservable } from '../createObservable';
+import { createSequentialRunner } from '../createSequentialRunner';
 import type { FileStorage } from '../device';
 import { getUserKey } from '../storage/storageKeys';
 
@@ -14,6 +15,7 @@ export class QuestionArchive {
   readonly questionById = createObservable<ReadonlyMap<string, QuestionRead>>(new Map());
 
   private readonly path: string;
+  private readonly runSequentially = createSequentialRunner();
 
   constructor(
     private readonly fileStorage: FileStorage,
@@ -34,8 +36,10 @@ export class QuestionArchive {
     }
     const allQuestions = [...this.questionById.get().values(), ...newQuestions];
     this.setQuestions(allQuestions);
-    assertSignedIn(this.authSession);
-    await this.fileStorage.writeText(this.path, JSON.stringify(allQuestions));
+    await this.runSequentially(async () => {
+      assertSignedIn(this.authSession);
+      await this.fileStorage.writeText(this.path, JSON.stringify(allQuestions));
+    });
   }
 
   /** Adds the questions of `attempts` from `course`, and downloads those that it lacks. */

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ReadinessCard } from '../../../components/tests/ReadinessCard';
 import { ReadinessSummary } from '../../../components/tests/ReadinessSummary';
+import { RecommendationButton } from '../../../components/tests/RecommendationButton';
 import { TestMenu } from '../../../components/tests/TestMenu';
 import {
   Column,
   IconButton,
+  Notice,
   QueryBoundary,
   Row,
   Screen,
@@ -44,13 +46,23 @@ export function TestsScreen() {
       <QueryBoundary query={studyQuery} skeleton={<TestsSkeleton />}>
         {(study) => (
           <ScrollContent isWide={isTablet} onRefresh={studyQuery.refetch}>
+            {!studyQuery.isHistoryRestored && studyQuery.syncError && (
+              <Notice
+                tone="warning"
+                icon="cloud-download-outline"
+                message={t('tests.history.notRestored')}
+              />
+            )}
             {isTablet ? (
               <Row align="flex-start" gap="lg">
                 <Column fill gap="md">
                   <TestMenu study={study} />
                 </Column>
                 <Column fill>
-                  <ReadinessSummary readiness={study.readiness} />
+                  <ReadinessSummary
+                    readiness={study.readiness}
+                    action={<RecommendationButton study={study} variant="secondary" />}
+                  />
                 </Column>
               </Row>
             ) : (
