@@ -8,6 +8,7 @@ import { roundDownToPercent } from '../../models/accuracy';
 import { toggleItem } from '../../models/arrays';
 import { DEFAULT_CUSTOM_QUESTION_COUNT } from '../../models/questionSelection';
 import type { ChapterSummary } from '../../services/api/generated';
+import { SignPicture } from '../signs/SignPicture';
 import { Button, CheckMark, Footer, ListItem, Section, Stepper, Text, VirtualList } from '../ui';
 
 const QUESTION_COUNT_STEP = 5;
@@ -51,6 +52,7 @@ export function CustomTestForm({ study }: { study: Study }) {
           <ListItem
             role="checkbox"
             aria-checked={chapterIds.includes(chapter.id)}
+            leading={<SignPicture path={chapter.iconRef} />}
             title={chapter.title}
             subtitle={describeChapter(chapter)}
             trailing={<CheckMark isChecked={chapterIds.includes(chapter.id)} />}
