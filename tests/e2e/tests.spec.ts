@@ -6,6 +6,7 @@ import {
   getItem,
   getSheet,
   getText,
+  openApp,
 } from './support/app';
 import {
   answerQuestions,
@@ -92,6 +93,7 @@ test('after a restart a Final test resumes with its answer and the time that is 
 
 test('a Final test that became overdue while the app was closed is handed in at start', async ({
   page,
+  context,
   api,
   t,
 }) => {
@@ -99,13 +101,14 @@ test('a Final test that became overdue while the app was closed is handed in at 
   await page.clock.install();
   await openAppOnTests(page, student, t);
   await startFinalTest(page, t);
-  await page.goto('about:blank');
+  await page.close();
 
-  await page.clock.fastForward('02:00:00');
-  await page.goBack();
+  await context.clock.fastForward('02:00:00');
+  const reopenedPage = await context.newPage();
+  await openApp(reopenedPage);
 
-  await expect(getHeading(page, 'Not passed')).toBeVisible();
-  await expect(getText(page, '50 min 00 s')).toBeVisible();
+  await expect(getHeading(reopenedPage, 'Not passed')).toBeVisible();
+  await expect(getText(reopenedPage, '50 min 00 s')).toBeVisible();
 });
 
 test('a Final test with extra time has 75 minutes and is marked in the history', async ({
