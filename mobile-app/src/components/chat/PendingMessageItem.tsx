@@ -50,6 +50,7 @@ function FailureActions({ message, reason }: { message: PendingMessage; reason: 
   const { outbox } = useChat();
   const { isConnected } = useChatConnection();
   const returnToDraft = useReturnToDraft();
+  const isEditable = message.text !== '' && reason !== 'conversation_read_only';
 
   return (
     <Column align="flex-end">
@@ -62,8 +63,10 @@ function FailureActions({ message, reason }: { message: PendingMessage; reason: 
         <Button
           variant="text"
           size="small"
-          label={t(message.text ? 'common.edit' : 'common.delete')}
-          onPress={() => returnToDraft(message)}
+          label={t(isEditable ? 'common.edit' : 'common.delete')}
+          onPress={() =>
+            isEditable ? returnToDraft(message) : outbox.discardMessage(message.clientId)
+          }
         />
         <Button
           variant="text"
