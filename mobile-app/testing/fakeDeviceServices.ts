@@ -36,6 +36,7 @@ export function createFakeDeviceServices(): DeviceServices {
     backgroundTask: { define: jest.fn(), register: jest.fn() },
     calendar: { addEvent: jest.fn(async () => 'saved' as const) },
     dateTimePicker: { isDialog: false, Picker: () => null },
+    fileSharing: { shareJsonFile: jest.fn(), removeCopies: jest.fn() },
     fileStorage: createInMemoryFileStorage(),
     keyValueStorage: createInMemoryKeyValueStorage(),
     localNotifications: {

@@ -4,6 +4,7 @@ import type { DeviceServices } from 'mobile-app/src/services/device';
 import { browserAudioOutput } from './browserAudioOutput';
 import { browserCalendar } from './browserCalendar';
 import { browserDateTimePicker } from './browserDateTimePicker';
+import { browserFileSharing } from './browserFileSharing';
 import { browserFileStorage } from './browserFileStorage';
 import { browserLocalNotifications } from './browserLocalNotifications';
 import { BrowserLottiePlayer } from './BrowserLottiePlayer';
@@ -18,6 +19,7 @@ export const browserDeviceServices: DeviceServices = {
   backgroundTask: { define: () => undefined, register: async () => undefined },
   calendar: browserCalendar,
   dateTimePicker: browserDateTimePicker,
+  fileSharing: browserFileSharing,
   fileStorage: browserFileStorage,
   keyValueStorage: AsyncStorage,
   localNotifications: browserLocalNotifications,

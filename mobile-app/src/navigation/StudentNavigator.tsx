@@ -1,6 +1,6 @@
 import { accountScreens } from './accountScreens';
-import { drivingScreens } from './drivingScreens';
 import { chatScreens } from './chatScreens';
+import { drivingScreens } from './drivingScreens';
 import { Stack } from './routes';
 import { StackContainer } from './StackContainer';
 import { StudentTabs } from './StudentTabs';

@@ -58,6 +58,7 @@ export type RootStackParams = {
   // Account
   About: undefined;
   ChangePassword: undefined;
+  DeleteAccount: undefined;
   EditAccount: undefined;
   Inbox: undefined;
 

@@ -1,4 +1,5 @@
 export { access } from './access';
+export { accountData } from './accountData';
 export { admin } from './admin';
 export { audio } from './audio';
 export { auth } from './auth';

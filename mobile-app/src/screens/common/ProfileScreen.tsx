@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { AccountDataSection } from '../../components/profile/AccountDataSection';
 import { AccountSection } from '../../components/profile/AccountSection';
 import { LicenceSection } from '../../components/profile/LicenceSection';
 import { PreferencesSection } from '../../components/profile/PreferencesSection';
@@ -51,6 +52,7 @@ export function ProfileScreen() {
         {role === 'student' && <LicenceSection />}
         <PreferencesSection />
         <AccountSection />
+        <AccountDataSection />
       </ScrollContent>
     </Screen>
   );

@@ -5,6 +5,7 @@ import { getUnsentDataPrefix, USER_DATA_PREFIX } from './storageKeys';
 
 /** Removes what the phone holds about its user, so that the next one sees none of it. */
 export async function clearUserData({
+  fileSharing,
   fileStorage,
   keyValueStorage,
   localNotifications,
@@ -16,6 +17,7 @@ export async function clearUserData({
     fileStorage.removeDirectory(USER_DATA_PREFIX),
     localNotifications.clear(),
     photoPicker.removeCopies(),
+    fileSharing.removeCopies(),
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
   ]);

@@ -41,6 +41,7 @@ from milstolpe.modules.grants.router import router as grants_router
 from milstolpe.modules.lessons.router import router as lessons_router
 from milstolpe.modules.media.router import router as media_router
 from milstolpe.modules.media_access.router import router as media_access_router
+from milstolpe.modules.media_access.upload_cleanup import delete_unused_uploads
 from milstolpe.modules.membership.router import router as membership_router
 from milstolpe.modules.notifications import service as notification_service
 from milstolpe.modules.notifications.router import router as notifications_router
@@ -82,12 +83,16 @@ def create_socket_hub() -> SocketHub:
     )
 
 
-def list_periodic_jobs(mailer: Mailer) -> list[PeriodicJob]:
+def list_periodic_jobs(settings: Settings, mailer: Mailer) -> list[PeriodicJob]:
     return [
         PeriodicJob(partial(deliver_due_mail, mailer=mailer), timedelta(seconds=2)),
         PeriodicJob(close_overdue_battles, timedelta(minutes=1)),
         PeriodicJob(delete_undeliverable_mail, timedelta(hours=1)),
         PeriodicJob(delete_expired_counters, timedelta(hours=1)),
+        PeriodicJob(
+            partial(delete_unused_uploads, media_directory=settings.media_directory),
+            timedelta(hours=6),
+        ),
         PeriodicJob(auth_service.delete_expired_credentials, timedelta(hours=6)),
         PeriodicJob(notification_service.delete_old_notifications, timedelta(hours=6)),
     ]
@@ -105,7 +110,7 @@ def create_app(
         install_log_redaction()
         async with (
             event_bus.attach_subscriber(socket_hub),
-            run_scheduler(database, list_periodic_jobs(mailer)),
+            run_scheduler(database, list_periodic_jobs(settings, mailer)),
         ):
             yield
         await engine.dispose()

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { TrialBanner } from '../../../components/account/TrialBanner';
+import { ConversationsButton } from '../../../components/chat/ConversationsButton';
 import { NextStepItem } from '../../../components/home/NextStepItem';
 import { ProgressCard } from '../../../components/home/ProgressCard';
 import { UpcomingLessonCard } from '../../../components/home/UpcomingLessonCard';
-import { ConversationsButton } from '../../../components/chat/ConversationsButton';
 import { InboxButton } from '../../../components/notifications/InboxButton';
 import { ReviewItem } from '../../../components/tests/ReviewItem';
 import { ContinueReadingItem } from '../../../components/theory/ContinueReadingItem';

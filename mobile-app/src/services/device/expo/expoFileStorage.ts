@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStorage } from '..';
+import { removeDirectory } from './removeDirectory';
 
 export const expoFileStorage: FileStorage = {
   async readText(path) {
@@ -15,10 +16,5 @@ export const expoFileStorage: FileStorage = {
     await temporaryFile.move(new File(Paths.document, path), { overwrite: true });
   },
 
-  async removeDirectory(path) {
-    const directory = new Directory(Paths.document, path);
-    if (directory.exists) {
-      directory.delete();
-    }
-  },
+  removeDirectory: (path) => removeDirectory(new Directory(Paths.document, path)),
 };

@@ -3,6 +3,7 @@ import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'ex
 import { openSettings } from 'expo-linking';
 
 import type { PhotoPicker } from '..';
+import { removeDirectory } from './removeDirectory';
 
 /** The server scales every photo down, so a higher quality would only lengthen the upload. */
 const JPEG_QUALITY = 0.7;
@@ -36,10 +37,5 @@ export const expoPhotoPicker: PhotoPicker = {
 
   openSettings,
 
-  async removeCopies() {
-    const directory = getCopyDirectory();
-    if (directory.exists) {
-      directory.delete();
-    }
-  },
+  removeCopies: () => removeDirectory(getCopyDirectory()),
 };

@@ -5,6 +5,7 @@ import { expoAudioOutput } from './expoAudioOutput';
 import { expoBackgroundTask } from './expoBackgroundTask';
 import { expoCalendar } from './expoCalendar';
 import { expoDateTimePicker } from './expoDateTimePicker';
+import { expoFileSharing } from './expoFileSharing';
 import { expoFileStorage } from './expoFileStorage';
 import { expoLocalNotifications } from './expoLocalNotifications';
 import { ExpoLottiePlayer } from './ExpoLottiePlayer';
@@ -19,6 +20,7 @@ export const expoDeviceServices: DeviceServices = {
   backgroundTask: expoBackgroundTask,
   calendar: expoCalendar,
   dateTimePicker: expoDateTimePicker,
+  fileSharing: expoFileSharing,
   fileStorage: expoFileStorage,
   keyValueStorage: AsyncStorage,
   localNotifications: expoLocalNotifications,

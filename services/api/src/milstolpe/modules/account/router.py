@@ -2,8 +2,15 @@ from fastapi import APIRouter
 
 from milstolpe.core.database import AppDatabase, DbSession
 from milstolpe.core.errors import FieldReason, InvalidFieldError, describe_errors
+from milstolpe.core.settings import AppSettings
+from milstolpe.modules.account import deletion_service, export_service
 from milstolpe.modules.account import service as account_service
-from milstolpe.modules.account.schemas import AccountRead, AccountUpdate
+from milstolpe.modules.account.schemas import (
+    AccountDeletion,
+    AccountExport,
+    AccountRead,
+    AccountUpdate,
+)
 from milstolpe.modules.auth import password_service
 from milstolpe.modules.auth import service as auth_service
 from milstolpe.modules.auth.dependencies import (
@@ -12,6 +19,7 @@ from milstolpe.modules.auth.dependencies import (
     CurrentUser,
     DetachedUser,
 )
+from milstolpe.modules.media import storage
 
 router = APIRouter(tags=["account"])
 
@@ -41,3 +49,25 @@ async def update_account(
         user = await auth_service.authenticate_user(db_session, claims=claims)
         await account_service.update_account(db_session, user=user, changes=body)
         return await account_service.get_account(db_session, user=user)
+
+
+@router.get("/me/export", responses=describe_errors(429))
+async def export_account(user: CurrentUser, db_session: DbSession) -> AccountExport:
+    return await export_service.export_account(db_session, user=user)
+
+
+@router.delete("/me", status_code=204, responses=describe_errors(403, 429))
+async def delete_account(
+    body: AccountDeletion,
+    user: DetachedUser,
+    database: AppDatabase,
+    hasher: AppPasswordHasher,
+    settings: AppSettings,
+) -> None:
+    """Delete the caller's personal records and photos. Forum posts stay, without an author."""
+    await password_service.confirm_password(
+        database, user=user, password=body.password, hasher=hasher
+    )
+    async with database.begin_transaction() as db_session:
+        photo_paths = await deletion_service.delete_account(db_session, user=user)
+    await storage.delete_files(settings.media_directory, photo_paths)

@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from pydantic import Field
@@ -6,6 +7,7 @@ from pydantic import Field
 from milstolpe.core.enums import Category, Locale
 from milstolpe.core.schemas import ApiModel, EmailAddress
 from milstolpe.modules.auth.schemas import Password
+from milstolpe.modules.battles.schemas import BattleRead
 from milstolpe.modules.grants.schemas import GrantRead
 from milstolpe.modules.schools.schemas import SchoolLinkRead
 from milstolpe.modules.users.models import Role
@@ -43,3 +45,14 @@ class AccountUpdate(ApiModel):
     password: Password | None = Field(
         default=None, description="The current password. Required when `email` changes."
     )
+
+
+class AccountDeletion(ApiModel):
+    password: Password
+
+
+class AccountExport(ApiModel):
+    exported_at: datetime
+    account: AccountRead
+    battles: list[BattleRead]
+    records: dict[str, list[dict[str, Any]]] = Field(description="All other records, by kind.")

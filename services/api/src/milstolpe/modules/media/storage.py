@@ -1,6 +1,8 @@
 """Media files on disk. The media path `/media/x/y` is the file `<media_directory>/x/y`."""
 
 import re
+from collections.abc import Iterable
+from contextlib import suppress
 from pathlib import Path, PurePosixPath
 from uuid import uuid4
 
@@ -47,3 +49,10 @@ async def write_file(media_directory: Path, path: str, content: bytes) -> None:
     async with aiofiles.open(temporary_file, "wb") as stream:
         await stream.write(content)
     await aiofiles.os.replace(temporary_file, file)
+
+
+async def delete_files(media_directory: Path, paths: Iterable[str]) -> None:
+    """Call this after the deletion of the files' rows has been committed."""
+    for path in paths:
+        with suppress(FileNotFoundError):
+            await aiofiles.os.remove(locate_file(media_directory, path))
