@@ -2,6 +2,7 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tansta
 
 import { cursorPagination, selectItems } from './pagination';
 import { useAuthSession } from '../context/AuthContext';
+import { applySlotChange } from '../models/lessons';
 import type {
   ListOpenDaysData,
   ListSlotsData,
@@ -21,14 +22,31 @@ import {
 /** The API's largest page, which holds every lesson of one student. */
 const MAX_LESSON_COUNT = 500;
 
+function getOwnLessonsOptions() {
+  return listSlotsOptions({ query: { newestFirst: true, limit: MAX_LESSON_COUNT } });
+}
+
 function selectOldestFirst(page: SlotPage): SlotRead[] {
-  return [...page.items].reverse();
+  return [...page.items].sort(
+    (first, second) => Date.parse(first.start) - Date.parse(second.start),
+  );
+}
+
+/** An `onSuccess` that updates a student's cached lessons, also if the refetch after it fails. */
+function useOwnLessonsUpdate(): (slot: SlotRead) => void {
+  const queryClient = useQueryClient();
+
+  return (slot) =>
+    queryClient.setQueryData(
+      getOwnLessonsOptions().queryKey,
+      (page) => page && { ...page, items: applySlotChange(page.items, slot) },
+    );
 }
 
 /** The signed-in student's lessons in all categories, by start. */
 export function useOwnLessons() {
   return useQuery({
-    ...listSlotsOptions({ query: { newestFirst: true, limit: MAX_LESSON_COUNT } }),
+    ...getOwnLessonsOptions(),
     select: selectOldestFirst,
     meta: { isPersisted: true },
   });
@@ -57,12 +75,17 @@ export function useOpenDays(query: ListOpenDaysData['query']) {
 }
 
 export function useBookSlot() {
-  return useMutation({ ...bookSlotMutation(), meta: { invalidates: ['account', 'lessons'] } });
+  return useMutation({
+    ...bookSlotMutation(),
+    onSuccess: useOwnLessonsUpdate(),
+    meta: { invalidates: ['account', 'lessons'] },
+  });
 }
 
 export function useCancelLesson({ isErrorHandled = false } = {}) {
   return useMutation({
     ...cancelLessonMutation(),
+    onSuccess: useOwnLessonsUpdate(),
     meta: { isErrorHandled, invalidates: ['lessons', 'student_overview'] },
   });
 }

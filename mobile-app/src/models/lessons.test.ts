@@ -1,4 +1,5 @@
 import {
+  applySlotChange,
   countAttendedLessons,
   findUpcomingBooking,
   formatTimeRange,
@@ -59,5 +60,17 @@ describe('isDetailCurrent', () => {
 
   test('is false once the next lesson has left the list', () => {
     expect(isDetailCurrent(detail, [lesson])).toBe(false);
+  });
+});
+
+describe('applySlotChange', () => {
+  test('lists a slot that is booked again only once', () => {
+    expect(applySlotChange([lesson], createLesson())).toEqual([lesson]);
+  });
+
+  test('removes a slot that has reopened', () => {
+    const reopenedSlot = createLesson({ status: 'open' });
+
+    expect(applySlotChange([lesson, laterLesson], reopenedSlot)).toEqual([laterLesson]);
   });
 });

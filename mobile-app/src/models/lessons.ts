@@ -42,6 +42,12 @@ export function countAttendedLessons(lessons: SlotRead[]): number {
   return lessons.filter((lesson) => lesson.status === 'completed' && !lesson.isNoShow).length;
 }
 
+/** A student's lessons after they have booked `slot`, or reopened it by cancelling. */
+export function applySlotChange(lessons: SlotRead[], slot: SlotRead): SlotRead[] {
+  const otherLessons = lessons.filter((lesson) => lesson.id !== slot.id);
+  return slot.status === 'open' ? otherLessons : [...otherLessons, slot];
+}
+
 function hasSameFields(cachedSlot: SlotRead, lesson: SlotRead): boolean {
   const fieldNames = Object.keys(lesson) as (keyof SlotRead)[];
   return fieldNames.every((name) => String(cachedSlot[name]) === String(lesson[name]));

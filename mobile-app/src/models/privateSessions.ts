@@ -26,3 +26,14 @@ export function createPrivateSessionDraft(
 export function roundToHours(minuteCount: number): number {
   return Number((minuteCount / 60).toFixed(1));
 }
+
+/** Orders a list that has the latest date first: upcoming ones from the nearest, then the others. */
+export function orderUpcomingFirst(
+  latestFirst: PrivateSessionRead[],
+  today: string,
+): PrivateSessionRead[] {
+  return [
+    ...latestFirst.filter(({ date }) => date >= today).reverse(),
+    ...latestFirst.filter(({ date }) => date < today),
+  ];
+}

@@ -11,6 +11,9 @@ const TYRE = '#0A0C0F';
 const TRIM = '#23282F';
 const METAL = '#9BA3AF';
 const TAIL_LIGHT = '#FF3B30';
+const INDICATOR = '#FF8A3D';
+const JACKET = '#4F86C6';
+const TROUSERS = '#7C8594';
 
 function Shadow({ radius }: { radius: number }) {
   return <Ellipse rx={radius} ry={radius / 9} fill="#000000" opacity={0.4} />;
@@ -30,6 +33,15 @@ function NumberPlate({ y, width }: { y: number; width: number }) {
     <>
       <Rect x={-width / 2} y={y} width={width} height={6.5} rx={1} fill="#FFFFFF" />
       <Rect x={-width / 2} y={y} width={3} height={6.5} fill="#1558A8" />
+    </>
+  );
+}
+
+function Indicators({ offsetX, y }: { offsetX: number; y: number }) {
+  return (
+    <>
+      <Circle cx={-offsetX} cy={y} r={2.4} fill={INDICATOR} />
+      <Circle cx={offsetX} cy={y} r={2.4} fill={INDICATOR} />
     </>
   );
 }
@@ -61,38 +73,61 @@ function Car() {
 
 function Truck() {
   return (
-    <>
+    <G transform="translate(-4 2)">
       <Shadow radius={54} />
       <Path
-        d="M-37-20v17M-26-20v17M26-20v17M37-20v17"
+        d="M-36-20v17M-25-20v17M25-20v17M36-20v17"
         stroke={TYRE}
         strokeWidth={10}
         strokeLinecap="round"
       />
-      <Path d="M-49-76v10M49-76v10" stroke={TRIM} strokeWidth={5} strokeLinecap="round" />
-      <Rect x={-44} y={-112} width={88} height={86} rx={4} fill={PAINT} />
-      <Path d="M-39-107h78v76h-78zM0-107v76" stroke={SHADED_PAINT} strokeWidth={2} fill="none" />
-      <Path d="M-8-104v48M8-104v48M-8-62h-7M8-62h7" stroke={TRIM} strokeWidth={1.5} />
-      <Rect x={-44} y={-26} width={88} height={12} rx={2} fill={TRIM} />
-      <Path d="M-38-20h11M27-20h11" stroke={TAIL_LIGHT} strokeWidth={6} strokeLinecap="round" />
+      <Path d="M-48-72h96" stroke={METAL} strokeWidth={1.5} />
+      <Path d="M-48-77v10M48-77v10" stroke={METAL} strokeWidth={4} strokeLinecap="round" />
+      <Rect x={-43} y={-116} width={86} height={91} rx={4} fill={SHADED_PAINT} />
+      <Path d="M-39-109h38v80h-38zM1-109h38v80H1z" fill={PAINT} />
+      <Path d="M-39-90h38v9h-38zM1-90h38v9H1z" fill="#FFFFFF" opacity={0.85} />
+      <Path
+        d="M-8-107v52M8-107v52M-8-62h-8M8-62h8M-42-101h7M-42-68h7M35-101h7M35-68h7"
+        stroke={TRIM}
+        strokeWidth={1.8}
+        strokeLinecap="round"
+      />
+      <Path d="M-38-112.5h5M33-112.5h5" stroke={TAIL_LIGHT} strokeWidth={3} strokeLinecap="round" />
+      <Path
+        d="M-36-52h7v4l-7 6zM-36-37l7-6v5l-7 6zM36-52h-7v4l7 6zM36-37l-7-6v5l7 6z"
+        fill={TAIL_LIGHT}
+      />
+      <Rect x={-43} y={-26} width={86} height={12} rx={2} fill={TYRE} />
+      <Path d="M-31-20h8M23-20h8" stroke={TAIL_LIGHT} strokeWidth={5.5} strokeLinecap="round" />
+      <Indicators offsetX={38} y={-20} />
       <Path d="M-38-10h76" stroke={METAL} strokeWidth={3} strokeLinecap="round" />
-      <LearnerPlate y={-47} width={34} />
+      <LearnerPlate y={-46} width={34} />
       <NumberPlate y={-23} width={26} />
-    </>
+    </G>
   );
 }
 
+/** Each limb is drawn for the right side and mirrored for the left. */
 function Rider() {
   return (
-    <G strokeLinecap="round" strokeLinejoin="round">
-      <Path d="M-22-66l-5-14M22-66l5-14" stroke={METAL} strokeWidth={1.5} />
-      <Path d="M-30-82h5M25-82h5" stroke={METAL} strokeWidth={5} />
-      <Path d="M-9-50l-11 9 2 22M9-50l11 9-2 22" stroke="#3A4250" strokeWidth={9} fill="none" />
-      <Path d="M-13-79l-11 13M13-79l11 13" stroke="#5A6372" strokeWidth={8} />
-      <Path d="M-13-50l-3-28q0-7 8-8h16q8 1 8 8l-3 28z" fill={PAINT} />
-      <LearnerPlate y={-75} width={22} />
-      <Circle cy={-94} r={10.5} fill="#F3F4F6" />
-      <Path d="M0-103v17" stroke="#2DD4BF" strokeWidth={3.5} />
+    <G strokeLinecap="round" strokeLinejoin="round" fill="none">
+      {[1, -1].map((direction) => (
+        <G key={direction} transform={`scale(${direction} 1)`}>
+          <Path d="M25-65l4-15" stroke={METAL} strokeWidth={1.5} />
+          <Ellipse cx={31} cy={-82} rx={5} ry={3.2} fill="#C4E3F6" stroke={METAL} />
+          <Path d="M0-62h29" stroke={METAL} strokeWidth={3} />
+          <Path d="M8-51l12 7-1 18" stroke={TROUSERS} strokeWidth={10} />
+          <Path d="M19-24v4h3" stroke="#5A3A22" strokeWidth={8} />
+          <Path d="M13-79l10 9 1 6" stroke={JACKET} strokeWidth={8.5} />
+        </G>
+      ))}
+      <Path d="M-8-52h16" stroke={TROUSERS} strokeWidth={12} />
+      <Path d="M-13-56l-2-23q0-6 7-7h16q7 1 7 7l-2 23q-13 4-26 0z" fill={PAINT} />
+      <Path d="M-13.4-62h26.8" stroke="#FFFFFF" strokeWidth={3} strokeLinecap="butt" />
+      <LearnerPlate y={-77} width={21} />
+      <Path d="M-5-86h10" stroke={JACKET} strokeWidth={4} />
+      <Path d="M-9-89a11.5 11.5 0 1 1 18 0q-9 4-18 0z" fill="#F3F4F6" />
+      <Path d="M0-107.5v20.5" stroke="#2DD4BF" strokeWidth={4} strokeLinecap="butt" />
     </G>
   );
 }
@@ -100,13 +135,17 @@ function Rider() {
 function Motorcycle() {
   return (
     <>
-      <Shadow radius={30} />
+      <Shadow radius={32} />
       <Rider />
-      <Rect x={-7} y={-34} width={14} height={36} rx={7} fill={TYRE} />
-      <Circle cx={13} cy={-21} r={4} fill={TYRE} stroke={METAL} strokeWidth={2.5} />
-      <Path d="M-13-52h26l-6 18h-14z" fill={SHADED_PAINT} />
-      <Path d="M-5-43h10" stroke={TAIL_LIGHT} strokeWidth={5} strokeLinecap="round" />
-      <NumberPlate y={-33} width={15} />
+      <Rect x={-14} y={-38} width={28} height={20} rx={5} fill="#3A4250" />
+      <Rect x={-8} y={-32} width={16} height={34} rx={8} fill={TYRE} />
+      <Path d="M-4-16l4 3 4-3M-4-9l4 3 4-3" stroke="#3A4250" strokeWidth={1.2} fill="none" />
+      <Circle cx={-13} cy={-17} r={3.5} fill={TYRE} stroke={METAL} strokeWidth={2.5} />
+      <Circle cx={13} cy={-17} r={3.5} fill={TYRE} stroke={METAL} strokeWidth={2.5} />
+      <Path d="M-13-46q13-6 26 0l-6 13h-14z" fill={SHADED_PAINT} />
+      <Path d="M-5-41h10" stroke={TAIL_LIGHT} strokeWidth={5} strokeLinecap="round" />
+      <Indicators offsetX={12} y={-33} />
+      <NumberPlate y={-32} width={15} />
     </>
   );
 }
@@ -114,15 +153,18 @@ function Motorcycle() {
 function Moped() {
   return (
     <>
-      <Shadow radius={26} />
-      <G transform="scale(0.9)">
+      <Shadow radius={28} />
+      <G transform="translate(0 3) scale(0.96)">
         <Rider />
       </G>
-      <Rect x={-5} y={-20} width={10} height={22} rx={5} fill={TYRE} />
-      <Path d="M-17-16q-2-26 10-28h14q12 2 10 28q-17 6-34 0z" fill={SHADED_PAINT} />
-      <Path d="M-9-44h18" stroke={TRIM} strokeWidth={6} strokeLinecap="round" />
-      <Path d="M-3-34h6" stroke={TAIL_LIGHT} strokeWidth={6} strokeLinecap="round" />
-      <NumberPlate y={-26} width={13} />
+      <Rect x={-5.5} y={-20} width={11} height={22} rx={5.5} fill={TYRE} />
+      <Circle cx={12} cy={-10} r={2.5} fill={TYRE} stroke={METAL} strokeWidth={2} />
+      <Path d="M-16-15q-4-22 9-25h14q13 3 9 25q-16 5-32 0z" fill={SHADED_PAINT} />
+      <Path d="M-8-13l1-27h14l1 27z" fill={PAINT} />
+      <Path d="M-8-41h16" stroke={TYRE} strokeWidth={6} strokeLinecap="round" />
+      <Path d="M-3-31h6" stroke={TAIL_LIGHT} strokeWidth={6} strokeLinecap="round" />
+      <Indicators offsetX={12} y={-25} />
+      <NumberPlate y={-23} width={13} />
     </>
   );
 }

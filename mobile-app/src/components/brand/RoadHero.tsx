@@ -15,7 +15,7 @@ const PALETTES = {
 };
 
 /** The scenery extends beyond these boxes, so that any aspect ratio is filled. */
-const VIEW_BOXES = { full: '20 -40 350 340', card: '20 20 350 280', banner: '30 105 340 195' };
+const VIEW_BOXES = { full: '20 -40 350 340', card: '20 20 350 280', banner: '30 84 340 216' };
 
 const TREE_LINE = Array.from({ length: 130 }, (_, index) => ({
   x: index * 9.2 - 400,

@@ -1,22 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ProgressMetrics } from './ProgressMetrics';
 import { useActiveCategory } from '../../hooks/account';
 import { useChecklist } from '../../hooks/training';
+import { useIsNarrowPhone } from '../../hooks/useIsNarrowPhone';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { spacing } from '../../theme';
 import { RoadHero } from '../brand/RoadHero';
 import { Card, ProgressDial, Row, Text } from '../ui';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 /** The hero, the checklist's percentage and the student's totals. */
 export function ProgressCard({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
   const category = useActiveCategory();
   const isTablet = useIsTablet();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowPhone();
   const checklist = useChecklist().data;
   const { doneStepCount = 0, stepCount = 0, progressPercent = 0 } = checklist ?? {};
 
@@ -30,8 +29,8 @@ export function ProgressCard({ onPress }: { onPress: () => void }) {
           stepCount={stepCount}
         />
       </View>
-      <Row wrap gap="lg" justify="center" style={styles.figures}>
-        <ProgressDial width={isNarrow ? 124 : 156} fraction={progressPercent / 100}>
+      <Row wrap gap={isNarrow ? 'md' : 'lg'} justify="center" style={styles.figures}>
+        <ProgressDial width={isNarrow ? 114 : 156} fraction={progressPercent / 100}>
           <Text variant={isNarrow ? 'title' : 'display'} maxFontSizeMultiplier={1.1}>
             {checklist ? t('training.checklist.percent', { percent: progressPercent }) : '–'}
           </Text>
@@ -50,7 +49,7 @@ export function ProgressCard({ onPress }: { onPress: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { aspectRatio: 2.05 },
+  hero: { aspectRatio: 1.95 },
   tallHero: { aspectRatio: 1.3 },
   figures: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   metrics: { flexGrow: 1 },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOwnLessons } from '../../hooks/lessons';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowPhone } from '../../hooks/useIsNarrowPhone';
 import { useNow } from '../../hooks/useNow';
 import { capitalize } from '../../i18n/formatters';
 import { findUpcomingBooking, formatInstructorAndPlace } from '../../models/lessons';
@@ -46,6 +47,7 @@ function BookedLesson({ lesson, now }: { lesson: SlotRead; now: Date }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
+  const isNarrow = useIsNarrowPhone();
   const date = getStockholmDate(lesson.start);
 
   function formatCountdown(): string {
@@ -76,10 +78,10 @@ function BookedLesson({ lesson, now }: { lesson: SlotRead; now: Date }) {
           </Text>
         </Row>
         <Row gap="md">
-          <Text variant="number">{getStockholmTime(lesson.start)}</Text>
+          <Text variant={isNarrow ? 'title' : 'number'}>{getStockholmTime(lesson.start)}</Text>
           <Column fill>
             <Text variant="bodyStrong" maxFontSizeMultiplier={1.5}>
-              {capitalize(formatDate(date, 'long'))}
+              {capitalize(formatDate(date, isNarrow ? 'short' : 'long'))}
             </Text>
             <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.5}>
               {formatInstructorAndPlace(lesson)}

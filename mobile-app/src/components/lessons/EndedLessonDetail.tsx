@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { BookingButton, BookingPromptCard } from './BookingPrompt';
+import { BookingButton } from './BookingPrompt';
 import { LessonCard } from './LessonCard';
 import { LessonFeedback } from './LessonFeedback';
 import { LessonSummary } from './LessonSummary';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { SlotDetail, SlotRead } from '../../services/api/generated';
-import { Card, Footer, Notice, ScrollContent, Section } from '../ui';
+import { Card, Footer, Notice, ScrollContent, Section, Text, useIsDetailPane } from '../ui';
 
 interface EndedLessonDetailProps {
   lesson: SlotDetail;
@@ -18,7 +18,9 @@ interface EndedLessonDetailProps {
 export function EndedLessonDetail({ lesson, onOpenLesson }: EndedLessonDetailProps) {
   const { t } = useTranslation();
   const refreshLessons = useRefresh(['lessons']);
+  const isDetailPane = useIsDetailPane();
   const { nextLesson } = lesson;
+  const suggestsBooking = !nextLesson || lesson.status === 'cancelled';
 
   return (
     <>
@@ -31,11 +33,13 @@ export function EndedLessonDetail({ lesson, onOpenLesson }: EndedLessonDetailPro
           {nextLesson ? (
             <LessonCard lesson={nextLesson} onPress={() => onOpenLesson(nextLesson)} />
           ) : (
-            <BookingPromptCard />
+            <Card>
+              <Text color="secondary">{t('lessons.detail.noNextLesson')}</Text>
+            </Card>
           )}
         </Section>
       </ScrollContent>
-      {(!nextLesson || lesson.status === 'cancelled') && (
+      {suggestsBooking && !isDetailPane && (
         <Footer>
           <BookingButton />
         </Footer>

@@ -64,5 +64,5 @@ export function LessonListView({
 
 const styles = StyleSheet.create({
   // Puts the view switch where the month view has it.
-  header: { paddingVertical: spacing.md, paddingRight: spacing.md },
+  header: { paddingVertical: spacing.md, paddingRight: spacing.sm },
 });

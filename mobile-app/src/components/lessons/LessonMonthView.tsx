@@ -99,6 +99,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingVertical: spacing.md,
   },
-  header: { paddingRight: spacing.md },
+  header: { columnGap: 0, paddingRight: spacing.sm },
   monthSwitch: { flex: 1, minWidth: 170, gap: 0 },
 });

@@ -20,6 +20,7 @@ import {
   ScrollContent,
   Section,
   Text,
+  useIsDetailPane,
 } from '../ui';
 
 interface UpcomingLessonDetailProps {
@@ -31,6 +32,7 @@ interface UpcomingLessonDetailProps {
 export function UpcomingLessonDetail({ lesson, onCancelled }: UpcomingLessonDetailProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isDetailPane = useIsDetailPane();
   const addToCalendar = useAddToCalendar();
   const refreshLessons = useRefresh(['lessons']);
   const cancellationSheet = useDisclosure();
@@ -69,6 +71,7 @@ export function UpcomingLessonDetail({ lesson, onCancelled }: UpcomingLessonDeta
       </ScrollContent>
       <Footer>
         <Button
+          variant={isDetailPane ? 'secondary' : 'primary'}
           icon="create-outline"
           label={t(lesson.studentRequest ? 'lessons.request.edit' : 'lessons.request.add')}
           onPress={() => navigation.navigate('StudentRequest', { slotId: lesson.id })}

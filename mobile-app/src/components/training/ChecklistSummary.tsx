@@ -28,6 +28,11 @@ export function ChecklistSummary({ checklist }: { checklist: ChecklistPage }) {
         </Text>
       </Row>
       <SegmentedBar height={8} tones={checklist.items.map(getStepTone)} />
+      {nextStep && (
+        <Text variant="bodyStrong" color="info">
+          {t('home.nextStep', { title: nextStep.title })}
+        </Text>
+      )}
     </Card>
   );
 }

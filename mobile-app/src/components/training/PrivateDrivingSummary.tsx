@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FocusStepTags } from './FocusStepTags';
 import { type StudentScope, useLessonPlan } from '../../hooks/training';
 import { useFormatters } from '../../hooks/useFormatters';
-import { Card, Column, Divider, IconTile, Row, Text } from '../ui';
+import { Card, Column, Divider, Text } from '../ui';
 
 interface PrivateDrivingSummaryProps {
   totalDoneMin: number;
@@ -18,15 +18,13 @@ export function PrivateDrivingSummary({ totalDoneMin, student }: PrivateDrivingS
 
   return (
     <Card>
-      <Row>
-        <Column fill accessible>
-          <Text variant="label" color="accent">
-            {t('training.private.total')}
-          </Text>
-          <Text variant="number">{formatMinutes(totalDoneMin)}</Text>
-        </Column>
-        <IconTile icon="speedometer" tone="accent" />
-      </Row>
+      <Column accessible>
+        <Text variant="label" color="accent">
+          {t('training.private.total')}
+        </Text>
+        <Text variant="number">{formatMinutes(totalDoneMin)}</Text>
+      </Column>
+
       {focusStepIds.length > 0 && (
         <>
           <Divider />

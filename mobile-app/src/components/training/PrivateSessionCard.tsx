@@ -21,10 +21,12 @@ export function PrivateSessionCard({ privateSession, onPress }: PrivateSessionCa
   const { t } = useTranslation();
   const shareText = useShareText();
   const focusStepTitles = useDrivingStepTitles(privateSession.focusStepIds);
-  const updatePrivateSession = useUpdatePrivateSession();
+  const { mutate, isPending, variables } = useUpdatePrivateSession();
+  // A virtual list can reuse this component for another item while the request is pending.
+  const isSaving = isPending && variables.path.private_session_id === privateSession.id;
 
   function markDone(): void {
-    updatePrivateSession.mutate(
+    mutate(
       {
         path: { private_session_id: privateSession.id },
         body: { ...getEditableFields(privateSession), done: true },
@@ -43,7 +45,7 @@ export function PrivateSessionCard({ privateSession, onPress }: PrivateSessionCa
             variant="secondary"
             size="small"
             label={t('training.private.markDone')}
-            isPending={updatePrivateSession.isPending}
+            isPending={isSaving}
             onPress={markDone}
           />
           <IconButton

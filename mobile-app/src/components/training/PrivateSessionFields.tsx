@@ -9,15 +9,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { addMonthsToDate } from '../../models/calendar';
 import { zPrivateSessionWrite } from '../../services/api/generated/zod.gen';
-import {
-  ChipGroup,
-  DateTimeField,
-  FieldFrame,
-  FormTextField,
-  ListCard,
-  Stepper,
-  SwitchItem,
-} from '../ui';
+import { FormDateTimeField, FormStepper, FormTextField, ListCard, SwitchItem } from '../ui';
 
 const COMMON_DURATIONS_MIN = [30, 45, 60, 90, 120, 180];
 const DURATION_STEP_MIN = 5;
@@ -31,30 +23,28 @@ interface PrivateSessionFieldsProps {
 
 export function PrivateSessionFields({ control }: PrivateSessionFieldsProps) {
   const { t } = useTranslation();
+  const { formatMinutes } = useFormatters();
   const category = useActiveCategory();
   const today = useToday();
   const lessonPlan = useLessonPlan().data;
 
   return (
     <>
-      <Controller
+      <FormDateTimeField
         control={control}
         name="date"
-        render={({ field, fieldState }) => (
-          <DateTimeField
-            mode="date"
-            label={t('training.private.fields.date')}
-            maxDate={addMonthsToDate(today, MAX_MONTHS_AHEAD)}
-            value={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
+        mode="date"
+        label={t('training.private.fields.date')}
+        maxDate={addMonthsToDate(today, MAX_MONTHS_AHEAD)}
       />
-      <Controller
+      <FormStepper
         control={control}
         name="durationMin"
-        render={({ field }) => <DurationField value={field.value} onChange={field.onChange} />}
+        label={t('training.private.fields.duration')}
+        limits={zPrivateSessionWrite.shape.durationMin}
+        step={DURATION_STEP_MIN}
+        presets={COMMON_DURATIONS_MIN}
+        formatValue={formatMinutes}
       />
       <FormTextField
         control={control}
@@ -97,36 +87,5 @@ export function PrivateSessionFields({ control }: PrivateSessionFieldsProps) {
         )}
       />
     </>
-  );
-}
-
-function DurationField({ value, onChange }: { value: number; onChange: (value: number) => void }) {
-  const { t } = useTranslation();
-  const { formatMinutes } = useFormatters();
-  const { minValue, maxValue } = zPrivateSessionWrite.shape.durationMin;
-  const label = t('training.private.fields.duration');
-
-  return (
-    <FieldFrame label={label}>
-      <Stepper
-        label={label}
-        value={value}
-        valueText={formatMinutes(value)}
-        min={Number(minValue)}
-        max={Number(maxValue)}
-        step={DURATION_STEP_MIN}
-        onChange={onChange}
-      />
-      <ChipGroup
-        isScrollable
-        label={label}
-        options={COMMON_DURATIONS_MIN.map((minutes) => ({
-          value: minutes,
-          label: formatMinutes(minutes),
-        }))}
-        value={value}
-        onChange={onChange}
-      />
-    </FieldFrame>
   );
 }

@@ -34,7 +34,11 @@ export function FormDateTimeField<Values extends FieldValues, Output>({
   control,
   name,
   ...fieldProps
-}: FormControlProps<Values, Output> & { mode: 'date' | 'time'; minDate?: string }) {
+}: FormControlProps<Values, Output> & {
+  mode: 'date' | 'time';
+  minDate?: string;
+  maxDate?: string;
+}) {
   const { field, fieldState } = useController({ control, name });
 
   return (

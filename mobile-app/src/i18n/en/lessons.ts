@@ -68,6 +68,7 @@ export const lessons = {
     noShow: 'The school has noted that you did not attend this lesson.',
     nextTime: 'Focus for next time',
     nextLesson: 'Next lesson',
+    noNextLesson: 'Nothing is booked after this lesson yet.',
     cancelled: 'The school has cancelled this lesson.',
     cancelledBy: '{{name}} cancelled this lesson on {{time}}.',
     releasedTitle: 'No longer booked',

@@ -71,6 +71,7 @@ export const lessons: typeof en.lessons = {
     noShow: 'Trafikskolan har noterat att du inte kom till lektionen.',
     nextTime: 'Fokus nästa gång',
     nextLesson: 'Nästa lektion',
+    noNextLesson: 'Inget är bokat efter den här lektionen än.',
     cancelled: 'Trafikskolan har ställt in lektionen.',
     cancelledBy: '{{name}} ställde in lektionen {{time}}.',
     releasedTitle: 'Inte längre bokad',

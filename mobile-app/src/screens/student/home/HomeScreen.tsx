@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TrialBanner } from '../../../components/account/TrialBanner';
 import { ConversationsButton } from '../../../components/chat/ConversationsButton';
+import { CurrentPlanSection } from '../../../components/home/CurrentPlanSection';
 import { NextStepItem } from '../../../components/home/NextStepItem';
 import { ProgressCard } from '../../../components/home/ProgressCard';
 import { UpcomingLessonCard } from '../../../components/home/UpcomingLessonCard';
@@ -42,6 +43,7 @@ export function HomeScreen() {
         <ReviewItem />
         <NextStepItem onPress={openChecklist} />
       </ListCard>
+      <CurrentPlanSection />
     </>
   );
 

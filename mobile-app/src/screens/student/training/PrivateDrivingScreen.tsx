@@ -16,12 +16,15 @@ import {
 import { useActiveCategory } from '../../../hooks/account';
 import { usePrivateSessions } from '../../../hooks/training';
 import { useRefresh } from '../../../hooks/useRefresh';
+import { useToday } from '../../../hooks/useToday';
 import { allowsPrivateDriving } from '../../../models/categories';
+import { orderUpcomingFirst } from '../../../models/privateSessions';
 import type { DrivingScreenProps } from '../../../navigation/routes';
 
 export function PrivateDrivingScreen({ navigation }: DrivingScreenProps<'PrivateDriving'>) {
   const { t } = useTranslation();
   const category = useActiveCategory();
+  const today = useToday();
   const privateSessionsQuery = usePrivateSessions();
   const refresh = useRefresh(['lessons', 'training']);
 
@@ -57,7 +60,7 @@ export function PrivateDrivingScreen({ navigation }: DrivingScreenProps<'Private
         <>
           <VirtualList
             layout="cards"
-            items={items}
+            items={orderUpcomingFirst(items, today)}
             getKey={(privateSession) => privateSession.id}
             renderItem={(privateSession) => (
               <PrivateSessionCard

@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+
+const REGULAR_PHONE_MIN_WIDTH = 375;
+
+export function useIsNarrowPhone(): boolean {
+  return useWindowDimensions().width < REGULAR_PHONE_MIN_WIDTH;
+}
