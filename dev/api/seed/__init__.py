@@ -25,7 +25,7 @@ async def seed_database(database: Database, media_directory: Path) -> None:
         accounts = await seed_accounts(db_session)
         await seed_access_codes(db_session, accounts)
         await seed_study_history(db_session, accounts)
-        await seed_forum(db_session, accounts)
+        await seed_forum(db_session, accounts, media_directory)
         await seed_battles(db_session, accounts)
         await seed_lessons(db_session, accounts)
         await seed_training(db_session, accounts)

@@ -1,6 +1,7 @@
-"""Threads in every category, and one that reports have hidden."""
+"""Threads in every category, one with a photo, and one that reports have hidden."""
 
 from datetime import datetime, timedelta
+from pathlib import Path
 from uuid import UUID
 
 from sqlalchemy import select
@@ -11,9 +12,12 @@ from dev.api.seed.accounts import SeededAccounts
 from dev.api.seed.forum_texts import (
     HIDDEN_THREAD_POST,
     HIDDEN_THREAD_TITLE,
+    PHOTO_THREAD_POSTS,
+    PHOTO_THREAD_TITLE,
     THREADS_BY_CATEGORY,
     SamplePost,
 )
+from dev.api.seed.photos import seed_photo
 from milstolpe.core.clock import get_now
 from milstolpe.core.enums import Category
 from milstolpe.modules.forum.models import ForumReply, ForumThread
@@ -56,13 +60,25 @@ async def seed_thread(
     return thread
 
 
-async def seed_forum(db_session: AsyncSession, accounts: SeededAccounts) -> None:
+async def seed_forum(
+    db_session: AsyncSession, accounts: SeededAccounts, media_directory: Path
+) -> None:
     for category, posts_by_title in THREADS_BY_CATEGORY.items():
         for index, (title, posts) in enumerate(posts_by_title.items()):
             created_at = get_now() - timedelta(hours=2 + 4 * index**2)
             await seed_thread(
                 db_session, category=category, title=title, posts=posts, created_at=created_at
             )
+
+    photo_thread = await seed_thread(
+        db_session,
+        category=Category.CAR,
+        title=PHOTO_THREAD_TITLE,
+        posts=PHOTO_THREAD_POSTS,
+        created_at=get_now() - timedelta(hours=3, minutes=12),
+    )
+    photo_owner = await db_session.get_one(User, photo_thread.author_id)
+    photo_thread.photo_path = await seed_photo(db_session, photo_owner, media_directory)
 
     hidden_thread = await seed_thread(
         db_session,

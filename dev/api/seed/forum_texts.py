@@ -104,6 +104,12 @@ THREADS_BY_CATEGORY = {
     Category.MOPED: MOPED_THREADS,
 }
 
+PHOTO_THREAD_TITLE = "Vem kör först här?"
+PHOTO_THREAD_POSTS = [
+    ("noah.ek", "Jag är den gula bilen och ska rakt fram. Det finns inga skyltar i korsningen."),
+    ("lena.oberg", "Den blå bilen kommer från höger, så du har väjningsplikt enligt högerregeln."),
+]
+
 HIDDEN_THREAD_TITLE = "Säljer svaren till teoriprovet"
 HIDDEN_THREAD_POST = (
     "melvin.bostrom",

@@ -6,6 +6,7 @@ import type { MessagesTabParams } from './routes';
 import { topTabsProps } from './TopTabBar';
 import { Screen, TabHeader } from '../components/ui';
 import { useAccount } from '../context/AccountContext';
+import { ForumScreen } from '../screens/common/forum/ForumScreen';
 import { StaffChatsScreen } from '../screens/instructor/StaffChatsScreen';
 
 const Tab = createMaterialTopTabNavigator<MessagesTabParams>();
@@ -27,6 +28,7 @@ export function MessagesTabs() {
             component={StaffChatsScreen}
             options={{ title: t('chat.tab') }}
           />
+          <Tab.Screen name="Forum" component={ForumScreen} options={{ title: t('forum.title') }} />
         </Tab.Navigator>
       </SafeAreaInsetsContext>
     </Screen>

@@ -1,5 +1,6 @@
 import { accountScreens } from './accountScreens';
 import { adminScreens } from './adminScreens';
+import { forumScreens } from './communityScreens';
 import { instructorScreens } from './instructorScreens';
 import { Stack } from './routes';
 import { StackContainer } from './StackContainer';
@@ -17,6 +18,7 @@ export function StaffNavigator() {
       {accountScreens}
       {instructorScreens}
       {isAdmin && adminScreens}
+      {forumScreens}
     </StackContainer>
   );
 }

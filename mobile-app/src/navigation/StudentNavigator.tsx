@@ -1,5 +1,6 @@
 import { accountScreens } from './accountScreens';
 import { chatScreens } from './chatScreens';
+import { battleScreens, forumScreens } from './communityScreens';
 import { drivingScreens } from './drivingScreens';
 import { Stack } from './routes';
 import { StackContainer } from './StackContainer';
@@ -27,8 +28,10 @@ export function StudentNavigator() {
           <Stack.Screen name="SchoolPick" component={SchoolPickScreen} />
           <Stack.Screen name="RedeemCode" component={RedeemCodeScreen} />
           {accountScreens}
+          {battleScreens}
           {chatScreens}
           {drivingScreens}
+          {forumScreens}
           {testScreens}
           {theoryScreens}
         </StackContainer>

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { CommunityTabs } from './CommunityTabs';
 import { DrivingTabs } from './DrivingTabs';
 import { useMainTabsProps } from './MainTabBar';
 import type { StudentTabParams } from './routes';
@@ -28,6 +29,7 @@ export function StudentTabs() {
       <Tab.Screen name="Theory" component={TheoryScreen} />
       <Tab.Screen name="Tests" component={TestsScreen} />
       <Tab.Screen name="Driving" component={DrivingTabs} />
+      <Tab.Screen name="Community" component={CommunityTabs} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

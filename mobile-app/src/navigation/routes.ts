@@ -14,17 +14,23 @@ export type DrivingTabParams = {
   Checklist: undefined;
 };
 
+export type CommunityTabParams = {
+  Forum: undefined;
+  Battles: undefined;
+};
+
 export type StudentTabParams = {
   Home: undefined;
   Theory: undefined;
   Tests: undefined;
   Driving: NavigatorScreenParams<DrivingTabParams> | undefined;
-  Community: undefined;
+  Community: NavigatorScreenParams<CommunityTabParams> | undefined;
   Profile: undefined;
 };
 
 export type MessagesTabParams = {
   Chats: undefined;
+  Forum: undefined;
 };
 
 export type StaffTabParams = {

@@ -15,6 +15,11 @@ export function AccountSection() {
     <Section title={t('profile.sections.account')}>
       <ListCard>
         <ListItem
+          title={t('blocking.title')}
+          leading={<IconTile icon="ban" />}
+          onPress={() => navigation.navigate('BlockedUsers')}
+        />
+        <ListItem
           title={t('profile.changePassword.title')}
           leading={<IconTile icon="lock-closed" />}
           onPress={() => navigation.navigate('ChangePassword')}

@@ -4,8 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from './ConfirmationSheet';
 
+interface DiscardChangesGuardProps {
+  hasUnsavedChanges: boolean;
+  /** Replaces the texts about discarding changes. */
+  texts?: { title: string; message: string; confirmLabel: string; dismissLabel: string };
+}
+
 /** Asks before a back button or gesture removes a screen that has unsaved input. */
-export function DiscardChangesGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
+export function DiscardChangesGuard({ hasUnsavedChanges, texts }: DiscardChangesGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -23,6 +29,7 @@ export function DiscardChangesGuard({ hasUnsavedChanges }: { hasUnsavedChanges: 
       message={t('common.discard.message')}
       confirmLabel={t('common.discard.confirm')}
       dismissLabel={t('common.discard.dismiss')}
+      {...texts}
       onClose={() => setBlockedAction(null)}
       onConfirm={() => {
         setBlockedAction(null);

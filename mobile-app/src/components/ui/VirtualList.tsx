@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -28,6 +28,7 @@ export interface ListBodyProps {
 }
 
 interface VirtualListProps<Item> extends ListBodyProps, Pick<FlashListProps<Item>, 'getItemType'> {
+  ref?: Ref<FlashListRef<Item>>;
   items: readonly Item[];
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
@@ -37,6 +38,7 @@ interface VirtualListProps<Item> extends ListBodyProps, Pick<FlashListProps<Item
 
 /** The scrolling body of a screen that lists any number of items. */
 export function VirtualList<Item>({
+  ref,
   items,
   getKey,
   getItemType,
@@ -59,6 +61,7 @@ export function VirtualList<Item>({
   return (
     <Column fill style={contentStyles.column}>
       <FlashList
+        ref={ref}
         data={items}
         keyExtractor={getKey}
         getItemType={getItemType}

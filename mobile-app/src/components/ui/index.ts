@@ -48,5 +48,6 @@ export * from './Tag';
 export * from './Text';
 export * from './TextField';
 export * from './TextInput';
+export * from './TimerBadge';
 export * from './Touchable';
 export * from './VirtualList';

@@ -42,6 +42,10 @@ def get_started_round(battle: Battle, player_id: UUID) -> BattleRound:
 
 
 def check_answers(questions: list[Question], answers: list[int | None]) -> None:
+    if len(answers) < len(questions):
+        raise InvalidFieldError(
+            "answers", FieldReason.TOO_SHORT, f"answers must have {len(questions)} items"
+        )
     for index, (question, answer) in enumerate(zip(questions, answers, strict=True)):
         if answer is not None and answer >= len(question.options_sv):
             raise InvalidFieldError(

@@ -27,9 +27,7 @@ class BattleCreate(ApiModel):
 
 class BattleAnswers(ApiModel):
     answers: list[OptionIndex | None] = Field(
-        min_length=QUESTION_COUNT,
-        max_length=QUESTION_COUNT,
-        description="One per question; null is unanswered.",
+        max_length=QUESTION_COUNT, description="One per question; null is unanswered."
     )
 
 

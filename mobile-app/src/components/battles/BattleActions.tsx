@@ -1,0 +1,91 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useAcceptBattle, useCreateBattle, useDeclineBattle } from '../../hooks/battles';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import type { Battle } from '../../models/battles';
+import { Button, ConfirmationSheet, Row } from '../ui';
+
+interface BattleActionProps {
+  battle: Battle;
+  variant?: 'primary' | 'secondary';
+  size?: 'large' | 'small';
+}
+
+export function PlayButton({ battle, ...buttonProps }: BattleActionProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Button
+      {...buttonProps}
+      icon="flash"
+      label={t(battle.state === 'started' ? 'battles.resume' : 'battles.play')}
+      onPress={() => navigation.navigate('BattleRound', { battleId: battle.id })}
+    />
+  );
+}
+
+export function InvitationButtons({ battle, variant, size }: BattleActionProps) {
+  const { t } = useTranslation();
+  const acceptBattle = useAcceptBattle();
+  const declineBattle = useDeclineBattle();
+  const declineSheet = useDisclosure();
+  const path = { battle_id: battle.id };
+
+  return (
+    <Row>
+      <Button
+        fill
+        variant="secondary"
+        size={size}
+        label={t('battles.invitation.decline')}
+        onPress={declineSheet.open}
+      />
+      <Button
+        fill
+        variant={variant}
+        size={size}
+        label={t('battles.invitation.accept')}
+        isPending={acceptBattle.isPending}
+        onPress={() => acceptBattle.mutate({ path })}
+      />
+      <ConfirmationSheet
+        isDestructive
+        isOpen={declineSheet.isOpen}
+        title={t('battles.invitation.declineTitle')}
+        message={t('battles.invitation.declineMessage')}
+        confirmLabel={t('battles.invitation.decline')}
+        isPending={declineBattle.isPending}
+        onConfirm={() => declineBattle.mutate({ path }, { onSuccess: declineSheet.close })}
+        onClose={declineSheet.close}
+      />
+    </Row>
+  );
+}
+
+/** Invites `username` again, and replaces the current screen with the new battle. */
+export function RematchButton({ username }: { username: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const createBattle = useCreateBattle();
+
+  function requestRematch(): void {
+    createBattle.mutate(
+      { body: { username } },
+      {
+        onSuccess: ({ id }) =>
+          navigation.dispatch(StackActions.replace('Battle', { battleId: id })),
+      },
+    );
+  }
+
+  return (
+    <Button
+      icon="refresh"
+      label={t('battles.rematch')}
+      isPending={createBattle.isPending}
+      onPress={requestRematch}
+    />
+  );
+}

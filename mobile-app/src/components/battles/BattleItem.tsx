@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useBattleTexts } from '../../hooks/useBattleTexts';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useToday } from '../../hooks/useToday';
+import type { Battle } from '../../models/battles';
+import { getStockholmDate } from '../../models/time';
+import type { BattleOutcome } from '../../services/api/generated';
+import type { Tone } from '../../theme';
+import { Avatar, ListItem, Row, Tag, Text } from '../ui';
+
+export const TONE_BY_OUTCOME: Record<BattleOutcome, Tone> = {
+  won: 'success',
+  lost: 'danger',
+  draw: 'info',
+  declined: 'neutral',
+  no_result: 'neutral',
+};
+
+/** A list row for a battle that the user cannot play just now. */
+export function BattleItem({ battle }: { battle: Battle }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { rivalName, timeLeft, timeMargin } = useBattleTexts(battle);
+  const date = useFormatters().formatRelativeDate(getStockholmDate(battle.createdAt), useToday());
+
+  function listDetails(): string[] {
+    switch (battle.state) {
+      case 'invitation':
+        return [t('battles.invitation.received'), timeLeft];
+      case 'awaitingAcceptance':
+      case 'awaitingResult':
+        return [t('battles.played'), timeLeft];
+      case 'wonByTime':
+        return [date, t('battles.faster', { seconds: timeMargin })];
+      case 'lostByTime':
+        return [date, t('battles.slower', { seconds: timeMargin })];
+      default:
+        return [date];
+    }
+  }
+
+  return (
+    <ListItem
+      title={rivalName}
+      subtitle={listDetails().join(' · ')}
+      leading={<Avatar name={battle.rival.user?.username ?? '?'} />}
+      trailing={battle.state === 'invitation' ? undefined : <BattleStatus battle={battle} />}
+      onPress={() => navigation.navigate('Battle', { battleId: battle.id })}
+    />
+  );
+}
+
+function BattleStatus({ battle: { self, rival, outcome } }: { battle: Battle }) {
+  const { t } = useTranslation();
+
+  if (outcome === null) {
+    return <Tag tone="warning" label={t('battles.waiting')} />;
+  }
+  return (
+    <Row>
+      {self.result && rival.result && (
+        <Text variant="smallNumber">
+          {self.result.score}–{rival.result.score}
+        </Text>
+      )}
+      <Tag tone={TONE_BY_OUTCOME[outcome]} label={t(`battles.outcomes.${outcome}`)} />
+    </Row>
+  );
+}

@@ -1,0 +1,73 @@
+export const forum = {
+  title: 'Forum',
+  search: 'Search the forum',
+  category: 'Licence category',
+  deletedUser: 'Deleted user',
+  instructorReplied: 'Instructor replied',
+  photo: 'Photo',
+  noReplies: 'No replies yet',
+  replyCount_one: '{{count}} reply',
+  replyCount_other: '{{count}} replies',
+  empty: {
+    title: 'No threads yet',
+    message: 'Ask the first question. Students and instructors can answer.',
+  },
+  noMatches: {
+    title: 'No matches',
+    message: 'Try other words, or ask your question in a new thread.',
+  },
+  noSelection: {
+    title: 'Ask and answer',
+    message: 'Choose a thread to read it here.',
+  },
+  hidden: {
+    tag: 'Hidden',
+    message: 'Several users have reported this post. Only you see it until it has been reviewed.',
+  },
+  thread: {
+    title: 'Thread',
+    firstReply: 'Replies show up here. Everyone in the thread is notified of them.',
+    unavailableTitle: 'Not available',
+    unavailableMessage: 'This thread has been deleted or hidden.',
+  },
+  reply: {
+    label: 'Write a reply',
+    send: 'Send reply',
+  },
+  newThread: {
+    title: 'New thread',
+    subject: 'Title',
+    subjectPlaceholder: 'What is it about?',
+    body: 'Your post',
+    length: '{{characterCount}} of {{maxLength}} characters',
+    privacy: 'You post as {{username}}. Leave out real names, phone numbers and number plates.',
+    submit: 'Post',
+  },
+  actions: {
+    open: 'Report or block {{name}}',
+    title: 'Report or block',
+  },
+  report: {
+    action: 'Report post',
+    hint: 'Sends it to a moderator',
+    message: 'What is wrong with it? The author is not told who reported.',
+    reason: 'Reason',
+    submit: 'Send report',
+    sent: 'Thank you. A moderator will look at the post.',
+    reasons: {
+      spam: 'Spam or advertising',
+      abuse: 'Insults, threats or bullying',
+      privacy: 'Someone’s personal details',
+      misleading: 'Dangerous advice or cheating',
+      other: 'Something else',
+    },
+  },
+  delete: {
+    action: 'Delete your post',
+    threadTitle: 'Delete the thread?',
+    threadMessage: 'Its replies are deleted too. This cannot be undone.',
+    replyTitle: 'Delete your reply?',
+    replyMessage: 'This cannot be undone.',
+    done: 'The post is deleted',
+  },
+};

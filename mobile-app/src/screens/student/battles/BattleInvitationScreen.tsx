@@ -1,0 +1,110 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { BattleRules } from '../../../components/battles/BattleRules';
+import {
+  Avatar,
+  Button,
+  ChipGroup,
+  FieldFrame,
+  Footer,
+  FormContent,
+  FormTextField,
+  IconButton,
+  ListCard,
+  ListItem,
+  Screen,
+  StackHeader,
+} from '../../../components/ui';
+import { useAccount } from '../../../context/AccountContext';
+import { useClosedBattles, useCreateBattle } from '../../../hooks/battles';
+import { useApiForm } from '../../../hooks/useApiForm';
+import { useShareText } from '../../../hooks/useShareText';
+import { listRivalUsernames } from '../../../models/battles';
+import type { ScreenProps } from '../../../navigation/routes';
+import { zBattleCreate } from '../../../services/api/generated/zod.gen';
+
+const MAX_SUGGESTION_COUNT = 6;
+
+export function BattleInvitationScreen({ navigation }: ScreenProps<'BattleInvitation'>) {
+  const { t } = useTranslation();
+  const createBattle = useCreateBattle({ isErrorHandled: true });
+  const suggestions = listRivalUsernames(useClosedBattles().data ?? [])
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map((value) => ({ value, label: value }));
+  const { control, setValue, submit, isSubmitting } = useApiForm({
+    schema: zBattleCreate,
+    defaultValues: { username: '' },
+    fieldByReason: {
+      opponent_not_found: 'username',
+      opponent_blocked: 'username',
+      opponent_battle_limit: 'username',
+      cannot_challenge_self: 'username',
+    },
+    onSubmit: async (body) => {
+      const battle = await createBattle.mutateAsync({ body });
+      navigation.replace('Battle', { battleId: battle.id });
+    },
+  });
+  const username = useWatch({ control, name: 'username' });
+
+  return (
+    <Screen header={<StackHeader title={t('battles.invitation.title')} />}>
+      <FormContent>
+        <FormTextField
+          control={control}
+          name="username"
+          kind="username"
+          label={t('battles.invitation.username')}
+          hint={t('battles.invitation.usernameHint')}
+          enterKeyHint="send"
+          onSubmitEditing={submit}
+        />
+        {suggestions.length > 0 && (
+          <FieldFrame label={t('battles.invitation.recent')}>
+            <ChipGroup
+              isScrollable
+              label={t('battles.invitation.recent')}
+              options={suggestions}
+              value={username}
+              onChange={(value) => setValue('username', value, { shouldValidate: true })}
+            />
+          </FieldFrame>
+        )}
+        <BattleRules />
+        <OwnUsernameCard />
+      </FormContent>
+      <Footer>
+        <Button
+          icon="flash"
+          label={t('battles.invitation.submit')}
+          isPending={isSubmitting}
+          onPress={submit}
+        />
+      </Footer>
+    </Screen>
+  );
+}
+
+function OwnUsernameCard() {
+  const { t } = useTranslation();
+  const { username } = useAccount();
+  const shareText = useShareText();
+
+  return (
+    <ListCard>
+      <ListItem
+        title={username}
+        subtitle={t('battles.invitation.ownUsername')}
+        leading={<Avatar name={username} tone="accent" />}
+        trailing={
+          <IconButton
+            icon="share-outline"
+            label={t('battles.invitation.share')}
+            onPress={() => shareText(t('battles.invitation.shareMessage', { username }))}
+          />
+        }
+      />
+    </ListCard>
+  );
+}
