@@ -41,7 +41,9 @@ async def test_cursor_continues_the_list(post_thread, student_client):
     [
         ("HOGERREGEL", ["Högerregeln"]),
         ("parkering gäller", ["Högerregeln"]),
-        ("%", ["Lutning"]),
+        ("regeln?", ["Högerregeln"]),
+        ("10%", ["Lutning"]),
+        ("en", ["Lutning"]),
         ("parkering backe", []),
     ],
 )

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from milstolpe.core.clock import get_now
 from milstolpe.core.enums import Category
 from milstolpe.core.models import Base, CreatedAt, UuidPrimaryKey
-from milstolpe.core.search import build_search_text
+from milstolpe.modules.forum.search import build_word_text
 from milstolpe.modules.media.models import MediaAsset
 from milstolpe.modules.users.models import User
 
@@ -69,7 +69,7 @@ Index(
 
 @event.listens_for(ForumThread, "before_insert")
 def set_derived_columns(_mapper: object, _connection: object, thread: ForumThread) -> None:
-    thread.search_text = build_search_text(thread.title, thread.body)
+    thread.search_text = build_word_text(thread.title, thread.body)
     thread.last_activity_at = thread.created_at = thread.created_at or get_now()
 
 

@@ -8,7 +8,6 @@ from sqlalchemy.orm import aliased
 
 from milstolpe.core.errors import NotFoundError
 from milstolpe.core.pagination import ColumnSelect, PageQuery, fetch_page
-from milstolpe.core.search import match_search_terms
 from milstolpe.modules.forum.access import is_visible_to
 from milstolpe.modules.forum.models import ForumPost, ForumReply, ForumThread
 from milstolpe.modules.forum.schemas import (
@@ -18,6 +17,7 @@ from milstolpe.modules.forum.schemas import (
     ThreadQuery,
     ThreadRead,
 )
+from milstolpe.modules.forum.search import match_words
 from milstolpe.modules.users.models import Role, User
 
 ThreadReply = aliased(ForumReply)
@@ -65,7 +65,7 @@ async def list_threads(
     db_session: AsyncSession, *, viewer_id: UUID, query: ThreadQuery
 ) -> ThreadPage:
     statement = select_visible_threads(viewer_id).where(
-        ForumThread.category == query.category, match_search_terms(ForumThread.search_text, query.q)
+        ForumThread.category == query.category, match_words(ForumThread.search_text, query.q)
     )
     page = await fetch_page(
         db_session,
