@@ -171,3 +171,16 @@ test('swiping a sign shows the next one in its group', async ({ page, api }) => 
 
   await expect(getHeading(page, /^Stop/)).toBeVisible();
 });
+
+test('a failed picture loads after a retry', async ({ page, theory }) => {
+  await page.route(`${API_URL}/media/**`, (route) => route.fulfill({ status: 503 }));
+  await theory.openAsNewStudent({ hasGrant: false });
+  await getButton(page, 'Signs').click();
+  await getButton(page, 'B1 Give way').click();
+  await expect(getText(page, 'The picture could not be loaded')).toBeVisible();
+  await page.unroute(`${API_URL}/media/**`);
+
+  await getButton(page, 'Try again').click();
+
+  await expect(page.locator('img:not([aria-hidden="true"] *)')).toBeVisible();
+});

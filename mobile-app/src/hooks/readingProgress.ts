@@ -1,4 +1,5 @@
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { useAccount } from '../context/AccountContext';
 import { useCourseQuery } from '../context/CourseContext';
@@ -88,10 +89,11 @@ export function useReadingQuery(): ReadingQuery {
   const progressQuery = useQuery(useStoredProgressOptions());
   const chapters = courseQuery.data?.chapters;
   const progress = progressQuery.data;
+  const data = useMemo(() => chapters && progress && { chapters, progress }, [chapters, progress]);
   useCompletionSync(progress !== undefined);
 
   return {
-    data: chapters && progress && { chapters, progress },
+    data,
     error: chapters ? progressQuery.error : courseQuery.error,
     refetch: () =>
       Promise.all([

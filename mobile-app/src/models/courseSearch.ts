@@ -51,7 +51,9 @@ function createSignDocument(sign: SignRead): SearchDocument {
   return { key: sign.id, target: { type: 'sign', sign }, title, body: sign.meaning };
 }
 
-export function buildSearchIndex(course: ContentBundle): SearchEntry[] {
+export function buildSearchIndex(
+  course: Pick<ContentBundle, 'chapters' | 'films' | 'signs'>,
+): SearchEntry[] {
   return [
     ...sortChapters(course.chapters).flatMap(listChapterDocuments),
     ...listFilms(course).map(createFilmDocument),

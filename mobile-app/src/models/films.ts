@@ -7,7 +7,10 @@ export interface ChapterFilm {
 }
 
 /** The films of the open chapters, in the order of the chapter list. */
-export function listFilms({ chapters, films }: ContentBundle): ChapterFilm[] {
+export function listFilms({
+  chapters,
+  films,
+}: Pick<ContentBundle, 'chapters' | 'films'>): ChapterFilm[] {
   return sortChapters(chapters).flatMap((chapter) =>
     films.filter((film) => film.chapterId === chapter.id).map((film) => ({ chapter, film })),
   );

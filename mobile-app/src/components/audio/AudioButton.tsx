@@ -27,7 +27,7 @@ export function AudioButton({ texts, audioRef, label }: AudioButtonProps) {
       variant={isPlaying ? 'active' : 'outlined'}
       icon={isPlaying ? 'stop' : 'volume-high-outline'}
       label={isPlaying ? t('audio.stop') : (label ?? t('audio.play'))}
-      onPress={isPlaying ? stop : () => play([{ text, audioRef }])}
+      onPress={isPlaying ? stop : () => void play([{ text, audioRef }])}
     />
   );
 }

@@ -60,7 +60,10 @@ export function TapAreaMarker({ area, round, pictureWidth, isOutlined }: TapArea
         shakeCount={isWrong ? round.mistakeCount : 0}
         style={[
           { flex: 1, borderRadius: radius },
-          isOutlined && { borderWidth: 2, borderColor: colors.background.sign },
+          (isOutlined || isWrong || isAnswered) && [
+            styles.outline,
+            { outlineColor: colors.background.sign },
+          ],
           isWrong && { borderWidth: 3, borderColor: colors.danger.fill },
           isAnswered && { borderWidth: 3, borderColor: colors.success.fill },
         ]}
@@ -84,6 +87,7 @@ export function TapAreaMarker({ area, round, pictureWidth, isOutlined }: TapArea
 }
 
 const styles = StyleSheet.create({
+  outline: { outlineStyle: 'solid', outlineWidth: 2 },
   badge: { position: 'absolute', top: -6, right: -6 },
   wrongBadge: { width: 22, height: 22, borderRadius: 11 },
 });

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { SignTile } from './SignTile';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { useProgressiveItems } from '../../hooks/useProgressiveItems';
 import { buildSignGrid, type SignFilter, type SignGridRow } from '../../models/signs';
 import type { SignGroup, SignRead } from '../../services/api/generated';
 import { Column, EmptyState, Row, Section, VirtualList } from '../ui';
@@ -10,6 +12,8 @@ import { Column, EmptyState, Row, Section, VirtualList } from '../ui';
 /** A tile and its share of the gutters, at normal text size. */
 const MIN_COLUMN_WIDTH = 120;
 const MIN_COLUMN_COUNT = 2;
+/** One heading and its signs. */
+const INITIAL_ROW_COUNT = 2;
 
 interface SignGridProps {
   signs: readonly SignRead[];
@@ -28,15 +32,17 @@ export function SignGrid({
 }: SignGridProps) {
   const { t } = useTranslation();
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const [measuredWidth, setMeasuredWidth] = useState(0);
+  // The width of a tablet's list pane is unknown until its first layout.
+  const [width, setWidth] = useState(useIsTablet() ? 0 : windowWidth);
   const columnCount = Math.max(
     MIN_COLUMN_COUNT,
-    Math.floor((measuredWidth || windowWidth) / (MIN_COLUMN_WIDTH * Math.max(1, fontScale))),
+    Math.floor(width / (MIN_COLUMN_WIDTH * Math.max(1, fontScale))),
   );
   const rows = useMemo(
     () => buildSignGrid(signs, filter, columnCount),
     [signs, filter, columnCount],
   );
+  const renderedRows = useProgressiveItems(rows, INITIAL_ROW_COUNT);
 
   function renderRow(row: SignGridRow) {
     if (row.type === 'signs') {
@@ -71,12 +77,12 @@ export function SignGrid({
   }
 
   return (
-    <Column fill onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}>
+    <Column fill onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       <VirtualList
         // A new filter starts at the top.
         key={`${filter.group}/${filter.searchText}`}
         layout="cards"
-        items={rows}
+        items={renderedRows}
         getKey={(row) => row.key}
         getItemType={(row) => row.type}
         renderItem={renderRow}

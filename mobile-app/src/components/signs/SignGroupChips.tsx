@@ -1,10 +1,10 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useProgressiveItems } from '../../hooks/useProgressiveItems';
 import type { SignGroup, SignRead } from '../../services/api/generated';
 import { ChipGroup } from '../ui';
 
-/** Enough to fill a phone's width in the first frame. The others follow in a background render. */
+/** Enough to fill a phone's width. */
 const INITIAL_GROUP_COUNT = 4;
 
 interface SignGroupChipsProps {
@@ -16,10 +16,10 @@ interface SignGroupChipsProps {
 export function SignGroupChips({ signs, group, onChange }: SignGroupChipsProps) {
   const { t } = useTranslation();
   const groups = [...new Set(signs.map((sign) => sign.group))];
-  const renderedCount = useDeferredValue(groups.length, INITIAL_GROUP_COUNT);
-  const groupOptions = groups
-    .slice(0, renderedCount)
-    .map((value) => ({ value, label: t(`signs.groups.${value}.chip`) }));
+  const groupOptions = useProgressiveItems(groups, INITIAL_GROUP_COUNT).map((value) => ({
+    value,
+    label: t(`signs.groups.${value}.chip`),
+  }));
 
   return (
     <ChipGroup

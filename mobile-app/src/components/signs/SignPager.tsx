@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useDeviceServices } from '../../context/DeviceServicesContext';
+import { hyphenateSignName } from '../../models/signs';
 import type { SignRead } from '../../services/api/generated';
 import { AudioButton } from '../audio/AudioButton';
 import { ContentPicture } from '../media/ContentPicture';
@@ -16,7 +17,7 @@ function SignDetails({ sign }: { sign: SignRead }) {
       <ContentPicture path={sign.imageRef} label="" />
       <Heading
         overline={`${sign.code} · ${t(`signs.groups.${sign.group}.title`)}`}
-        title={sign.name}
+        title={hyphenateSignName(sign.name)}
       />
       <ReaderText>{sign.meaning}</ReaderText>
     </ScrollContent>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChapterItem } from './ChapterItem';
@@ -25,7 +26,7 @@ interface ChapterListProps {
   onOpenChapter: (chapterId: string) => void;
 }
 
-function ChapterGroups({
+const ChapterGroups = memo(function ChapterGroups({
   reading: { chapters, progress },
   selectedChapterId,
   onOpenChapter,
@@ -59,12 +60,14 @@ function ChapterGroups({
       </ListCard>
     </Section>
   ));
-}
+});
 
 export function ChapterListPane(listProps: ChapterListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const readingQuery = useReadingQuery();
+  // Opening a chapter changes the progress. The reader's first frame must not wait for this list.
+  const deferredReading = useDeferredValue(readingQuery.data);
   const { readCount: read, totalCount: total } = useChapterCounts();
 
   return (
@@ -89,7 +92,7 @@ export function ChapterListPane(listProps: ChapterListProps) {
       }
     >
       <QueryBoundary
-        query={readingQuery}
+        query={{ ...readingQuery, data: deferredReading }}
         skeleton={
           <Skeleton>
             <SkeletonBlock height={72} />

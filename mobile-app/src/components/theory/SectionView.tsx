@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { BlockView } from './BlockView';
 import { NarrationHighlight, ScrollToViewContext } from './NarrationHighlight';
 import { SourceNote } from './SourceNote';
+import { useProgressiveItems } from '../../hooks/useProgressiveItems';
 import type { ChapterPassage } from '../../models/chapterPassages';
 import type { ChapterSection } from '../../models/chapters';
 import { spacing } from '../../theme';
@@ -31,8 +32,7 @@ export function SectionView({
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  // The first frame has only the first block; the others follow in a background render.
-  const renderedBlocks = useDeferredValue(blocks, blocks.slice(0, 1));
+  const renderedBlocks = useProgressiveItems(blocks, 1);
   const sources = renderedBlocks.map((block) => (block.type === 'text' && block.source) || '');
 
   const scrollToView = useCallback(

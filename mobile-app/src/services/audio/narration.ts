@@ -37,7 +37,7 @@ export async function narrateText(
 
 export function showNarrationError(error: unknown): void {
   if (error instanceof MissingVoiceError) {
-    showBanner('info', i18n.t(`audio.missingVoice.${error.locale}`));
+    showBanner('danger', i18n.t(`audio.missingVoice.${error.locale}`));
   } else {
     showBanner('danger', i18n.t('audio.failed'));
   }
