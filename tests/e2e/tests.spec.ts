@@ -170,6 +170,24 @@ test('a review begins with the due question and explains the answer at once', as
   await expect(getText(page, questions[0].explanation)).toBeVisible();
 });
 
+test('three Final tests at the official level lead a ready student to the checklist', async ({
+  page,
+  api,
+  t,
+}) => {
+  const student = await api.createStudent({ hasGrant: true });
+  const questions = (await getBundle(api, student)).questions.slice(0, 70);
+  for (const wrongCount of [14, 14, 14]) {
+    await createAttempt(api, student, { type: 'final', questions, wrongCount });
+  }
+  await openAppOnTests(page, student, t);
+
+  await getItem(page, 'At least 56 in the last 3 Final tests.').click();
+  await getButton(page, 'Open the checklist').click();
+
+  await expect(page.getByRole('tab', { name: 'Checklist', selected: true })).toBeVisible();
+});
+
 test('a student reports a question from its explanation', async ({ page, api, t }) => {
   await openAppOnTests(page, await api.createStudent(), t);
   await getItem(page, 'Review').click();

@@ -11,7 +11,13 @@ import {
   openTab,
 } from '../support/app';
 import { interceptNetwork } from '../support/network';
-import { answerQuestions, createAttempt, getBundle, openAppOnTests } from '../support/study';
+import {
+  answerQuestions,
+  createAttempt,
+  findShownQuestion,
+  getBundle,
+  openAppOnTests,
+} from '../support/study';
 import { expect, test } from '../support/test';
 
 test('tests on the trial', async ({ page, api, t, checkScreen }) => {

@@ -47,7 +47,7 @@ export function createAttempt(api: Api, student: Login, options: AttemptOptions)
 /** Resolves when the course has been loaded. */
 export async function openTestsTab(page: Page, t: Translate) {
   await openTab(page, t('common.tabs.Tests'));
-  await expect(getItem(page, t('tests.types.quick'))).toBeVisible();
+  await expect(getItem(page, t('tests.custom.subtitle'))).toBeVisible();
 }
 
 export async function openAppOnTests(page: Page, student: Login, t: Translate) {

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, type ScrollView, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -51,7 +51,7 @@ export function RunningTestView({ test }: { test: RunningTest }) {
       }
     >
       <ProgressBar height={3} fraction={number / test.questions.length} label={position} />
-      <CurrentQuestion key={test.currentIndex} test={test} />
+      <CurrentQuestion test={test} />
       <TestControls
         test={test}
         isSubmitting={submitTest.isPending}
@@ -83,6 +83,10 @@ function CurrentQuestion({ test }: { test: RunningTest }) {
   const answer = getItemAt(test.answers, test.currentIndex);
   const isRevealed = isCurrentAnswerRevealed(test);
 
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [question.id]);
+
   function saveAnswer(optionIndex: number): void {
     saveTest(setCurrentAnswer(test, optionIndex, new Date()));
   }
@@ -101,7 +105,7 @@ function CurrentQuestion({ test }: { test: RunningTest }) {
         onSelect={isRevealed ? undefined : saveAnswer}
       />
       {isRevealed && (
-        <View onLayout={scrollToExplanation}>
+        <View key={question.id} onLayout={scrollToExplanation}>
           <AnswerExplanation question={question} answer={answer} />
         </View>
       )}

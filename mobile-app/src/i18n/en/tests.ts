@@ -125,6 +125,7 @@ export const tests = {
     title: 'History',
     pending: 'Not sent yet',
     rejected: 'Only on this phone',
+    recent: 'Latest results',
     notRestored: 'Your earlier results have not been downloaded to this phone yet.',
     emptyTitle: 'No tests yet',
     emptyMessage: 'Every test you hand in is kept here, with its explanations.',

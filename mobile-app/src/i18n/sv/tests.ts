@@ -16,7 +16,7 @@ export const tests: typeof en.tests = {
   questionCount_other: '{{count}} frågor',
   tooFewQuestions: 'Det finns inte tillräckligt många frågor för det här provet än.',
   final: {
-    summary: '{{questionCount}} frågor · {{minutes}} minuter · godkänt vid {{passScore}}',
+    summary: '{{questionCount}} frågor · {{minutes}} min · godkänt vid {{passScore}}',
     rulesTitle: 'Som på riktigt',
     passRule: '{{questionCount}} frågor från hela kursen. Du blir godkänd med {{passScore}} rätt.',
     timeRule: 'Du har {{minutes}} minuter på dig. Klockan går även om du lämnar appen.',
@@ -125,6 +125,7 @@ export const tests: typeof en.tests = {
     title: 'Historik',
     pending: 'Inte skickat än',
     rejected: 'Bara i telefonen',
+    recent: 'Senaste resultaten',
     notRestored: 'Dina tidigare resultat har inte hämtats till den här telefonen än.',
     emptyTitle: 'Inga prov än',
     emptyMessage: 'Alla prov du lämnar in sparas här, med förklaringar.',

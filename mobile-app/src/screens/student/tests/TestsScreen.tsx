@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ReadinessCard } from '../../../components/tests/ReadinessCard';
 import { ReadinessSummary } from '../../../components/tests/ReadinessSummary';
+import { RecentAttempts } from '../../../components/tests/RecentAttempts';
 import { RecommendationButton } from '../../../components/tests/RecommendationButton';
 import { TestMenu } from '../../../components/tests/TestMenu';
 import {
@@ -57,6 +58,7 @@ export function TestsScreen() {
               <Row align="flex-start" gap="lg">
                 <Column fill gap="md">
                   <TestMenu study={study} />
+                  <RecentAttempts study={study} />
                 </Column>
                 <Column fill>
                   <ReadinessSummary
