@@ -10,8 +10,14 @@ export function useIsDetailPane(): boolean {
   return use(DetailPaneContext);
 }
 
+interface SplitViewProps {
+  list: ReactNode;
+  detail: ReactNode;
+  listMinWidth?: number;
+}
+
 /** Shows `list` and `detail` side by side on a tablet, and `list` alone on a phone. */
-export function SplitView({ list, detail }: { list: ReactNode; detail: ReactNode }) {
+export function SplitView({ list, detail, listMinWidth = 320 }: SplitViewProps) {
   const { colors } = useTheme();
   const isTablet = useIsTablet();
 
@@ -20,7 +26,11 @@ export function SplitView({ list, detail }: { list: ReactNode; detail: ReactNode
   }
   return (
     <View style={[styles.container, { backgroundColor: colors.background.page }]}>
-      <View style={[styles.listPane, { borderColor: colors.border.divider }]}>{list}</View>
+      <View
+        style={[styles.listPane, { minWidth: listMinWidth, borderColor: colors.border.divider }]}
+      >
+        {list}
+      </View>
       <View style={styles.detailPane}>
         <DetailPaneContext value>{detail}</DetailPaneContext>
       </View>
@@ -30,6 +40,6 @@ export function SplitView({ list, detail }: { list: ReactNode; detail: ReactNode
 
 const styles = StyleSheet.create({
   container: { flex: 1, flexDirection: 'row' },
-  listPane: { width: '36%', minWidth: 320, maxWidth: 420, borderRightWidth: 1 },
+  listPane: { width: '36%', maxWidth: 420, borderRightWidth: 1 },
   detailPane: { flex: 1 },
 });

@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { TrialBanner } from '../../../components/account/TrialBanner';
 import { ConversationsButton } from '../../../components/chat/ConversationsButton';
 import { CurrentPlanSection } from '../../../components/home/CurrentPlanSection';
+import { HomeLayout } from '../../../components/home/HomeLayout';
 import { NextStepItem } from '../../../components/home/NextStepItem';
 import { ProgressCard } from '../../../components/home/ProgressCard';
 import { UpcomingLessonCard } from '../../../components/home/UpcomingLessonCard';
 import { InboxButton } from '../../../components/notifications/InboxButton';
 import { ReviewItem } from '../../../components/tests/ReviewItem';
 import { ContinueReadingItem } from '../../../components/theory/ContinueReadingItem';
-import { Column, ListCard, Row, Screen, ScrollContent, TabHeader } from '../../../components/ui';
+import { ListCard, Screen, ScrollContent, TabHeader } from '../../../components/ui';
 import { useAccount } from '../../../context/AccountContext';
 import { useActiveCategory } from '../../../hooks/account';
 import { useValidGrant } from '../../../hooks/grants';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useIsTablet } from '../../../hooks/useIsTablet';
 import { useRefresh } from '../../../hooks/useRefresh';
 import { getFirstName } from '../../../models/names';
 
@@ -26,26 +26,11 @@ export function HomeScreen() {
   const { displayName } = useAccount();
   const category = useActiveCategory();
   const grant = useValidGrant();
-  const isTablet = useIsTablet();
   const refresh = useRefresh(['account', 'lessons', 'notifications', 'training']);
 
   function openChecklist(): void {
     navigation.navigate('StudentTabs', { screen: 'Driving', params: { screen: 'Checklist' } });
   }
-
-  const progress = <ProgressCard onPress={openChecklist} />;
-  const nextActions = (
-    <>
-      {!grant && <TrialBanner />}
-      <UpcomingLessonCard />
-      <ListCard>
-        <ContinueReadingItem />
-        <ReviewItem />
-        <NextStepItem onPress={openChecklist} />
-      </ListCard>
-      <CurrentPlanSection />
-    </>
-  );
 
   return (
     <Screen
@@ -59,20 +44,24 @@ export function HomeScreen() {
         </TabHeader>
       }
     >
-      <ScrollContent isWide={isTablet} onRefresh={refresh}>
-        {isTablet ? (
-          <Row align="flex-start" gap="lg">
-            <Column fill>{progress}</Column>
-            <Column fill gap="md">
-              {nextActions}
-            </Column>
-          </Row>
-        ) : (
-          <>
-            {progress}
-            {nextActions}
-          </>
-        )}
+      <ScrollContent isWide onRefresh={refresh}>
+        <HomeLayout
+          progress={<ProgressCard onPress={openChecklist} />}
+          lesson={
+            <>
+              {!grant && <TrialBanner />}
+              <UpcomingLessonCard />
+            </>
+          }
+          shortcuts={
+            <ListCard>
+              <ContinueReadingItem />
+              <ReviewItem />
+              <NextStepItem onPress={openChecklist} />
+            </ListCard>
+          }
+          plan={<CurrentPlanSection />}
+        />
       </ScrollContent>
     </Screen>
   );

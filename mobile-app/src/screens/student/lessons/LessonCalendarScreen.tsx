@@ -25,6 +25,7 @@ import type { DrivingScreenProps } from '../../../navigation/routes';
 import type { SlotRead } from '../../../services/api/generated';
 
 const VIEWS = ['month', 'list'] as const;
+const CALENDAR_PANE_MIN_WIDTH = 356;
 
 export function LessonCalendarScreen(screenProps: DrivingScreenProps<'Lessons'>) {
   const lessonsQuery = useOwnLessons();
@@ -101,6 +102,7 @@ function LessonCalendar({ navigation, route, lessons }: LessonCalendarProps) {
 
   return (
     <SplitView
+      listMinWidth={CALENDAR_PANE_MIN_WIDTH}
       list={
         <>
           {view === 'month' ? (

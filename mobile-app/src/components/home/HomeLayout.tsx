@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { Column, Row } from '../ui';
+
+interface HomeLayoutProps {
+  progress: ReactNode;
+  lesson: ReactNode;
+  shortcuts: ReactNode;
+  plan: ReactNode;
+}
+
+/** One column on a phone. A tablet has two, below `progress` in portrait and including it in landscape. */
+export function HomeLayout({ progress, lesson, shortcuts, plan }: HomeLayoutProps) {
+  const isTablet = useIsTablet();
+  const { width, height } = useWindowDimensions();
+  const actions = (
+    <>
+      {lesson}
+      {shortcuts}
+      {plan}
+    </>
+  );
+  const lessonAndPlan = (
+    <>
+      {lesson}
+      {plan}
+    </>
+  );
+
+  if (isTablet && width > height) {
+    return <TwoColumns left={progress} right={actions} />;
+  }
+  return (
+    <>
+      {progress}
+      {isTablet ? <TwoColumns left={lessonAndPlan} right={shortcuts} /> : actions}
+    </>
+  );
+}
+
+function TwoColumns({ left, right }: { left: ReactNode; right: ReactNode }) {
+  return (
+    <Row align="flex-start" gap="md">
+      <Column fill gap="md">
+        {left}
+      </Column>
+      <Column fill gap="md">
+        {right}
+      </Column>
+    </Row>
+  );
+}
