@@ -7,7 +7,7 @@ export interface ChapterSection {
 }
 
 /** The heading of a tip or a warning titles only that block. */
-export function getSectionHeading(block: BlockRead): string | null {
+function getSectionHeading(block: BlockRead): string | null {
   const isSectionStyle =
     block.type === 'text' && (block.style === 'body' || block.style === 'summary');
   return isSectionStyle ? block.heading : null;

@@ -1,5 +1,5 @@
 /** Android refuses more than 4,000 characters in one utterance. */
-export const MAX_UTTERANCE_LENGTH = 3000;
+const MAX_UTTERANCE_LENGTH = 3000;
 
 /** The unit that is read aloud and marked. The recording at `audioRef` replaces speech. */
 export interface Passage {

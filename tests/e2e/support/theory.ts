@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
+import type { i18n } from 'mobile-app/src/i18n';
 import { splitIntoSections } from 'mobile-app/src/models/chapters';
 import type {
   BlockRead,
@@ -25,7 +25,7 @@ class TheoryDriver {
   constructor(
     private readonly page: Page,
     private readonly api: Api,
-    private readonly t: TFunction,
+    private readonly t: typeof i18n.t,
     readonly course: ContentBundle,
   ) {}
 

@@ -12,7 +12,7 @@ export interface AudioOutput {
   /** Makes audio audible in silent mode, and keeps the screen on until `signal` aborts. */
   activate: (signal: AbortSignal) => void;
   hasVoice: (locale: Locale) => Promise<boolean>;
-  /** `text` has at most `MAX_UTTERANCE_LENGTH` characters. */
+  /** `text` is one result of `splitIntoUtterances`. */
   speak: (text: string, options: PlaybackOptions & { locale: Locale }) => Promise<void>;
   playRecording: (source: MediaSource, options: PlaybackOptions) => Promise<void>;
 }
