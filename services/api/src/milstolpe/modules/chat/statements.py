@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from functools import cached_property
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, func, select
+from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from milstolpe.core.pagination import ColumnSelect
@@ -12,12 +12,19 @@ from milstolpe.modules.chat.models import ChatConversation, ChatMessage
 from milstolpe.modules.schools.models import LinkStatus, SchoolLink, StaffMember
 from milstolpe.modules.users.models import User
 
-IS_READ_ONLY = ~exists().where(
-    SchoolLink.user_id == ChatConversation.student_id,
-    SchoolLink.status == LinkStatus.ACTIVE,
-    StaffMember.user_id == ChatConversation.instructor_id,
-    StaffMember.school_id == SchoolLink.school_id,
+STUDENT_SCHOOL_ID = (
+    select(SchoolLink.school_id)
+    .filter_by(user_id=ChatConversation.student_id, status=LinkStatus.ACTIVE)
+    .scalar_subquery()
 )
+INSTRUCTOR_SCHOOL_ID = (
+    select(StaffMember.school_id)
+    .filter_by(user_id=ChatConversation.instructor_id)
+    .scalar_subquery()
+)
+
+# Two index lookups. For an EXISTS, PostgreSQL may join all links to all staff instead.
+IS_READ_ONLY = (STUDENT_SCHOOL_ID == INSTRUCTOR_SCHOOL_ID).is_not(True)
 
 IS_LAST_MESSAGE = and_(
     ChatMessage.conversation_id == ChatConversation.id,
