@@ -155,6 +155,20 @@ test('scrolling up loads older messages', async ({ page, api }) => {
   }).toPass();
 });
 
+test('a double tap zooms a photo in the viewer', async ({ page, api }) => {
+  const { student, instructor } = await createChatPartners(api);
+  await openApp(page, student);
+  await openStudentChat(page, instructor);
+  await attachPhoto(getButton(page, 'Attach a photo'));
+  await getButton(page, 'Send').click();
+  await getItem(page, 'Photo from').click();
+  const photo = page.getByRole('dialog').getByRole('img');
+
+  await photo.dblclick();
+
+  await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(900);
+});
+
 test('text still sends when photo access is denied', async ({ page, api }) => {
   const { student, instructor } = await createChatPartners(api);
   await openApp(page, student);

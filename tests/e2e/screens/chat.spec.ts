@@ -50,7 +50,7 @@ test('a first message with a photo', async ({ page, api, t, checkScreen }) => {
 
   await setNetworkMode('slow');
   await getButton(page, t('chat.sendAgain')).click();
-  await checkScreen('chat-sending', { isLoading: true });
+  await checkScreen('chat-sending');
 
   await denyPhotoAccess(page);
   await getButton(page, t('photos.attach')).click();
