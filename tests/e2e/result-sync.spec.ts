@@ -104,3 +104,25 @@ test('a new phone shows the restored history offline, with explanations', async 
 
   await expect(getText(page, questions[0].explanation)).toBeVisible();
 });
+
+test('a history of 1,000 attempts stays virtualised below an open result', async ({
+  page,
+  api,
+  t,
+}) => {
+  const student = await api.createStudent();
+  const questions = (await getBundle(api, student)).questions.slice(0, 10);
+  const attempt = await createAttempt(api, student, { type: 'quick', questions, wrongCount: 1 });
+  const items = Array.from({ length: 1000 }, () => ({ ...attempt, id: crypto.randomUUID() }));
+  await page.route(`${API_URL}/attempts?*`, (route) =>
+    route.fulfill({ json: { items, nextCursor: null } }),
+  );
+  await openAppOnTests(page, student, t);
+  await getButton(page, 'History').click();
+
+  await getItem(page, '9/10').first().click();
+  await expect(getText(page, questions[0].explanation)).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  expect(await page.getByText('9/10').count()).toBeLessThan(100);
+});

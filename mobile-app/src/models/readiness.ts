@@ -20,7 +20,7 @@ export interface ChapterAccuracy extends Accuracy {
   chapter: ChapterSummary;
 }
 
-export type Recommendation =
+type Recommendation =
   | { action: 'takeQuickTest' | 'unlockCourse' | 'takeFinalTest' | 'bookTheoryTest' }
   | { action: 'practiseChapter'; chapter: ChapterSummary };
 
