@@ -69,9 +69,9 @@ export function getSlotPhase(slot: SlotRead, now: Date): SlotPhase {
 }
 
 export function listSlotActions(slot: SlotRead, now: Date): SlotAction[] {
-  const isStudentDeleted = slot.status === 'completed' && slot.studentId === null;
+  const isStudentDeleted = slot.status !== 'open' && slot.studentId === null;
   if (isStudentDeleted) {
-    return [];
+    return slot.status === 'booked' ? ['markDone'] : [];
   }
   return slot.hasFeedback ? ['editFeedback'] : ACTIONS_BY_PHASE[getSlotPhase(slot, now)];
 }
