@@ -14,6 +14,7 @@ import {
   openTab,
 } from './support/app';
 import { createBookedLesson, createOpenSlot, createSchoolWithStudent } from './support/lessons';
+import { interceptNetwork } from './support/network';
 import { getNextMondayStart, listOwnSlots, pickDateTime, selectNextMonday } from './support/staff';
 import { expect, test } from './support/test';
 
@@ -134,4 +135,17 @@ test('an admin hands a lesson to another instructor', async ({ page, api }) => {
 
   await expectBanner(page, 'Saved');
   expect(await listOwnSlots(api, student)).toMatchObject([{ instructorId: admin.id }]);
+});
+
+test('next week shows offline although Schedule was never opened', async ({ page, api }) => {
+  const { instructor, student } = await createBookedLesson(api, getNextMondayStart());
+  const setNetworkMode = await interceptNetwork(page);
+  await openApp(page, instructor);
+  await expect(getButton(page, 'Open student')).toBeVisible();
+
+  await setNetworkMode('offline');
+  await openTab(page, 'Schedule');
+  await selectNextMonday(page);
+
+  await expect(getItem(page, student.displayName)).toContainText('Booked');
 });

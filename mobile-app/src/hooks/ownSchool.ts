@@ -24,8 +24,11 @@ export function useOwnSchool() {
   });
 }
 
+/** The signed-in staff member first, then their colleagues. */
 export function useInstructorOptions(): { value: string; label: string }[] {
-  const instructors = useOwnSchool().data?.instructors ?? [];
+  const account = useAccount();
+  const colleagues = useOwnSchool().data?.instructors.filter(({ id }) => id !== account.id) ?? [];
+  const instructors = [account, ...colleagues];
   return instructors.map((instructor) => ({
     value: instructor.id,
     label: getShortestName(instructor, instructors),

@@ -1,7 +1,15 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 
 import { useNow } from './useNow';
-import { listSlotsInPhase } from '../models/schedule';
+import { useToday } from './useToday';
+import { useAccount } from '../context/AccountContext';
+import { DAYS_PER_WEEK } from '../models/calendar';
+import {
+  getWeekRange,
+  listSlotsInPhase,
+  type LoadedSchedule,
+  sliceSchedule,
+} from '../models/schedule';
 import { addDaysToDate, getStockholmDate } from '../models/time';
 import { fetchAllPages } from '../services/api/fetchAllPages';
 import {
@@ -23,7 +31,6 @@ import {
 } from '../services/api/generated/@tanstack/react-query.gen';
 import type { ApiTag } from '../services/api/queryClient';
 
-const UPCOMING_DAY_COUNT = 7;
 const SCHEDULE_TAGS: ApiTag[] = ['lessons', 'student_overview'];
 
 type SlotQuery = ListSlotsData['query'];
@@ -40,16 +47,45 @@ export function useSchedule(query: SlotQuery) {
   });
 }
 
-/** The instructor's next days. The key has no date, so the phone stores only one copy. */
-export function useUpcomingSchedule() {
+/** One's own slots this week and next. The key has no date, so the phone stores one copy. */
+function useStoredSchedule() {
   return useQuery({
-    queryKey: [{ _id: 'upcomingSchedule', tags: ['lessons'] }],
-    queryFn({ signal }) {
-      const fromDate = getStockholmDate(new Date());
-      return fetchSlots({ fromDate, toDate: addDaysToDate(fromDate, UPCOMING_DAY_COUNT) }, signal);
+    queryKey: [{ _id: 'storedSchedule', tags: ['lessons'] }],
+    async queryFn({ signal }): Promise<LoadedSchedule> {
+      const week = getWeekRange(getStockholmDate(new Date()));
+      const range = { ...week, toDate: addDaysToDate(week.toDate, DAYS_PER_WEEK) };
+      return { ...range, slots: await fetchSlots(range, signal) };
     },
     meta: { isPersisted: true },
   });
+}
+
+/** One's own slots around today. A stored copy that ends before today counts as no data. */
+export function useCurrentSchedule() {
+  const today = useToday();
+  const { data: schedule, error, refetch } = useStoredSchedule();
+  return {
+    data: schedule && schedule.toDate >= today ? schedule.slots : undefined,
+    error,
+    refetch,
+  };
+}
+
+/** The week of `date`, for the whole school if `instructorId` is null. One's own shows offline. */
+export function useWeekSchedule(date: string, instructorId: string | null) {
+  const week = getWeekRange(date);
+  const isOwnSchedule = useAccount().id === instructorId;
+  const storedSchedule = useStoredSchedule().data;
+  const { data, error, refetch } = useSchedule({
+    ...week,
+    instructorId,
+    allInstructors: instructorId === null,
+  });
+  return {
+    data: data ?? (isOwnSchedule ? sliceSchedule(storedSchedule, week) : undefined),
+    error,
+    refetch,
+  };
 }
 
 /** The instructor's booked lessons that have ended. A lesson joins them without a refetch. */

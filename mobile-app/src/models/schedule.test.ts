@@ -1,11 +1,11 @@
 import {
   canManageSlot,
   getSlotPhase,
-  getTimelineRange,
   getWeekNumber,
   getWeekRange,
   listSlotActions,
   listSlotsOnDate,
+  sliceSchedule,
 } from './schedule';
 import { createLesson } from '../../testing/lessons';
 
@@ -67,10 +67,15 @@ test('week numbers follow ISO 8601, as Swedish calendars do', () => {
   expect(getWeekNumber('2027-01-03')).toBe(53);
 });
 
-test('the timeline extends office hours to an early slot and stops at midnight', () => {
-  const slots = ['2027-01-12T05:30:00Z', '2027-01-13T22:30:00Z'].map((start) =>
-    createLesson({ start }),
-  );
+test('sliceSchedule returns the slots of a covered range', () => {
+  const slots = [createLesson(), createLesson({ start: '2027-01-18T08:30:00Z' })];
+  const schedule = { fromDate: '2027-01-11', toDate: '2027-01-24', slots };
 
-  expect(getTimelineRange(slots)).toEqual({ startMinute: 6 * 60 + 30, endMinute: 24 * 60 });
+  expect(sliceSchedule(schedule, getWeekRange('2027-01-12'))).toEqual([slots[0]]);
+});
+
+test('sliceSchedule does not report an uncovered range as empty', () => {
+  const schedule = { fromDate: '2027-01-04', toDate: '2027-01-17', slots: [] };
+
+  expect(sliceSchedule(schedule, getWeekRange('2027-01-18'))).toBeUndefined();
 });

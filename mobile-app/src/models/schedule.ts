@@ -3,7 +3,7 @@ import { getISOWeek } from 'date-fns/getISOWeek';
 import { parseISO } from 'date-fns/parseISO';
 
 import { hasLessonEnded } from './lessons';
-import { addDaysToDate, getStockholmInstant, getStockholmTime } from './time';
+import { addDaysToDate, getStockholmInstant } from './time';
 import type { AccountRead, SlotRead } from '../services/api/generated';
 
 export type SlotPhase =
@@ -40,13 +40,14 @@ const ACTIONS_BY_PHASE: Record<SlotPhase, SlotAction[]> = {
   cancelled: [],
 };
 
-const MINUTES_PER_DAY = 24 * 60;
-const DEFAULT_TIMELINE_RANGE = { startMinute: 8 * 60, endMinute: 17 * 60 };
+/** Both dates are inclusive. */
+interface DateRange {
+  fromDate: string;
+  toDate: string;
+}
 
-/** Minutes since midnight in Sweden. */
-export interface MinuteRange {
-  startMinute: number;
-  endMinute: number;
+export interface LoadedSchedule extends DateRange {
+  slots: SlotRead[];
 }
 
 /** A slot's status, refined by the time. */
@@ -80,10 +81,24 @@ export function canManageSlot(slot: SlotRead, user: Pick<AccountRead, 'id' | 'ro
   return user.role === 'schoolAdmin' || slot.instructorId === user.id;
 }
 
+export function listSlotsInRange(slots: SlotRead[], { fromDate, toDate }: DateRange): SlotRead[] {
+  const rangeStart = getStockholmInstant(fromDate, '00:00');
+  const rangeEnd = getStockholmInstant(addDaysToDate(toDate, 1), '00:00');
+  return slots.filter(({ start }) => new Date(start) >= rangeStart && new Date(start) < rangeEnd);
+}
+
 export function listSlotsOnDate(slots: SlotRead[], date: string): SlotRead[] {
-  const dayStart = getStockholmInstant(date, '00:00');
-  const dayEnd = getStockholmInstant(addDaysToDate(date, 1), '00:00');
-  return slots.filter(({ start }) => new Date(start) >= dayStart && new Date(start) < dayEnd);
+  return listSlotsInRange(slots, { fromDate: date, toDate: date });
+}
+
+/** The slots of `range`, or undefined unless `schedule` covers all of its dates. */
+export function sliceSchedule(
+  schedule: LoadedSchedule | undefined,
+  range: DateRange,
+): SlotRead[] | undefined {
+  const isCovered =
+    schedule && schedule.fromDate <= range.fromDate && range.toDate <= schedule.toDate;
+  return isCovered ? listSlotsInRange(schedule.slots, range) : undefined;
 }
 
 export function listSlotsInPhase(slots: SlotRead[], phase: SlotPhase, now: Date): SlotRead[] {
@@ -91,27 +106,11 @@ export function listSlotsInPhase(slots: SlotRead[], phase: SlotPhase, now: Date)
 }
 
 /** The Monday and the Sunday of the week of `date`. */
-export function getWeekRange(date: string): { fromDate: string; toDate: string } {
+export function getWeekRange(date: string): DateRange {
   const fromDate = addDaysToDate(date, 1 - getISODay(parseISO(date)));
   return { fromDate, toDate: addDaysToDate(fromDate, 6) };
 }
 
 export function getWeekNumber(date: string): number {
   return getISOWeek(parseISO(date));
-}
-
-/** A slot that passes midnight ends there. */
-export function getMinuteRange(slot: SlotRead): MinuteRange {
-  const [hour = 0, minute = 0] = getStockholmTime(slot.start).split(':').map(Number);
-  const startMinute = hour * 60 + minute;
-  return { startMinute, endMinute: Math.min(startMinute + slot.durationMin, MINUTES_PER_DAY) };
-}
-
-/** Office hours, extended to cover all of `slots`. */
-export function getTimelineRange(slots: SlotRead[]): MinuteRange {
-  const ranges = [DEFAULT_TIMELINE_RANGE, ...slots.map(getMinuteRange)];
-  return {
-    startMinute: Math.min(...ranges.map((range) => range.startMinute)),
-    endMinute: Math.max(...ranges.map((range) => range.endMinute)),
-  };
 }

@@ -122,7 +122,7 @@ export type RootStackParams = {
   PendingFeedback: undefined;
   SlotAssignment: { slotId: string };
   SlotDetail: { slotId: string };
-  StudentBooking: { studentId: string; category: Category };
+  StudentBooking: { studentId: string; studentName: string; category: Category };
   StudentDetail: { studentId: string };
 
   // School admin

@@ -22,6 +22,7 @@ test('Today and Schedule', async ({ page, api, t, checkScreen }) => {
 
   await getButton(page, t('common.back')).click();
   await openTab(page, t('common.tabs.Schedule'));
+  await selectNextMonday(page, t('schedule.week.next'));
   await checkScreen('staff-schedule');
 });
 
@@ -57,12 +58,14 @@ test('student screens', async ({ page, api, t, checkScreen }) => {
 });
 
 test('slot screens', async ({ page, api, t, checkScreen }) => {
-  const { instructor, student, lesson } = await createBookedLesson(api);
+  const { instructor, student, lesson } = await createBookedLesson(api, getNextMondayStart());
   await api.send(student, 'PUT', `/slots/${lesson.id}/student-request`, {
     studentRequest: 'Fickparkering, tack!',
   });
   await openApp(page, instructor);
-  await getItem(page, 'Storgatan 14').click();
+  await openTab(page, t('common.tabs.Schedule'));
+  await selectNextMonday(page, t('schedule.week.next'));
+  await getItem(page, student.displayName).click();
   await checkScreen('staff-slot-booked');
 
   await getButton(page, t('schedule.actions.move')).click();
@@ -161,9 +164,10 @@ test('empty, loading, error and offline states', async ({ page, api, t, checkScr
 
   await setNetworkMode('slow');
   await getButton(page, t('schedule.today.openSchedule')).click();
+  await getButton(page, t('schedule.week.previous')).click();
   await checkScreen('staff-schedule-loading', { isLoading: true });
 
   await setNetworkMode('offline');
-  await getButton(page, t('schedule.week.next')).click();
+  await getButton(page, t('schedule.week.previous')).click();
   await checkScreen('staff-schedule-offline');
 });

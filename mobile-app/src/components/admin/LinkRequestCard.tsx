@@ -16,8 +16,8 @@ export function LinkRequestCard({
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const approval = useApproveSchoolLink();
-  // The list recycles this component for other links.
-  const isApproving = approval.isPending && approval.variables.path.link_id === link.id;
+  // Stays true until the refetched list drops the link. The list recycles this component.
+  const isApproving = !approval.isError && approval.variables?.path.link_id === link.id;
 
   function approveLink(): void {
     approval.mutate(

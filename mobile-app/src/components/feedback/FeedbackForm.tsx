@@ -77,6 +77,7 @@ export function FeedbackForm({ lesson, onSaved }: { lesson: SlotDetail; onSaved:
           <Controller
             control={control}
             name="ratings"
+            rules={{ deps: 'text' }}
             render={({ field }) => (
               <StepRatingsField
                 student={{ studentId, category }}
@@ -90,6 +91,7 @@ export function FeedbackForm({ lesson, onSaved }: { lesson: SlotDetail; onSaved:
         <Controller
           control={control}
           name="focusStepIds"
+          rules={{ deps: 'text' }}
           render={({ field }) => (
             <FocusStepPicker
               label={t('lessons.detail.nextTime')}

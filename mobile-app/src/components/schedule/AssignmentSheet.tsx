@@ -13,7 +13,7 @@ import { ConfirmationSheet } from '../ui';
 
 interface AssignmentSheetProps {
   slot: SlotRead;
-  student: StudentSummary;
+  student: Pick<StudentSummary, 'id' | 'displayName'>;
   onClose: () => void;
 }
 

@@ -1,25 +1,35 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { TONE_BY_SLOT_PHASE } from './SlotPhaseTag';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getMinuteRange, getSlotPhase, type MinuteRange } from '../../models/schedule';
+import { getSlotPhase, type SlotPhase } from '../../models/schedule';
 import { getStockholmDate } from '../../models/time';
-import type { SlotRead } from '../../services/api/generated';
+import type { TimelineBlock, TimelineDay } from '../../models/weekTimeline';
 import { playSelectionHaptic } from '../../services/haptics';
-import { radii, spacing } from '../../theme';
+import { type Colors, radii, spacing } from '../../theme';
 import { Card, Column, Text, Touchable } from '../ui';
 
 const TIMELINE_HEIGHT = 92;
-const MIN_BLOCK_HEIGHT = 2;
+const MIN_BLOCK_HEIGHT = 3;
+
+/** An open slot is an outline and a finished one is muted, so hue is not the only signal. */
+export function getBlockStyle(phase: SlotPhase, colors: Colors): ViewStyle {
+  switch (phase) {
+    case 'open':
+      return { borderWidth: 1.5, borderColor: colors.accent.stroke };
+    case 'booked':
+    case 'inProgress':
+      return { backgroundColor: colors.info.fill };
+    case 'needsFeedback':
+      return { backgroundColor: colors.warning.fill };
+    default:
+      return { backgroundColor: colors.neutral.fill, opacity: phase === 'completed' ? 0.55 : 0.2 };
+  }
+}
 
 interface DayTimelineProps {
-  date: string;
-  slots: SlotRead[];
-  /** One column for each. */
-  instructorIds: (string | null)[];
-  range: MinuteRange;
+  day: TimelineDay;
   now: Date;
   isSelected: boolean;
   onPress: () => void;
@@ -27,10 +37,7 @@ interface DayTimelineProps {
 
 /** A selectable day that draws its slots as blocks, from morning at the top to evening. */
 export function DayTimeline({
-  date,
-  slots,
-  instructorIds,
-  range,
+  day: { date, columns },
   now,
   isSelected,
   onPress,
@@ -39,16 +46,19 @@ export function DayTimeline({
   const { colors } = useTheme();
   const { formatDate } = useFormatters();
   const isToday = date === getStockholmDate(now);
-  const pointsPerMinute = TIMELINE_HEIGHT / (range.endMinute - range.startMinute);
+  const slotCountText = t('schedule.slotCount', { count: columns.flat().length });
 
-  function renderBlock(slot: SlotRead) {
-    const { startMinute, endMinute } = getMinuteRange(slot);
-    const blockStyle = {
-      top: (startMinute - range.startMinute) * pointsPerMinute,
-      height: Math.max(MIN_BLOCK_HEIGHT, (endMinute - startMinute) * pointsPerMinute - 1),
-      backgroundColor: colors[TONE_BY_SLOT_PHASE[getSlotPhase(slot, now)]].fill,
+  function renderBlock({ slot, offset, length }: TimelineBlock) {
+    const position = {
+      top: offset * TIMELINE_HEIGHT,
+      height: Math.max(MIN_BLOCK_HEIGHT, length * TIMELINE_HEIGHT - 1),
     };
-    return <View key={slot.id} style={[styles.block, blockStyle]} />;
+    return (
+      <View
+        key={slot.id}
+        style={[styles.block, position, getBlockStyle(getSlotPhase(slot, now), colors)]}
+      />
+    );
   }
 
   function handlePress(): void {
@@ -60,7 +70,7 @@ export function DayTimeline({
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${formatDate(date, 'long')}, ${t('schedule.slotCount', { count: slots.length })}`}
+      aria-label={`${formatDate(date, 'long')}, ${slotCountText}`}
       onPress={handlePress}
       style={styles.button}
     >
@@ -68,18 +78,19 @@ export function DayTimeline({
         <Text
           variant="tag"
           align="center"
-          color={isToday ? 'info' : 'tertiary'}
-          maxFontSizeMultiplier={1.2}
+          color={isToday ? 'accent' : 'tertiary'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
         >
-          {formatDate(date, 'weekday')}
+          {isToday ? t('common.today') : formatDate(date, 'weekday')}
         </Text>
-        <Text variant="smallNumber" align="center" color={isToday ? 'info' : 'primary'}>
+        <Text variant="smallNumber" align="center">
           {formatDate(date, 'day')}
         </Text>
         <View style={styles.timeline}>
-          {instructorIds.map((instructorId) => (
-            <Column key={instructorId} fill>
-              {slots.filter((slot) => slot.instructorId === instructorId).map(renderBlock)}
+          {columns.map((blocks, index) => (
+            <Column key={index} fill>
+              {blocks.map(renderBlock)}
             </Column>
           ))}
         </View>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CancellationHistory } from './CancellationHistory';
+import { FollowingLesson } from './FollowingLesson';
 import { ICON_BY_SLOT_ACTION, SlotActionList } from './SlotActionList';
 import { type ConfirmedSlotAction, SlotActionSheet } from './SlotActionSheet';
 import { SlotSummaryCard } from './SlotSummaryCard';
@@ -119,6 +120,7 @@ function SlotDetailBody({ slot, onRefresh, onDeleted }: SlotDetailBodyProps) {
           </Section>
         )}
         {slot.feedback && <LessonFeedback feedback={slot.feedback} />}
+        {slot.status === 'completed' && <FollowingLesson lesson={slot} now={now} />}
         {!isManaged && (
           <Notice tone="neutral" icon="lock-closed" message={t('schedule.detail.readOnly')} />
         )}

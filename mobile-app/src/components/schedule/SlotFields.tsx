@@ -13,7 +13,7 @@ const COMMON_DURATIONS_MIN = [40, 45, 60, 80, 90, 120];
 const COMMON_WEEK_COUNTS = [1, 4, 8, 12, 26];
 const MINUTE_STEP = 5;
 
-export type SlotFormControl = Control<SlotFormValues, unknown, SlotFormValues>;
+type SlotFormControl = Control<SlotFormValues, unknown, SlotFormValues>;
 
 interface SlotFieldsProps {
   control: SlotFormControl;
@@ -23,7 +23,6 @@ interface SlotFieldsProps {
 
 export function SlotFields({ control, hidesCategory = false }: SlotFieldsProps) {
   const { t } = useTranslation();
-  const { formatMinutes } = useFormatters();
   const today = useToday();
 
   return (
@@ -55,7 +54,7 @@ export function SlotFields({ control, hidesCategory = false }: SlotFieldsProps) 
         limits={zSlotSeriesCreate.shape.durationMin}
         step={MINUTE_STEP}
         presets={COMMON_DURATIONS_MIN}
-        formatValue={formatMinutes}
+        formatValue={(minutes) => t('common.minutes', { minutes })}
       />
       <FormTextField control={control} name="place" label={t('schedule.editor.place')} />
       {!hidesCategory && <CategoryField control={control} name="category" />}

@@ -28,14 +28,14 @@ export function SlotItem({
   isSelected,
 }: SlotItemProps) {
   const { t } = useTranslation();
-  const { formatMinutes, formatRelativeDate } = useFormatters();
+  const { formatRelativeDate } = useFormatters();
   const focusTitles = useDrivingStepTitles(slot.plannedFocusStepIds);
   const color = isSelected ? 'accent' : 'primary';
   const studentName = slot.studentName ?? t('schedule.formerStudent');
   const details = [
     showsDate && formatRelativeDate(getStockholmDate(slot.start), getStockholmDate(now)),
     showsInstructor && (slot.instructorName ?? t('lessons.formerInstructor')),
-    formatMinutes(slot.durationMin),
+    t('common.minutes', { minutes: slot.durationMin }),
     t(`common.categories.${slot.category}`),
   ];
 

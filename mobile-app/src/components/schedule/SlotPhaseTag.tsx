@@ -5,7 +5,7 @@ import type { SlotRead } from '../../services/api/generated';
 import type { Tone } from '../../theme';
 import { Tag } from '../ui';
 
-export const TONE_BY_SLOT_PHASE: Record<SlotPhase, Tone> = {
+const TONE_BY_SLOT_PHASE: Record<SlotPhase, Tone> = {
   open: 'accent',
   unbooked: 'neutral',
   booked: 'info',

@@ -1,22 +1,17 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DayTimeline } from './DayTimeline';
-import { TONE_BY_SLOT_PHASE } from './SlotPhaseTag';
+import { DayTimeline, getBlockStyle } from './DayTimeline';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { capitalize } from '../../i18n/formatters';
-import { DAYS_PER_WEEK, listDates } from '../../models/calendar';
-import {
-  getTimelineRange,
-  getWeekNumber,
-  getWeekRange,
-  listSlotsInPhase,
-  listSlotsOnDate,
-} from '../../models/schedule';
+import { DAYS_PER_WEEK } from '../../models/calendar';
+import { getWeekNumber, getWeekRange, listSlotsInPhase } from '../../models/schedule';
 import { addDaysToDate } from '../../models/time';
+import { buildWeekTimeline } from '../../models/weekTimeline';
 import type { SlotRead } from '../../services/api/generated';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { Column, IconButton, Row, Text } from '../ui';
 
 const LEGEND_PHASES = ['booked', 'open', 'needsFeedback', 'completed'] as const;
@@ -34,9 +29,8 @@ export function WeekOverview({ selectedDate, slots, now, onSelectDate }: WeekOve
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDate } = useFormatters();
-  const activeSlots = slots?.filter((slot) => slot.status !== 'cancelled') ?? [];
-  const range = getTimelineRange(activeSlots);
-  const instructorIds = [...new Set(activeSlots.map((slot) => slot.instructorId))];
+  const { fromDate } = getWeekRange(selectedDate);
+  const days = useMemo(() => buildWeekTimeline(slots ?? [], fromDate), [slots, fromDate]);
 
   return (
     <Column gap="sm">
@@ -61,25 +55,20 @@ export function WeekOverview({ selectedDate, slots, now, onSelectDate }: WeekOve
         />
       </Row>
       <View role="radiogroup" aria-label={t('lessons.day')} style={styles.days}>
-        {listDates(getWeekRange(selectedDate).fromDate, DAYS_PER_WEEK).map((date) => (
+        {days.map((day) => (
           <DayTimeline
-            key={date}
-            date={date}
-            slots={listSlotsOnDate(activeSlots, date)}
-            instructorIds={instructorIds}
-            range={range}
+            key={day.date}
+            day={day}
             now={now}
-            isSelected={date === selectedDate}
-            onPress={() => onSelectDate(date)}
+            isSelected={day.date === selectedDate}
+            onPress={() => onSelectDate(day.date)}
           />
         ))}
       </View>
       <Row wrap justify="center" style={styles.legend}>
         {LEGEND_PHASES.map((phase) => (
           <Row key={phase} gap="xs">
-            <View
-              style={[styles.swatch, { backgroundColor: colors[TONE_BY_SLOT_PHASE[phase]].fill }]}
-            />
+            <View style={[styles.swatch, getBlockStyle(phase, colors)]} />
             <Text variant="caption" color="secondary">
               {t(`schedule.phases.${phase}`)}{' '}
               {slots ? listSlotsInPhase(slots, phase, now).length : '–'}
@@ -93,7 +82,12 @@ export function WeekOverview({ selectedDate, slots, now, onSelectDate }: WeekOve
 
 const styles = StyleSheet.create({
   // Seven touch targets fit a 320 pt screen only if they extend into the gutters.
-  days: { flexDirection: 'row', marginHorizontal: -10 },
+  days: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '101%',
+    minWidth: DAYS_PER_WEEK * sizes.touchTarget,
+  },
   legend: { columnGap: spacing.md, rowGap: spacing.xs },
-  swatch: { width: 8, height: 8, borderRadius: 2 },
+  swatch: { width: 10, height: 10, borderRadius: 2 },
 });

@@ -55,7 +55,7 @@ function InstructorRatingSheet({ studentId, assessment, onClose }: InstructorRat
   const { t } = useTranslation();
   const [instructorRating, setInstructorRating] = useState(assessment.instructorRating);
   const assessmentUpdate = useUpdateSelfAssessment();
-  const label = t('training.assessment.instructorRating');
+  const label = t('students.instructorRating');
 
   function saveRating(): void {
     assessmentUpdate.mutate(

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from './Layout';
 import { RetryBanner } from './RetryBanner';
+import { useIsDetailPane } from './SplitView';
 import { useTheme } from '../../context/ThemeContext';
 import { useConnection } from '../../hooks/useConnection';
 
@@ -21,6 +22,8 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { isOnline, retryConnection } = useConnection();
+  // The list beside a detail pane already shows the banner.
+  const isDetailPane = useIsDetailPane();
 
   return (
     <Column
@@ -28,7 +31,7 @@ export function Screen({
       style={{ backgroundColor: colors.background.page, paddingTop: header ? 0 : insets.top }}
     >
       {header}
-      {!isOnline && !hidesRetryBanner && <RetryBanner onRetry={retryConnection} />}
+      {!isOnline && !hidesRetryBanner && !isDetailPane && <RetryBanner onRetry={retryConnection} />}
       {children}
     </Column>
   );

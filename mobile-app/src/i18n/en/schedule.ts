@@ -23,7 +23,7 @@ export const schedule = {
     lessons: 'Lessons',
     withoutFeedback: 'Earlier, without feedback',
     emptyTitle: 'No lessons today',
-    emptyMessage: 'Publish slots so that students can book you.',
+    emptyMessage: 'Students book the slots that you add to your schedule.',
     openSchedule: 'Open the schedule',
   },
   week: {
@@ -92,6 +92,7 @@ export const schedule = {
     },
   },
   assignment: {
+    title: 'Book for {{name}}',
     message: 'Book this lesson for {{name}}? They get a notification.',
     done: 'Booked for {{name}}',
     noSlotsTitle: 'No open slots',

@@ -16,6 +16,7 @@ export const students = {
   trial: 'Trial',
   checklist: 'Checklist',
   enrolment: 'Enrolment',
+  instructorRating: 'Instructor’s rating',
   assessmentHint: 'Tap a step to rate it. The student sees your rating beside their own.',
   selectTitle: 'Choose a student',
   selectMessage: 'Their checklist, lessons and results appear here.',

@@ -25,7 +25,7 @@ export const schedule: typeof en.schedule = {
     lessons: 'Lektioner',
     withoutFeedback: 'Tidigare, utan omdöme',
     emptyTitle: 'Inga lektioner i dag',
-    emptyMessage: 'Lägg ut tider så att eleverna kan boka dig.',
+    emptyMessage: 'Eleverna bokar de tider som du lägger ut i schemat.',
     openSchedule: 'Öppna schemat',
   },
   week: {
@@ -93,6 +93,7 @@ export const schedule: typeof en.schedule = {
     },
   },
   assignment: {
+    title: 'Boka åt {{name}}',
     message: 'Vill du boka lektionen åt {{name}}? Eleven får en avisering.',
     done: 'Bokad åt {{name}}',
     noSlotsTitle: 'Inga lediga tider',

@@ -18,6 +18,7 @@ export const students: typeof en.students = {
   trial: 'Provversion',
   checklist: 'Checklista',
   enrolment: 'Inskrivning',
+  instructorRating: 'Trafiklärarens bedömning',
   assessmentHint:
     'Tryck på ett körmoment för att bedöma det. Eleven ser din bedömning bredvid sin egen.',
   selectTitle: 'Välj en elev',

@@ -51,6 +51,10 @@ export function DateRangeCancellationScreen({
   const slotsQuery = useSchedule(range);
   const lessons = listSlotsInPhase(slotsQuery.data ?? [], 'booked', now);
   const openSlots = listSlotsInPhase(slotsQuery.data ?? [], 'open', now);
+  const rangeText =
+    fromDate === range.toDate
+      ? formatDate(fromDate, 'long')
+      : `${formatDate(fromDate, 'short')} – ${formatDate(range.toDate, 'short')}`;
   const isRangeEmpty = lessons.length + openSlots.length === 0;
 
   function handleCancelled({
@@ -135,7 +139,7 @@ export function DateRangeCancellationScreen({
       <ConfirmationSheet
         isDestructive
         isOpen={sheet.isOpen}
-        overline={`${formatDate(fromDate, 'short')} – ${formatDate(range.toDate, 'short')}`}
+        overline={rangeText}
         title={t('schedule.rangeCancellation.confirmTitle')}
         message={t('schedule.rangeCancellation.confirmMessage')}
         confirmLabel={t('schedule.rangeCancellation.submit')}

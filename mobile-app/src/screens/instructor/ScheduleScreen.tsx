@@ -21,10 +21,10 @@ import {
 } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import { useIsSchoolAdmin, useOwnSchool } from '../../hooks/ownSchool';
-import { useSchedule } from '../../hooks/schedule';
+import { useWeekSchedule } from '../../hooks/schedule';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useNow } from '../../hooks/useNow';
-import { getWeekRange, listSlotsOnDate } from '../../models/schedule';
+import { listSlotsOnDate } from '../../models/schedule';
 import { suggestSlot } from '../../models/slotForm';
 import { getStockholmDate } from '../../models/time';
 import type { StaffTabScreenProps } from '../../navigation/routes';
@@ -38,13 +38,19 @@ export function ScheduleScreen({ navigation, route }: StaffTabScreenProps<'Sched
   const school = useOwnSchool().data;
   const [selectedSlotId, setSelectedSlotId] = useState<string | null>(null);
   const today = getStockholmDate(now);
-  const { date = today, instructorId = account.id } = route.params ?? {};
-  const weekQuery = useSchedule({
-    ...getWeekRange(date),
-    instructorId,
-    allInstructors: instructorId === null,
-  });
+  const date = route.params?.date ?? today;
+  const instructorId = getInstructorId();
+  const weekQuery = useWeekSchedule(date, instructorId);
   const formDefaults = { date, instructorId: instructorId ?? account.id };
+
+  /** Falls back to one's own schedule, also when the selected instructor has been removed. */
+  function getInstructorId(): string | null {
+    const selectedId = route.params?.instructorId;
+    if (selectedId === null) {
+      return null;
+    }
+    return school?.instructors.find(({ id }) => id === selectedId)?.id ?? account.id;
+  }
 
   function openSlot(slotId: string): void {
     if (isTablet) {

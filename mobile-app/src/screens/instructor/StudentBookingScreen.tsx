@@ -15,17 +15,15 @@ import {
 import { useAccount } from '../../context/AccountContext';
 import { useSlots } from '../../hooks/lessons';
 import { useIsSchoolAdmin } from '../../hooks/ownSchool';
-import { useStudent } from '../../hooks/students';
 import type { ScreenProps } from '../../navigation/routes';
 import type { SlotRead } from '../../services/api/generated';
 
 /** Picks an open slot for a student: one's own, or for an admin any instructor's. */
 export function StudentBookingScreen({ navigation, route }: ScreenProps<'StudentBooking'>) {
   const { t } = useTranslation();
-  const { studentId, category } = route.params;
+  const { studentId, studentName, category } = route.params;
   const account = useAccount();
   const isAdmin = useIsSchoolAdmin();
-  const student = useStudent(studentId).data;
   const [instructorId, setInstructorId] = useState(isAdmin ? null : account.id);
   const slotsQuery = useSlots({ open: true, category, instructorId });
   const [slot, setSlot] = useState<SlotRead | null>(null);
@@ -44,7 +42,7 @@ export function StudentBookingScreen({ navigation, route }: ScreenProps<'Student
   );
 
   return (
-    <Screen header={<StackHeader title={t('lessons.book')} />}>
+    <Screen header={<StackHeader title={t('schedule.assignment.title', { name: studentName })} />}>
       {isAdmin && (
         <ListToolbar>
           <ScheduleFilter instructorId={instructorId} onChange={setInstructorId} />
@@ -54,7 +52,6 @@ export function StudentBookingScreen({ navigation, route }: ScreenProps<'Student
         {(slots) => (
           <DatedSlotList
             slots={slots}
-            showsInstructor={isAdmin}
             emptyState={emptyState}
             pagination={slotsQuery}
             onRefresh={slotsQuery.refetch}
@@ -62,8 +59,12 @@ export function StudentBookingScreen({ navigation, route }: ScreenProps<'Student
           />
         )}
       </QueryBoundary>
-      {slot && student && (
-        <AssignmentSheet slot={slot} student={student} onClose={() => setSlot(null)} />
+      {slot && (
+        <AssignmentSheet
+          slot={slot}
+          student={{ id: studentId, displayName: studentName }}
+          onClose={() => setSlot(null)}
+        />
       )}
     </Screen>
   );

@@ -162,7 +162,9 @@ function StudentRecords({
         <Button
           icon="add"
           label={t('lessons.book')}
-          onPress={() => navigation.navigate('StudentBooking', scope)}
+          onPress={() =>
+            navigation.navigate('StudentBooking', { ...scope, studentName: student.displayName })
+          }
         />
       </Footer>
     </>

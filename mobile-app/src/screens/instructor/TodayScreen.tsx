@@ -16,7 +16,7 @@ import {
   SkeletonList,
   TabHeader,
 } from '../../components/ui';
-import { useUpcomingSchedule } from '../../hooks/schedule';
+import { useCurrentSchedule } from '../../hooks/schedule';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useNow } from '../../hooks/useNow';
@@ -30,7 +30,7 @@ export function TodayScreen() {
   const { formatDate } = useFormatters();
   const now = useNow();
   const isTablet = useIsTablet();
-  const scheduleQuery = useUpcomingSchedule();
+  const scheduleQuery = useCurrentSchedule();
   const refresh = useRefresh([
     'chat',
     'lessons',
