@@ -47,9 +47,9 @@ blocks:
     categories: [car, truck]
     body:
       sv: |
-        Har bilen blivit stående på körbanan eller vägrenen där det är farligt eller förbjudet att stanna, till exempel vid ett krön, i en skymd kurva, i en tunnel eller på motorväg, ska du sätta ut varningstriangel om hastighetsgränsen är över 50 km/h. Ställ den så att andra varnas i god tid, gärna 50 till 100 meter bort och före krönet eller kurvan. Varningsblinkers ersätter inte triangeln.
+        Har bilen blivit stående på körbanan eller vägrenen där den är till fara eller hinder, till exempel vid ett krön, i en skymd kurva, i en tunnel eller på motorväg, ska du sätta ut varningstriangel om hastighetsgränsen är över 50 km/h. Ställ den så att andra varnas i god tid, gärna 50 till 100 meter bort och före krönet eller kurvan. Varningsblinkers ersätter inte triangeln.
       en: |
-        If your vehicle is stranded on the carriageway or hard shoulder where stopping is dangerous or prohibited, such as at a crest, in a blind bend, in a tunnel or on a motorway, you must put out a warning triangle if the speed limit is above 50 km/h. Place it so that others are warned in good time, preferably 50 to 100 metres away and before the crest or bend. Hazard lights do not replace the triangle.
+        If your vehicle is stranded on the carriageway or hard shoulder where it is a danger or an obstruction, such as at a crest, in a blind bend, in a tunnel or on a motorway, you must put out a warning triangle if the speed limit is above 50 km/h. Place it so that others are warned in good time, preferably 50 to 100 metres away and before the crest or bend. Hazard lights do not replace the triangle.
     source: 1998:1276 3 kap. 57 §
     image: diagrams/accident-triangle
     caption:
