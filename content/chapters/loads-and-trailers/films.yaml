@@ -12,5 +12,5 @@
       sv: Husvagnen tar en snävare väg än bilen.
       en: The caravan takes a tighter path than the car.
     - at: 8.5
-      sv: A lämnar plats vid hörnet och följer vagnen i spegeln.
-      en: A leaves room at the corner and watches it in the mirror.
+      sv: Vagnen går nära kanten. Följ den i spegeln.
+      en: It runs close to the kerb. Watch it in the mirror.
