@@ -301,28 +301,6 @@
       - I dip only at a level crossing
     explanation: The ban on dazzling also covers rail traffic and vessels alongside the road. The train driver must be able to see the signals.
 
-- key: darkness-blue-symbol
-  learningPoint: main-beam
-  categories: [car, truck, motorcycle, moped]
-  image: diagrams/darkness-main-symbol
-  source: 1998:1276 3 kap. 70 §
-  sv:
-    text: Den här lampan lyser när du närmar dig ett möte i mörker. Vad behöver du göra?
-    correct: Slå om till halvljus
-    wrong:
-      - Slå om till helljus
-      - Släcka dimbakljuset
-      - Ingenting, halvljuset är på
-    explanation: Den blå symbolen med raka strålar visar att helljuset är på. Halvljusets symbol är grön och har strålar snett nedåt.
-  en:
-    text: This lamp is lit as you approach an oncoming vehicle in the dark. What do you need to do?
-    correct: Switch to dipped beam
-    wrong:
-      - Switch to main beam
-      - Switch off the rear fog light
-      - Nothing, dipped beam is on
-    explanation: The blue symbol with straight rays shows that main beam is on. The dipped beam symbol is green, with rays angled downwards.
-
 - key: darkness-where-to-look
   learningPoint: meeting
   categories: [car, truck, motorcycle, moped]

@@ -257,27 +257,6 @@
       - To rest my eyes from the road
     explanation: In an emergency there is no time to look first, so you need the picture already. You must still check the blind spot before moving sideways.
 
-- key: hazard-convex-mirror
-  learningPoint: mirrors
-  categories: [car, truck, motorcycle, moped]
-  source: driving technique
-  sv:
-    text: Du ser en bil i en buktig ytterspegel. Vad ska du tänka på?
-    correct: Den är närmare än den ser ut
-    wrong:
-      - Den är längre bort än den ser ut
-      - Den är mindre än den ser ut
-      - Den kör saktare än den verkar göra
-    explanation: En buktig spegel visar ett stort område genom att förminska bilden. Därför verkar fordon vara längre bort än de är.
-  en:
-    text: You see a car in a convex side mirror. What should you bear in mind?
-    correct: It is closer than it looks
-    wrong:
-      - It is further away than it looks
-      - It is smaller than it looks
-      - It is going slower than it seems
-    explanation: A convex mirror shows a large area by shrinking the image. That is why vehicles seem further away than they are.
-
 - key: hazard-who-is-hidden
   learningPoint: blind-spots
   categories: [car, truck, motorcycle, moped]
@@ -362,27 +341,6 @@
       - I turn at a steady speed so that the pillar moves
       - I lower the sun visor
     explanation: The pillar and the pedestrian can move in step, hiding the person throughout the turn. Moving your head lets you see the area behind the pillar.
-
-- key: hazard-blind-spot-monitor
-  learningPoint: blind-spots
-  categories: [car, truck, motorcycle]
-  source: driving technique
-  sv:
-    text: Fordonets varnare för döda vinkeln lyser inte. Du ska byta körfält. Vad gäller?
-    correct: Jag kontrollerar ändå själv
-    wrong:
-      - Det räcker att jag ger tecken
-      - Det räcker att jag tittar framåt
-      - Jag behöver titta själv enbart i mörker
-    explanation: Givare kan vara smutsiga eller missa smala och snabba fordon. Varnaren är ett stöd och ersätter inte din egen kontroll.
-  en:
-    text: The vehicle's blind spot warning is not lit. You are about to change lanes. What applies?
-    correct: I still check for myself
-    wrong:
-      - Signalling is enough
-      - Looking ahead is enough
-      - I need to look myself only in the dark
-    explanation: Sensors can be dirty or miss narrow, fast vehicles. The warning is an aid and does not replace your own check.
 
 - key: hazard-short-glance
   learningPoint: blind-spots
@@ -843,28 +801,6 @@
       - Oncoming traffic waiting for me
     explanation: Someone carrying or pulling goods sees poorly and may appear from behind the truck. The obstacle is on your side, so you cannot expect oncoming traffic to wait.
 
-- key: hazard-far-hand
-  learningPoint: opening-doors
-  categories: [car, truck]
-  image: scenes/hazard-own-door
-  source: 1998:1276 3 kap. 50 §
-  sv:
-    text: Du har parkerat A och ska stiga ur. Hur gör du?
-    correct: Ser i spegeln och bakåt innan jag öppnar
-    wrong:
-      - Öppnar halvvägs så att andra blir varnade
-      - Slår på varningsblinkers och öppnar
-      - Lyssnar efter motorljud och öppnar
-    explanation: Dörren får inte öppnas så att det blir fara. En cyklist hörs inte och kan krocka även med en halvöppen dörr.
-  en:
-    text: You have parked A and are about to get out. What do you do?
-    correct: Check the mirror and look behind before opening
-    wrong:
-      - Open halfway so that others are warned
-      - Switch on the hazard lights and open
-      - Listen for engines and open
-    explanation: The door must not be opened in a way that causes danger. A cyclist cannot be heard and can hit even a half-open door.
-
 - key: hazard-narrow-both-sides
   learningPoint: margins
   categories: [car, truck, motorcycle, moped]
@@ -995,27 +931,6 @@
       - I may then park with wheels on the line
     explanation: When you arrive you can see the whole bay, and when you leave you can drive forwards among pedestrians and cars. The rules on giving way do not change.
 
-- key: hazard-unsure-behind
-  learningPoint: car-parks
-  categories: [car, truck]
-  source: 1998:1276 3 kap. 46 §
-  sv:
-    text: Du ska backa från en gård. Nyss lekte ett barn där, men nu ser du det inte. Vad gör du?
-    correct: Går ur och tittar bakom fordonet
-    wrong:
-      - Tutar och backar sakta
-      - Backar med hjälp av båda ytterspeglarna
-      - Väntar tio sekunder och backar
-    explanation: Ett litet barn kan vara helt dolt bakom fordonet. Speglar visar inte allt, och ett barn förstår kanske inte vad tutan betyder.
-  en:
-    text: You are about to reverse out of a yard. A child was playing there just now, but you cannot see it. What do you do?
-    correct: Get out and look behind the vehicle
-    wrong:
-      - Sound the horn and reverse slowly
-      - Reverse using both of the side mirrors
-      - Wait ten seconds and reverse
-    explanation: A small child can be completely hidden behind the vehicle. Mirrors do not show everything, and a child may not understand the horn.
-
 - key: hazard-speed-by-workers
   learningPoint: roadworks
   categories: [car, truck, motorcycle, moped]
@@ -1038,27 +953,70 @@
       - My usual speed, provided I miss the cones
     explanation: Where roadworks are in progress, your speed must be low enough for the situation. The limit is a maximum, and cones protect nobody.
 
-- key: hazard-empty-works
+- key: hazard-works-surface
   learningPoint: roadworks
   categories: [car, truck, motorcycle, moped]
   image: scenes/hazard-empty-works
-  source: 1998:1276 2 kap. 2 §
+  source: driving technique
   sv:
-    text: Du kör A en söndag, och ingen arbetar på platsen. Gäller hastighetsgränsen?
-    correct: Ja, så länge märket är uppsatt
+    text: Du kör A. Arbetarna har gått hem för dagen. Vilken fara finns ändå kvar vid arbetsplatsen?
+    correct: Grus, kanter och trånga körfält
     wrong:
-      - Nej, den gäller under arbetstid
-      - Nej, den är då en rekommendation
-      - Ja, men enbart för tunga fordon
-    explanation: Märket har ingen tidsangivelse och gäller hela tiden. Kanter, gropar och smala körfält finns kvar när arbetarna har gått hem.
+      - Att konerna ger starkare sidvind
+      - Att mötande får använda mitt körfält
+      - Ingen, när maskinerna står stilla
+    explanation: Underlaget och utrymmet är lika dåliga när ingen arbetar. Den låga farten skyddar alltså även dig själv.
   en:
-    text: You are driving A on a Sunday, and nobody is working at the site. Does the speed limit apply?
-    correct: Yes, as long as the sign is up
+    text: You are driving A. The workers have gone home for the day. What danger still remains at the site?
+    correct: Gravel, edges and narrow lanes
     wrong:
-      - No, it applies in working hours
-      - No, it is then a recommendation
-      - Yes, but only to heavy vehicles
-    explanation: The sign shows no times and applies at all hours. Edges, holes and narrow lanes remain when the workers have gone home.
+      - The cones causing stronger side winds
+      - Oncoming traffic being allowed in my lane
+      - None, once the machines are idle
+    explanation: The surface and the space are just as poor when nobody is working. So the low speed protects you too.
+
+- key: hazard-far-hand
+  learningPoint: opening-doors
+  categories: [car, truck]
+  image: scenes/hazard-own-door
+  source: driving technique
+  sv:
+    text: Du har parkerat A och sitter på vänster sida. Varför är det bra att öppna dörren med höger hand?
+    correct: Kroppen vrids så att jag ser bakåt
+    wrong:
+      - Dörren öppnas fortare
+      - Jag slipper då titta i spegeln
+      - Dörren syns bättre för dem som kommer bakifrån
+    explanation: När du sträcker dig över kroppen vänds huvudet mot döda vinkeln, där en cyklist kan finnas. Spegeln behövs ändå för att se längre bak.
+  en:
+    text: You have parked A and are sitting on the left. Why is it good to open the door with your right hand?
+    correct: My body turns so that I look behind
+    wrong:
+      - The door opens faster
+      - I then need not check the mirror
+      - The door shows better to those coming from behind
+    explanation: Reaching across your body turns your head towards the blind spot, where a cyclist may be. You still need the mirror to see further back.
+
+- key: hazard-emergency-first
+  learningPoint: mirrors
+  categories: [car, truck, motorcycle, moped]
+  source: driving technique
+  sv:
+    text: En person kliver ut precis framför dig. Du vet inte hur nära fordonet bakom är. Vad gör du först?
+    correct: Bromsar fullt
+    wrong:
+      - Ser i speglarna
+      - Slår på varningsblinkers
+      - Bromsar lätt för att varna bakåt
+    explanation: I ett nödläge kostar varje tiondels sekund sträcka, och personen framför är oskyddad. Att titta i spegeln först gäller inbromsningar som du kan planera.
+  en:
+    text: Someone steps out just in front of you. You do not know how close the vehicle behind is. What do you do first?
+    correct: Brake fully
+    wrong:
+      - Check the mirrors
+      - Switch on the hazard lights
+      - Brake lightly to warn those behind
+    explanation: In an emergency every tenth of a second costs distance, and the person ahead is unprotected. Checking the mirror first applies to braking that you can plan.
 
 - key: hazard-temporary-red
   learningPoint: roadworks

@@ -538,27 +538,6 @@
       - That lighter braking will be enough
     explanation: More weight means more kinetic energy for the brakes to handle. The weight presses the tyres onto the road, but that does not shorten the braking distance.
 
-- key: stopping-abs-pulses
-  learningPoint: emergency-braking
-  categories: [car, truck, motorcycle, moped]
-  source: driving technique
-  sv:
-    text: Du nödbromsar ett fordon med ABS. Bromsen pulserar och låter. Vad gör du?
-    correct: Håller kvar trycket
-    wrong:
-      - Släpper och bromsar på nytt
-      - Pumpar bromsen i samma takt
-      - Lättar tills ljudet upphör
-    explanation: Pulserandet visar att ABS arbetar. Om du lättar eller pumpar blir bromssträckan längre.
-  en:
-    text: You make an emergency stop in a vehicle with ABS. The brake pulses and makes a noise. What do you do?
-    correct: Keep the pressure on
-    wrong:
-      - Release and brake again
-      - Pump the brake in time with it
-      - Ease off until the noise stops
-    explanation: The pulsing shows that the ABS is working. Easing off or pumping lengthens the braking distance.
-
 - key: stopping-abs-no-extra-grip
   learningPoint: emergency-braking
   categories: [car, truck, motorcycle, moped]

@@ -1000,28 +1000,6 @@
       - Hoot so that the rider notices me
     explanation: A nervous horse can be in front of you in an instant. Keep still until the rider has control or has passed.
 
-- key: vulnerable-riders-side
-  learningPoint: horses
-  categories: [car, truck, motorcycle, moped]
-  image: signs/A18
-  source: 1998:1276 1 kap. 4 §; 1998:1276 3 kap. 7 §
-  sv:
-    text: Efter märket kommer en skymd högerkurva. Var på vägen ska du främst vänta dig en ryttare som ska åt samma håll som du?
-    correct: Vid högra kanten, framför mig
-    wrong:
-      - Vid vänstra kanten, som en gående
-      - Mitt på vägen
-      - I diket, utanför vägen
-    explanation: Ryttare följer reglerna för fordon och håller till höger. Du kan alltså komma ikapp en häst på din egen sida mitt i kurvan.
-  en:
-    text: After this sign comes a blind right-hand bend. Where should you mainly expect a rider who is going your way?
-    correct: At the right edge, ahead of me
-    wrong:
-      - At the left edge, like a pedestrian
-      - In the middle of the road
-      - In the ditch, off the road
-    explanation: Riders follow the rules for vehicles and keep to the right. So you may catch up with a horse on your own side in the middle of the bend.
-
 - key: vulnerable-cattle
   learningPoint: livestock
   categories: [car, truck, motorcycle, moped]
