@@ -1,6 +1,5 @@
 """The files of a chapter directory, as docs/content-format.md describes them."""
 
-from hashlib import sha256
 from typing import Annotated, Literal, Self
 
 from pydantic import Field, model_validator
@@ -13,6 +12,7 @@ from milstolpe.modules.content.course.fields import (
     Text,
     Translations,
 )
+from milstolpe.modules.content.course.option_order import get_option_order
 from milstolpe.modules.content.editing import RequiredText
 from milstolpe.modules.content.enums import Game, SubjectArea, TextStyle
 
@@ -112,9 +112,8 @@ class QuestionEntry(FileModel):
 
     @property
     def option_order(self) -> list[int]:
-        """Indexes into `options` in display order, which a hash of the key decides."""
-        indexes = range(len(self.sv.options))
-        return sorted(indexes, key=lambda index: sha256(f"{self.key}:{index}".encode()).digest())
+        """Indexes into `options` in display order."""
+        return get_option_order(self.key, self.sv.options)
 
     @property
     def correct_index(self) -> int:
