@@ -56,6 +56,9 @@ export function StackContainer({
           screenOptions={{
             headerShown: false,
             cardStyle: { flex: 1 },
+            // A detached screen can get `display: none`. Its list then measures each row as 0 pt
+            // high and renders all of them.
+            detachPreviousScreen: false,
             ...(isMotionReduced && { animation: 'none' }),
           }}
         >
