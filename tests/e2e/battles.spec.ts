@@ -73,7 +73,7 @@ test('two users play a whole battle', async ({
   await openBattles(page);
 
   await getButton(page, 'Challenge a friend').click();
-  await getField(page, 'Your friend’s username').fill(opponent.username);
+  await getField(page, 'Your friend’s username').fill(`@${opponent.username}`);
   await getButton(page, 'Send challenge').click();
   await expect(getHeading(page, 'Your turn')).toBeVisible();
   const battle = (await api.get<BattlePage>(challenger, '/battles')).items[0]!;

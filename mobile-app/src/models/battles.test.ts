@@ -1,29 +1,6 @@
 import { convertBattle, getResumeIndex, getTimeMarginSec, listRivalUsernames } from './battles';
+import { buildBattle } from '../../testing/battles';
 import type { BattleRead } from '../services/api/generated';
-
-function buildBattle(fields: Partial<BattleRead>): BattleRead {
-  return {
-    id: 'battle',
-    category: 'car',
-    status: 'active',
-    outcome: null,
-    winnerId: null,
-    hasStartedRound: false,
-    challengerId: 'challenger',
-    challengerUsername: 'alva',
-    challengerScore: null,
-    challengerMs: null,
-    challengerAnswers: null,
-    opponentId: 'opponent',
-    opponentUsername: 'noah',
-    opponentScore: null,
-    opponentMs: null,
-    opponentAnswers: null,
-    createdAt: '2027-01-08T10:00:00Z',
-    expiresAt: '2027-01-09T10:00:00Z',
-    ...fields,
-  };
-}
 
 const challengerResult = { challengerScore: 0, challengerMs: 90_000, challengerAnswers: [0] };
 const bothResults = {

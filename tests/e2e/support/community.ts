@@ -7,7 +7,7 @@ import type { Api, Login } from './api';
 import { getItem } from './app';
 
 /** All users share the forum. Tests post in this category, which leaves the car threads as seeded. */
-export const POSTING_CATEGORY = 'moped';
+const POSTING_CATEGORY = 'moped';
 
 export function createForumUser(api: Api) {
   return api.createStudent({ category: POSTING_CATEGORY });

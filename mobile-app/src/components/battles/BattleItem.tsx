@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useBattleTexts } from '../../hooks/useBattleTexts';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -8,7 +9,9 @@ import type { Battle } from '../../models/battles';
 import { getStockholmDate } from '../../models/time';
 import type { BattleOutcome } from '../../services/api/generated';
 import type { Tone } from '../../theme';
-import { Avatar, ListItem, Row, Tag, Text } from '../ui';
+import { Avatar, Column, ListItem, Row, Tag, Text } from '../ui';
+
+const MIN_WIDTH_FOR_INLINE_SCORE = 360;
 
 export const TONE_BY_OUTCOME: Record<BattleOutcome, Tone> = {
   won: 'success',
@@ -54,18 +57,20 @@ export function BattleItem({ battle }: { battle: Battle }) {
 
 function BattleStatus({ battle: { self, rival, outcome } }: { battle: Battle }) {
   const { t } = useTranslation();
+  const isStacked = useWindowDimensions().width < MIN_WIDTH_FOR_INLINE_SCORE;
+  const Layout = isStacked ? Column : Row;
 
   if (outcome === null) {
     return <Tag tone="warning" label={t('battles.waiting')} />;
   }
   return (
-    <Row>
+    <Layout align={isStacked ? 'flex-end' : 'center'}>
       {self.result && rival.result && (
         <Text variant="smallNumber">
           {self.result.score}–{rival.result.score}
         </Text>
       )}
       <Tag tone={TONE_BY_OUTCOME[outcome]} label={t(`battles.outcomes.${outcome}`)} />
-    </Row>
+    </Layout>
   );
 }

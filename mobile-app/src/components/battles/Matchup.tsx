@@ -5,7 +5,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useBattleTexts } from '../../hooks/useBattleTexts';
 import { splitDuration } from '../../models/attempts';
 import type { Battle, BattlePlayer } from '../../models/battles';
-import type { Tone } from '../../theme';
+import { spacing, type Tone } from '../../theme';
 import { Avatar, Column, Icon, Row, Text } from '../ui';
 
 const AVATAR_SIZE = 60;
@@ -57,9 +57,11 @@ function Player({ player: { user, result }, name, tone, isWinner }: PlayerProps)
           </View>
         )}
       </View>
-      <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
-        {name}
-      </Text>
+      <View style={styles.name}>
+        <Text variant="bodyStrong" align="center" numberOfLines={1}>
+          {name}
+        </Text>
+      </View>
       {result && (
         <Text variant="caption" color="tertiary" align="center">
           {t('battles.result', {
@@ -75,8 +77,9 @@ function Player({ player: { user, result }, name, tone, isWinner }: PlayerProps)
 const styles = StyleSheet.create({
   centre: { minHeight: AVATAR_SIZE },
   score: { textTransform: 'uppercase' },
-  avatar: { marginBottom: 4 },
-  name: { maxWidth: '100%' },
+  avatar: { marginBottom: spacing.xs },
+  // A long name may extend below the score and into the card's padding.
+  name: { alignSelf: 'stretch', marginHorizontal: -spacing.md },
   winnerBadge: {
     position: 'absolute',
     top: -4,

@@ -68,7 +68,7 @@ export function ThreadList({ selectedThreadId, onSelectThread }: ThreadListProps
           />
         )}
       </QueryBoundary>
-      <Footer>
+      <Footer avoidsKeyboard={false}>
         <Button
           size="small"
           icon="create-outline"

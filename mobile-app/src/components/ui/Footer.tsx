@@ -8,13 +8,19 @@ import { useTheme } from '../../context/ThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { spacing } from '../../theme';
 
+interface FooterProps {
+  /** False lets the keyboard cover an action that is unrelated to the focused field. */
+  avoidsKeyboard?: boolean;
+}
+
 /** Keeps a screen's primary action in reach: below the body and above the keyboard. */
-export function Footer({ children }: PropsWithChildren) {
+export function Footer({ avoidsKeyboard = true, children }: PropsWithChildren<FooterProps>) {
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
 
   return (
     <KeyboardStickyView
+      enabled={avoidsKeyboard}
       offset={{ opened: bottomInset }}
       style={[
         styles.footer,

@@ -6,7 +6,7 @@ export const forum: typeof en.forum = {
   category: 'Behörighet',
   deletedUser: 'Raderad användare',
   instructorReplied: 'Svar från lärare',
-  photo: 'Bild',
+  photo: 'Foto',
   noReplies: 'Inga svar än',
   replyCount_one: '{{count}} svar',
   replyCount_other: '{{count}} svar',

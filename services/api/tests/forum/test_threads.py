@@ -43,7 +43,8 @@ async def test_cursor_continues_the_list(post_thread, student_client):
         ("parkering gäller", ["Högerregeln"]),
         ("regeln?", ["Högerregeln"]),
         ("10%", ["Lutning"]),
-        ("en", ["Lutning"]),
+        ("ba", ["Lutning"]),
+        ("ke", []),
         ("parkering backe", []),
     ],
 )

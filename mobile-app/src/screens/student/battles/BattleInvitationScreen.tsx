@@ -10,6 +10,7 @@ import {
   Footer,
   FormContent,
   FormTextField,
+  Icon,
   IconButton,
   ListCard,
   ListItem,
@@ -32,7 +33,7 @@ export function BattleInvitationScreen({ navigation }: ScreenProps<'BattleInvita
   const suggestions = listRivalUsernames(useClosedBattles().data ?? [])
     .slice(0, MAX_SUGGESTION_COUNT)
     .map((value) => ({ value, label: value }));
-  const { control, setValue, submit, isSubmitting } = useApiForm({
+  const { control, formState, setValue, submit, isSubmitting } = useApiForm({
     schema: zBattleCreate,
     defaultValues: { username: '' },
     fieldByReason: {
@@ -47,6 +48,12 @@ export function BattleInvitationScreen({ navigation }: ScreenProps<'BattleInvita
     },
   });
   const username = useWatch({ control, name: 'username' });
+  const { isSubmitted } = formState;
+
+  // The profile shows a username after an at sign, which users type along with it.
+  function setUsername(text: string): void {
+    setValue('username', text.trim().replace(/^@/, ''), { shouldValidate: isSubmitted });
+  }
 
   return (
     <Screen header={<StackHeader title={t('battles.invitation.title')} />}>
@@ -57,6 +64,8 @@ export function BattleInvitationScreen({ navigation }: ScreenProps<'BattleInvita
           kind="username"
           label={t('battles.invitation.username')}
           hint={t('battles.invitation.usernameHint')}
+          leading={<Icon name="at" size={20} color="tertiary" />}
+          onChangeText={setUsername}
           enterKeyHint="send"
           onSubmitEditing={submit}
         />
@@ -67,7 +76,7 @@ export function BattleInvitationScreen({ navigation }: ScreenProps<'BattleInvita
               label={t('battles.invitation.recent')}
               options={suggestions}
               value={username}
-              onChange={(value) => setValue('username', value, { shouldValidate: true })}
+              onChange={setUsername}
             />
           </FieldFrame>
         )}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { BattleItem } from '../../../components/battles/BattleItem';
+import { BattleRules } from '../../../components/battles/BattleRules';
 import { BattleSkeleton } from '../../../components/battles/BattleSkeleton';
 import { OpenBattles } from '../../../components/battles/OpenBattles';
 import {
@@ -41,21 +42,13 @@ export function BattlesScreen() {
                 {closed.length > 0 && <Section title={t('battles.finished')} />}
               </>
             }
-            emptyState={
-              open.battles.length > 0 ? undefined : (
-                <EmptyState
-                  icon="flash"
-                  title={t('battles.empty.title')}
-                  message={t('battles.empty.message')}
-                />
-              )
-            }
+            emptyState={open.battles.length > 0 ? undefined : <InvitationPrompt />}
             onRefresh={battlesQuery.refetch}
             pagination={closedQuery}
           />
         )}
       </QueryBoundary>
-      <Footer>
+      <Footer avoidsKeyboard={false}>
         <Button
           variant={hasUnplayedBattle ? 'secondary' : 'primary'}
           size="small"
@@ -65,5 +58,20 @@ export function BattlesScreen() {
         />
       </Footer>
     </Column>
+  );
+}
+
+function InvitationPrompt() {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <EmptyState
+        icon="flash"
+        title={t('battles.empty.title')}
+        message={t('battles.empty.message')}
+      />
+      <BattleRules />
+    </>
   );
 }
