@@ -13,15 +13,25 @@ export function createInMemoryKeyValueStorage(): KeyValueStorage {
   };
 }
 
+/** A downloaded file contains the URI of its source. */
 export function createInMemoryFileStorage(): FileStorage {
   const files = new Map<string, string>();
+  const listPaths = (directoryPath: string) =>
+    [...files.keys()].filter((path) => path.startsWith(directoryPath));
+
   return {
     readText: async (path) => files.get(path) ?? null,
     writeText: async (path, text) => void files.set(path, text),
-    removeDirectory: async (directory) =>
-      [...files.keys()]
-        .filter((path) => path.startsWith(directory))
-        .forEach((path) => files.delete(path)),
+    downloadFile: async ({ uri }, path) => void files.set(path, uri),
+    getFileUri: (path) => `file:///documents/${path}`,
+    listFileNames: async (directoryPath) =>
+      listPaths(directoryPath).map((path) => path.slice(directoryPath.length)),
+    getDirectoryBytes: async (directoryPath) =>
+      listPaths(directoryPath).reduce((sum, path) => sum + (files.get(path)?.length ?? 0), 0),
+    getAvailableBytes: async () => 1e9,
+    removeFile: async (path) => void files.delete(path),
+    removeDirectory: async (directoryPath) =>
+      listPaths(directoryPath).forEach((path) => files.delete(path)),
   };
 }
 

@@ -1,19 +1,31 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { type PropsWithChildren, use, useMemo } from 'react';
+import { type PropsWithChildren, use, useMemo, useState } from 'react';
 
 import { useAccount } from './AccountContext';
+import { useAuthSession } from './AuthContext';
 import { createRequiredContext } from './createRequiredContext';
 import { useDeviceServices } from './DeviceServicesContext';
+import { MediaStoreContext } from './MediaStoreContext';
 import { useSettings } from './SettingsContext';
 import { lockPaidContent } from '../models/course';
 import { downloadBundle } from '../services/api/bundleDownload';
 import type { Category, ContentBundle, Locale } from '../services/api/generated';
+import { MediaStore } from '../services/downloads/MediaStore';
 import { loadBundle, saveBundle, type StoredBundle } from '../services/storage/bundleStorage';
+import { assertSignedIn } from '../services/study/assertSignedIn';
+
+const DOWNLOAD_RETRY_INTERVAL_MS = 30_000;
+
+interface CachedBundle extends StoredBundle {
+  hasSaveFailed?: boolean;
+}
 
 interface CourseQuery {
   data: ContentBundle | undefined;
   /** Why the latest update failed. `data` keeps the earlier content. */
   error: Error | null;
+  /** `data` is only in memory, and the next start opens the previously saved content. */
+  hasSaveFailed: boolean;
   isFetching: boolean;
   refetch: () => Promise<unknown>;
 }
@@ -29,6 +41,13 @@ export function useContentLocale(): Locale {
   return use(CourseContext)?.data?.locale ?? locale;
 }
 
+/** The `refetchInterval` of a query that repeats until it succeeds. */
+export function getDownloadRetryInterval(query: {
+  state: { error: Error | null };
+}): number | false {
+  return query.state.error !== null && DOWNLOAD_RETRY_INTERVAL_MS;
+}
+
 /**
  * Reads the stored bundle, then checks for a newer one: at start, on foreground, on reconnect, and
  * when the category, the language or `hasFullAccess` changes.
@@ -37,26 +56,48 @@ export function CourseProvider({
   hasFullAccess,
   children,
 }: PropsWithChildren<{ hasFullAccess: boolean }>) {
-  const { fileStorage } = useDeviceServices();
+  const deviceServices = useDeviceServices();
+  const { fileStorage } = deviceServices;
+  const authSession = useAuthSession();
   const { id: userId, activeCategory } = useAccount();
   const { locale } = useSettings().settings;
   const queryClient = useQueryClient();
+  const [mediaStore] = useState(() => new MediaStore(deviceServices, authSession));
   const storedBundleKey = ['storedBundle', activeCategory];
+
+  async function loadCourse(category: Category): Promise<CachedBundle | null> {
+    // The first pictures must already resolve to downloaded files.
+    await mediaStore.load();
+    return loadBundle(fileStorage, userId, category);
+  }
 
   const storedQuery = useQuery({
     queryKey: storedBundleKey,
-    queryFn: activeCategory ? () => loadBundle(fileStorage, userId, activeCategory) : skipToken,
+    queryFn: activeCategory ? () => loadCourse(activeCategory) : skipToken,
     staleTime: 'static',
     gcTime: 0,
     structuralSharing: false,
   });
 
+  /** Shows `stored` even if it cannot be saved, so that a phone with a full disk works online. */
+  async function applyBundle(stored: StoredBundle): Promise<void> {
+    assertSignedIn(authSession);
+    try {
+      await saveBundle(fileStorage, userId, stored);
+      queryClient.setQueryData(storedBundleKey, { ...stored, hasSaveFailed: false });
+    } catch (error) {
+      queryClient.setQueryData(storedBundleKey, { ...stored, hasSaveFailed: true });
+      throw error;
+    }
+  }
+
   async function updateBundle(category: Category, signal: AbortSignal): Promise<null> {
-    const etag = queryClient.getQueryData<StoredBundle | null>(storedBundleKey)?.etag;
-    const downloaded = await downloadBundle({ category, locale, etag, signal });
+    const cached = queryClient.getQueryData<CachedBundle | null>(storedBundleKey);
+    const downloaded = await downloadBundle({ category, locale, etag: cached?.etag, signal });
     if (downloaded) {
-      queryClient.setQueryData(storedBundleKey, downloaded);
-      await saveBundle(fileStorage, userId, downloaded);
+      await applyBundle(downloaded);
+    } else if (cached?.hasSaveFailed) {
+      await applyBundle(cached);
     }
     return null;
   }
@@ -66,18 +107,31 @@ export function CourseProvider({
     queryFn: activeCategory ? ({ signal }) => updateBundle(activeCategory, signal) : skipToken,
     enabled: !storedQuery.isPending,
     refetchOnReconnect: 'always',
+    refetchInterval: getDownloadRetryInterval,
     gcTime: 0,
   });
 
   const bundle = storedQuery.data?.bundle;
+  const hasSaveFailed = storedQuery.data?.hasSaveFailed ?? false;
   const data = useMemo(
     () => (bundle && !hasFullAccess ? lockPaidContent(bundle) : bundle),
     [bundle, hasFullAccess],
   );
   const value = useMemo(
-    () => ({ data, error, isFetching, refetch }),
-    [data, error, isFetching, refetch],
+    () => ({
+      data,
+      error,
+      hasSaveFailed,
+      isFetching,
+      // Cancelling would restart a slow download from its first byte.
+      refetch: () => refetch({ cancelRefetch: false }),
+    }),
+    [data, error, hasSaveFailed, isFetching, refetch],
   );
 
-  return <CourseContext value={value}>{children}</CourseContext>;
+  return (
+    <CourseContext value={value}>
+      <MediaStoreContext value={mediaStore}>{children}</MediaStoreContext>
+    </CourseContext>
+  );
 }

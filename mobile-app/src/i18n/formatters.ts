@@ -29,6 +29,12 @@ const DATE_PATTERNS = {
   weekdayInitial: 'EEEEE',
 };
 
+const KILOBYTE = { unit: 'kB', bytes: 1e3, maximumFractionDigits: 0 };
+const LARGE_BYTE_UNITS = [
+  { unit: 'GB', bytes: 1e9, maximumFractionDigits: 1 },
+  { unit: 'MB', bytes: 1e6, maximumFractionDigits: 1 },
+];
+
 export interface Formatters {
   /** `date` is `YYYY-MM-DD`; use `getStockholmDate` for an instant. */
   formatDate: (date: string, style: keyof typeof DATE_PATTERNS) => string;
@@ -40,6 +46,8 @@ export interface Formatters {
   formatMinutes: (minuteCount: number) => string;
   /** 1.25 in English, 1,25 in Swedish. */
   formatNumber: (value: number) => string;
+  /** 340 kB, 12.5 MB or 2.1 GB, in the decimal units of the phone's settings. */
+  formatBytes: (byteCount: number) => string;
   /** Car · Licence B */
   formatLicence: (category: Category) => string;
 }
@@ -77,6 +85,13 @@ export function createFormatters(language: string): Formatters {
     },
 
     formatNumber: (value) => value.toLocaleString(locale.code),
+
+    formatBytes(byteCount) {
+      const { unit, bytes, maximumFractionDigits } =
+        LARGE_BYTE_UNITS.find(({ bytes }) => byteCount >= bytes) ?? KILOBYTE;
+      const amount = (byteCount / bytes).toLocaleString(locale.code, { maximumFractionDigits });
+      return `${amount}\u00a0${unit}`;
+    },
 
     formatLicence: (category) =>
       t('common.licence', {

@@ -9,6 +9,7 @@ import { testScreens } from './testScreens';
 import { theoryScreens } from './theoryScreens';
 import { useAccount } from '../context/AccountContext';
 import { CourseProvider } from '../context/CourseContext';
+import { DownloadsProvider } from '../context/DownloadsContext';
 import { StudyProvider } from '../context/StudyContext';
 import { useValidGrant } from '../hooks/grants';
 import { CategoryPickScreen } from '../screens/student/account/CategoryPickScreen';
@@ -22,19 +23,21 @@ export function StudentNavigator() {
   return (
     <CourseProvider hasFullAccess={grant !== undefined}>
       <StudyProvider>
-        <StackContainer initialRouteNames={[activeCategory ? 'StudentTabs' : 'CategoryPick']}>
-          <Stack.Screen name="StudentTabs" component={StudentTabs} />
-          <Stack.Screen name="CategoryPick" component={CategoryPickScreen} />
-          <Stack.Screen name="SchoolPick" component={SchoolPickScreen} />
-          <Stack.Screen name="RedeemCode" component={RedeemCodeScreen} />
-          {accountScreens}
-          {battleScreens}
-          {chatScreens}
-          {drivingScreens}
-          {forumScreens}
-          {testScreens}
-          {theoryScreens}
-        </StackContainer>
+        <DownloadsProvider>
+          <StackContainer initialRouteNames={[activeCategory ? 'StudentTabs' : 'CategoryPick']}>
+            <Stack.Screen name="StudentTabs" component={StudentTabs} />
+            <Stack.Screen name="CategoryPick" component={CategoryPickScreen} />
+            <Stack.Screen name="SchoolPick" component={SchoolPickScreen} />
+            <Stack.Screen name="RedeemCode" component={RedeemCodeScreen} />
+            {accountScreens}
+            {battleScreens}
+            {chatScreens}
+            {drivingScreens}
+            {forumScreens}
+            {testScreens}
+            {theoryScreens}
+          </StackContainer>
+        </DownloadsProvider>
       </StudyProvider>
     </CourseProvider>
   );

@@ -1,4 +1,5 @@
 import { Stack } from './routes';
+import { DownloadsScreen } from '../screens/student/downloads/DownloadsScreen';
 import { FilmScreen } from '../screens/student/films/FilmScreen';
 import { FilmsScreen } from '../screens/student/films/FilmsScreen';
 import { SignScreen } from '../screens/student/signs/SignScreen';
@@ -10,6 +11,7 @@ export const theoryScreens = (
   <Stack.Group>
     <Stack.Screen name="Chapter" component={ChapterScreen} />
     <Stack.Screen name="CourseSearch" component={CourseSearchScreen} />
+    <Stack.Screen name="Downloads" component={DownloadsScreen} />
     <Stack.Screen name="Film" component={FilmScreen} />
     <Stack.Screen name="Films" component={FilmsScreen} />
     <Stack.Screen name="Sign" component={SignScreen} />

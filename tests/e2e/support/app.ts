@@ -11,6 +11,8 @@ import type { Login } from './api';
 /** Opens the app in the browser's colour scheme, signed in if `login` is given. `page.reload()` restarts it. */
 export async function openApp(page: Page, login?: Login, apiPort = API_PORT) {
   const storedItems = {
+    // Read by `browserFileStorage`. `resumeMediaDownloads` removes it.
+    mediaDownloads: 'paused',
     [SETTINGS_KEY]: JSON.stringify({ appearance: 'system' }),
     ...(login && { [INSTALLATION_KEY]: new Date().toISOString(), [TOKEN_KEY]: login.token }),
   };

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,8 +15,7 @@ const BADGE_SIZE = 60;
 
 function FilmVideo({ path, ...videoProps }: FilmPlayback['videoProps'] & { path: string }) {
   const { VideoPlayer } = useDeviceServices();
-  // A download that completes during playback changes the source, which would restart the video.
-  const [source] = useState(useMediaSource(path));
+  const source = useMediaSource(path);
   return <VideoPlayer source={source} {...videoProps} />;
 }
 

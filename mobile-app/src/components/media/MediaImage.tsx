@@ -1,10 +1,9 @@
 import { Image, type ImageContentFit, type ImageStyle } from 'expo-image';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
-import { useMediaSource } from '../../hooks/useMediaSource';
+import { useMediaFailure, useMediaSource } from '../../hooks/useMediaSource';
 import { Button, Column, Icon, Text } from '../ui';
 
 interface MediaImageProps {
@@ -21,23 +20,41 @@ interface MediaImageProps {
   isThumbnail?: boolean;
 }
 
-export function MediaImage({
+interface ResolvedImageProps extends Omit<MediaImageProps, 'style' | 'isThumbnail'> {
+  onError: (uri: string) => void;
+}
+
+function ResolvedImage({
   path,
   label,
-  style,
   imageStyle,
   contentFit = 'contain',
   onLoad,
-  isThumbnail = false,
-}: MediaImageProps) {
+  onError,
+}: ResolvedImageProps) {
+  const source = useMediaSource(path);
+  return (
+    <Image
+      source={source}
+      recyclingKey={path}
+      accessible={label !== ''}
+      accessibilityLabel={label}
+      contentFit={contentFit}
+      onError={() => onError(source.uri)}
+      onLoad={(event) => onLoad?.(event.source)}
+      style={[StyleSheet.absoluteFill, imageStyle]}
+    />
+  );
+}
+
+export function MediaImage({ style, isThumbnail = false, ...imageProps }: MediaImageProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const source = useMediaSource(path);
-  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const { hasFailed, failedUri, setFailedUri } = useMediaFailure(imageProps.path);
 
   return (
     <View style={[styles.frame, style]}>
-      {failedUri === source.uri ? (
+      {hasFailed ? (
         <Column
           fill
           gap="xs"
@@ -62,16 +79,8 @@ export function MediaImage({
           )}
         </Column>
       ) : (
-        <Image
-          source={source}
-          recyclingKey={path}
-          accessible={label !== ''}
-          accessibilityLabel={label}
-          contentFit={contentFit}
-          onError={() => setFailedUri(source.uri)}
-          onLoad={(event) => onLoad?.(event.source)}
-          style={[StyleSheet.absoluteFill, imageStyle]}
-        />
+        // A new key resolves the source again: the file may have been downloaded meanwhile.
+        <ResolvedImage key={failedUri} {...imageProps} onError={setFailedUri} />
       )}
     </View>
   );

@@ -6,6 +6,7 @@ import { useActiveCategory, useUpdateAccount } from '../../hooks/account';
 import { useValidGrant } from '../../hooks/grants';
 import { useFormatters } from '../../hooks/useFormatters';
 import { CATEGORIES } from '../../models/categories';
+import { DownloadsItem } from '../downloads/DownloadsItem';
 import { IconTile, ListCard, ListItem, Section, SelectItem, Tag } from '../ui';
 
 export function LicenceSection() {
@@ -48,6 +49,7 @@ export function LicenceSection() {
           leading={<IconTile icon="key" tone="success" />}
           onPress={() => navigation.navigate('RedeemCode')}
         />
+        <DownloadsItem />
       </ListCard>
     </Section>
   );

@@ -7,6 +7,7 @@ export { battles } from './battles';
 export { blocking } from './blocking';
 export { chat } from './chat';
 export { common } from './common';
+export { downloads } from './downloads';
 export { driving } from './driving';
 export { errors } from './errors';
 export { exercises } from './exercises';

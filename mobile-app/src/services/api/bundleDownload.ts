@@ -1,6 +1,7 @@
 import { HttpStatusCode } from 'axios';
 
 import { type Category, getContentBundle, type Locale } from './generated';
+import { sendWithStallTimeout } from './sendWithStallTimeout';
 import type { StoredBundle } from '../storage/bundleStorage';
 
 interface BundleRequest {
@@ -17,14 +18,24 @@ export async function downloadBundle({
   etag,
   signal,
 }: BundleRequest): Promise<StoredBundle | null> {
-  const response = await getContentBundle({
-    query: { category, locale },
-    headers: etag ? { 'If-None-Match': etag } : {},
-    validateStatus: (status) =>
-      status === HttpStatusCode.Ok || status === HttpStatusCode.NotModified,
+  const response = await sendWithStallTimeout(
+    (options, reportProgress) =>
+      getContentBundle({
+        ...options,
+        query: { category, locale },
+        headers: etag ? { 'If-None-Match': etag } : {},
+        validateStatus: (status) =>
+          status === HttpStatusCode.Ok || status === HttpStatusCode.NotModified,
+        onDownloadProgress: reportProgress,
+      }),
     signal,
-  });
-  return response.status === HttpStatusCode.Ok
-    ? { etag: String(response.headers.etag), bundle: response.data }
-    : null;
+  );
+  if (response.status === HttpStatusCode.NotModified) {
+    return null;
+  }
+  // A captive portal or a truncated response gives status 200 and a body that is not JSON.
+  if (response.data.category !== category) {
+    throw new Error(`The response is not the bundle of category ${category}.`);
+  }
+  return { etag: String(response.headers.etag), bundle: response.data };
 }

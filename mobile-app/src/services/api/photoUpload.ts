@@ -1,15 +1,10 @@
-import { AxiosError, isCancel } from 'axios';
-
 import type { PickedPhoto } from '../device';
-import { REQUEST_TIMEOUT_MS } from './client';
 import { uploadPhoto } from './generated';
+import { sendWithStallTimeout } from './sendWithStallTimeout';
 
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 
-/**
- * Returns the photo's media path, and reports progress from 0 to 1. The timeout counts from the
- * latest progress, so a slow upload completes and a stalled one fails.
- */
+/** Returns the photo's media path, and reports progress from 0 to 1. */
 export async function uploadPickedPhoto(
   photo: PickedPhoto,
   onProgress: (progress: number) => void,
@@ -19,30 +14,16 @@ export async function uploadPickedPhoto(
   const formData = new FormData();
   formData.append('file', file);
 
-  const abortController = new AbortController();
-  const startTimer = () => setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
-  let timer = startTimer();
-
-  try {
-    const response = await uploadPhoto({
+  const response = await sendWithStallTimeout((options, reportProgress) =>
+    uploadPhoto({
+      ...options,
       body: { file },
       bodySerializer: () => formData,
-      timeout: 0,
-      signal: abortController.signal,
       onUploadProgress: ({ progress = 0 }) => {
-        clearTimeout(timer);
-        timer = startTimer();
+        reportProgress();
         onProgress(progress);
       },
-    });
-    return response.data.path;
-  } catch (error) {
-    if (isCancel(error)) {
-      const message = `The upload made no progress for ${REQUEST_TIMEOUT_MS} ms`;
-      throw new AxiosError(message, AxiosError.ETIMEDOUT);
-    }
-    throw error;
-  } finally {
-    clearTimeout(timer);
-  }
+    }),
+  );
+  return response.data.path;
 }

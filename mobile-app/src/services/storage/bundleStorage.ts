@@ -1,6 +1,7 @@
 import type { Category, ContentBundle } from '../api/generated';
 import type { FileStorage } from '../device';
 import { getUserKey } from './storageKeys';
+import { assertAvailableSpace } from './storageSpace';
 
 export interface StoredBundle {
   etag: string;
@@ -20,13 +21,17 @@ export async function loadBundle(
   return json === null ? null : (JSON.parse(json) as StoredBundle);
 }
 
-export function saveBundle(
+/** A failure leaves the previous bundle in place. Throws `StorageFullError` if that is the cause. */
+export async function saveBundle(
   fileStorage: FileStorage,
   userId: string,
-  stored: StoredBundle,
+  { etag, bundle }: StoredBundle,
 ): Promise<void> {
-  return fileStorage.writeText(
-    getBundlePath(userId, stored.bundle.category),
-    JSON.stringify(stored),
-  );
+  try {
+    const json = JSON.stringify({ etag, bundle });
+    await fileStorage.writeText(getBundlePath(userId, bundle.category), json);
+  } catch (error) {
+    await assertAvailableSpace(fileStorage);
+    throw error;
+  }
 }

@@ -10,9 +10,13 @@ export const USER_DATA_PREFIX = 'users/';
 
 type VersionedName = `${string}.v${number}${string}`;
 
+export function getUserDataPrefix(userId: string): string {
+  return `${USER_DATA_PREFIX}${userId}/`;
+}
+
 /** A key in key-value storage, or a path in file storage, that belongs to one user. */
 export function getUserKey(userId: string, name: VersionedName): string {
-  return `${USER_DATA_PREFIX}${userId}/${name}`;
+  return getUserDataPrefix(userId) + name;
 }
 
 export function getUnsentDataPrefix(userId: string): string {

@@ -1,9 +1,13 @@
 import type { AuthSession } from '../../models/authSession';
 import { getApiToken } from '../api/client';
 
+export function isSignedIn({ token }: AuthSession): boolean {
+  return getApiToken() === token;
+}
+
 /** Stops work that outlived `authSession` before it writes data that sign-out has removed. */
-export function assertSignedIn({ token, userId }: AuthSession): void {
-  if (getApiToken() !== token) {
-    throw new Error(`The auth session of user ${userId} has ended.`);
+export function assertSignedIn(authSession: AuthSession): void {
+  if (!isSignedIn(authSession)) {
+    throw new Error(`The auth session of user ${authSession.userId} has ended.`);
   }
 }
