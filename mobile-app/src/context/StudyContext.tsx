@@ -1,5 +1,11 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { type PropsWithChildren, useMemo, useState, useSyncExternalStore } from 'react';
+import {
+  type PropsWithChildren,
+  useDeferredValue,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 
 import { useAuthSession } from './AuthContext';
 import { useCourseQuery } from './CourseContext';
@@ -42,11 +48,12 @@ export function useObservable<Value>({ subscribe, get }: Observable<Value>): Val
   return useSyncExternalStore(subscribe, get);
 }
 
-function computeStudy(course: ContentBundle, attempts: StoredAttempt[]): Study {
+function computeStatistics(
+  course: ContentBundle,
+  attempts: StoredAttempt[],
+): Pick<Study, 'readiness' | 'schedule'> {
   const courseAttempts = attempts.filter(({ category }) => category === course.category);
   return {
-    course,
-    attempts,
     readiness: computeReadiness(courseAttempts, course),
     schedule: computeReviewSchedule(courseAttempts),
   };
@@ -95,9 +102,15 @@ export function StudyProvider({ children }: PropsWithChildren) {
     gcTime: 0,
   });
 
+  // A long history takes a moment to replay, so a new result is shown before the statistics follow.
+  const deferredAttempts = useDeferredValue(isLoaded ? attempts : undefined);
+  const statistics = useMemo(
+    () => course && deferredAttempts && computeStatistics(course, deferredAttempts),
+    [course, deferredAttempts],
+  );
   const data = useMemo(
-    () => (course && isLoaded ? computeStudy(course, attempts) : undefined),
-    [course, isLoaded, attempts],
+    () => course && statistics && { course, attempts, ...statistics },
+    [course, attempts, statistics],
   );
   const error = loadError ?? (course ? null : courseError);
   const query = useMemo<StudyQuery>(
