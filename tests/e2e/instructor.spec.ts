@@ -235,3 +235,28 @@ test('the student search ignores diacritics', async ({ page, api }) => {
   await expect(getItem(page, student.displayName)).toBeHidden();
   await expect(getItem(page, 'Örjan Åberg')).toBeVisible();
 });
+
+test('Student detail opens the chat with the student', async ({ page, api }) => {
+  const { instructor, student } = await createSchoolWithStudent(api);
+  await openApp(page, instructor);
+
+  await openStudent(page, student.displayName);
+  await getButton(page, 'Message the student').click();
+
+  await expect(page.getByRole('textbox')).toBeVisible();
+  await expect(getHeading(page, student.displayName)).toBeVisible();
+});
+
+test('a tablet switches between students beside the list', async ({ page, api }) => {
+  const { school, instructor, student } = await createSchoolWithStudent(api);
+  await api.createStudent({ schoolId: school.id, displayName: 'Noah Ek', category: 'moped' });
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openApp(page, instructor);
+  await openStudent(page, 'Noah Ek');
+  await getItem(page, student.displayName).click();
+  await openTab(page, 'Private');
+
+  await getItem(page, 'Noah Ek').click();
+
+  await expect(getText(page, 'Moped · Licence AM')).toBeVisible();
+});

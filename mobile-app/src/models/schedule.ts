@@ -81,7 +81,7 @@ export function canManageSlot(slot: SlotRead, user: Pick<AccountRead, 'id' | 'ro
   return user.role === 'schoolAdmin' || slot.instructorId === user.id;
 }
 
-export function listSlotsInRange(slots: SlotRead[], { fromDate, toDate }: DateRange): SlotRead[] {
+function listSlotsInRange(slots: SlotRead[], { fromDate, toDate }: DateRange): SlotRead[] {
   const rangeStart = getStockholmInstant(fromDate, '00:00');
   const rangeEnd = getStockholmInstant(addDaysToDate(toDate, 1), '00:00');
   return slots.filter(({ start }) => new Date(start) >= rangeStart && new Date(start) < rangeEnd);

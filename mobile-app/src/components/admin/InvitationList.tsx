@@ -7,7 +7,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { getStockholmDate } from '../../models/time';
 import type { InvitationRead } from '../../services/api/generated';
-import { IconTile, ListCard, ListItem, QueryBoundary, Section, SectionSkeleton } from '../ui';
+import { ListCard, ListItem, QueryBoundary, Section, SectionSkeleton } from '../ui';
 
 /** The invitations that have not been accepted. Renders nothing without any. */
 export function InvitationList() {
@@ -30,7 +30,7 @@ export function InvitationList() {
         key={invitation.id}
         title={invitation.email}
         subtitle={`${t(`common.roles.${invitation.role}`)} · ${validity}`}
-        leading={<IconTile icon="mail-unread" tone={isExpired ? 'warning' : 'neutral'} />}
+        titleColor={isExpired ? 'warning' : 'primary'}
         onPress={() => setSelectedInvitation(invitation)}
       />
     );

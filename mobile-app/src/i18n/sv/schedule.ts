@@ -24,7 +24,7 @@ export const schedule: typeof en.schedule = {
     unreadMessages: 'Olästa meddelanden',
     lessons: 'Lektioner',
     withoutFeedback: 'Tidigare, utan omdöme',
-    emptyTitle: 'Inga lektioner i dag',
+    emptyTitle: 'Inga lektioner i\u00a0dag',
     emptyMessage: 'Eleverna bokar de tider som du lägger ut i schemat.',
     openSchedule: 'Öppna schemat',
   },

@@ -118,7 +118,12 @@ export function ScheduleScreen({ navigation, route }: StaffTabScreenProps<'Sched
             onPress={() => navigation.navigate('DateRangeCancellation', formDefaults)}
           />
           <View style={styles.primaryAction}>
-            <Button icon="add" label={t('schedule.editor.newSlot')} onPress={openSlotEditor} />
+            <Button
+              variant={isTablet && selectedSlotId ? 'secondary' : 'primary'}
+              icon="add"
+              label={t('schedule.editor.newSlot')}
+              onPress={openSlotEditor}
+            />
           </View>
         </Row>
       </Footer>
