@@ -82,7 +82,7 @@ right-turn-unlocks-four:
   order: [A, D, B, C]
   source: 1998:1276 3 kap. 18 §
   explanation:
-    sv: A svänger höger och korsar inte vägen för C. Sedan ger högerregeln ordningen D, B och sist C.
+    sv: A svänger höger och korsar inte C:s kurs. Sedan ger högerregeln ordningen D, B och sist C.
     en: A is turning right and does not cross the path of C. The right-hand rule then gives the order D, B and lastly C.
   scene:
     layout: crossroads
@@ -174,8 +174,8 @@ ambulance-from-the-side-road:
   order: [C, A, D, B]
   source: 1998:1276 2 kap. 5 §; 1998:1276 3 kap. 21 §; 1998:1276 3 kap. 24 §
   explanation:
-    sv: Ambulansen C får fri väg även av dem på huvudleden. D svänger vänster och väntar på A. B har väjningsplikt.
-    en: Ambulance C gets free passage even from those on the priority road. D is turning left and waits for A. B must give way.
+    sv: Ambulansen C har blåljusen på och får fri väg även av dem på huvudleden. D svänger vänster och väntar på A. B har väjningsplikt.
+    en: Ambulance C has its blue lights on and gets free passage even from those on the priority road. D is turning left and waits for A. B must give way.
   scene:
     layout: { type: crossroads, setting: forest }
     signs: [{ sign: B4, for: west, at: line-8 }, { sign: B1, for: south }, { sign: B1, for: north }]
@@ -190,7 +190,7 @@ country-junction-warning:
   order: [D, B, A, C]
   source: 1998:1276 3 kap. 18 §
   explanation:
-    sv: Märket varnar bara för korsningen, så högerregeln gäller. D korsar inte vägen för C och kör först. Sedan följer B, A och C.
+    sv: Märket varnar bara för korsningen, så högerregeln gäller. D korsar inte C:s kurs och kör först. Sedan följer B, A och C.
     en: The sign only warns of the junction, so the right-hand rule applies. D does not cross the path of C and goes first. B, A and C follow.
   scene:
     layout: { type: crossroads, setting: country }

@@ -149,26 +149,26 @@
       - Drive faster and brake at every house
     explanation: You must not obstruct others needlessly or drive excessively slowly without good reason. That applies although no minimum speed is signed, so let the queue pass and search in peace.
 
-- key: basic-rules-valid-reason-to-go-slowly
-  learningPoint: slow-driving-and-braking
+- key: basic-rules-meaning-of-free-passage
+  learningPoint: free-passage
   categories: [car, truck, motorcycle, moped]
-  source: 1998:1276 3 kap. 14 §; 1998:1276 3 kap. 16 §
+  source: 1998:1276 2 kap. 5 §
   sv:
-    text: Du kör långt under hastighetsgränsen på en landsväg. Vilket är ett giltigt skäl till det?
-    correct: Vägen är hal och sikten dålig
+    text: Vad kräver skyldigheten att lämna fri väg av dig?
+    correct: Att jag håller mig undan och stannar om det behövs
     wrong:
-      - Jag vill få föraren bakom att lugna ner sig
-      - Jag vill hinna titta på utsikten
-      - Jag väntar på att en kompis ska köra i kapp
-    explanation: Farten ska anpassas till väglag och sikt, så då är det rätt att köra sakta. Att uppfostra andra eller titta på utsikten är inga giltiga skäl att hindra trafiken.
+      - Att jag stannar genast, på den plats där jag befinner mig
+      - Att jag håller jämn fart och låter bli att köra om
+      - Att jag väjer när fordonet kommer från höger, men inte annars
+    explanation: Det andra fordonet ska kunna komma fram, från vilket håll det än kommer. Ibland måste du stanna, men ett stopp på fel plats kan i stället spärra vägen.
   en:
-    text: You are driving far below the speed limit on a country road. Which is a valid reason for that?
-    correct: The road is icy and visibility poor
+    text: What does the duty to give free passage require of you?
+    correct: That I keep out of the way and stop if necessary
     wrong:
-      - I want to make the driver behind me calm down
-      - I want time to take a look at the view
-      - I am waiting for a friend to catch up
-    explanation: Speed must suit the road surface and visibility, so driving slowly is right then. Teaching others a lesson or admiring the view is no valid reason to hold up traffic.
+      - That I stop at once, in the place where I happen to be
+      - That I keep a steady speed and do not overtake
+      - That I give way to a vehicle from the right, but not otherwise
+    explanation: The other vehicle must be able to get through, whichever direction it comes from. Sometimes you have to stop, but stopping in the wrong place may block the road instead.
 
 - key: basic-rules-missed-turn-with-car-behind
   learningPoint: slow-driving-and-braking

@@ -68,13 +68,13 @@ blocks:
         - Den gäller mellan alla fordon, från cykel till lastbil.
         - Den gäller även i trevägskorsningar och inne på parkeringar.
         - Det spelar ingen roll vilken gata som är bredast, vem som kom först eller om fordonet från höger svänger.
-        Är ni flera börjar den som inte har någon till höger. Har alla någon till höger får ni ta ögonkontakt och låta en köra sakta först.
+        Är ni flera som ska rakt fram börjar den som inte har någon till höger. Har alla någon till höger får ni ta ögonkontakt och låta en köra sakta först.
       en: |
         When no signs, lights or other rules say otherwise, you must give way to vehicles coming from the right. The rule applies when your paths cross. If they do not, you can go at the same time.
         - It applies between all vehicles, from bicycles to trucks.
         - It also applies at T-junctions and inside car parks.
         - It does not matter which street is wider, who arrived first or whether the vehicle from the right is turning.
-        With several vehicles, whoever has nobody on the right starts. If everyone has someone on the right, make eye contact and let one go slowly first.
+        With several vehicles going straight on, whoever has nobody on the right starts. If everyone has someone on the right, make eye contact and let one go slowly first.
     image: signs/A28
     caption:
       sv: Varning för vägkorsning. Här gäller högerregeln, men de flesta sådana korsningar saknar märke.

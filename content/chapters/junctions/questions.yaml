@@ -53,7 +53,7 @@
     wrong:
       - B väjer, eftersom cyklister ska väja för motortrafik
       - B väjer, eftersom det saknas cykelöverfart
-      - Jag väjer om B ger tecken med armen
+      - Jag väjer först när B ger tecken med armen
     explanation: En cykel är ett fordon, och B kommer från höger på en vanlig gata. Det är när cyklisten kommer ut från en cykelbana som andra regler gäller.
   en:
     text: You are driving vehicle A. Cyclist B is riding on the carriageway. You are both going straight on. What applies?
@@ -61,7 +61,7 @@
     wrong:
       - B gives way, because motor traffic goes before cyclists
       - B gives way, because there is no cycle crossing
-      - I give way if B gives an arm signal
+      - I do not give way until B gives an arm signal
     explanation: A bicycle is a vehicle, and B is coming from the right on an ordinary street. Different rules apply when a cyclist comes out from a cycle path.
 
 - key: junctions-vehicle-from-right-turns-left
@@ -432,27 +432,27 @@
       - The speed limit signed on the crossing road
     explanation: You must judge where the other road users are and how fast they are actually approaching. The speed limit does not tell you how fast anyone is really going.
 
-- key: junctions-motorcycle-distance
-  learningPoint: approach-speed
+- key: junctions-waiting-halfway-across
+  learningPoint: give-way-meaning
   categories: [car, truck, motorcycle, moped]
-  image: scenes/junctions-motorcycle-approaching
-  source: 1998:1276 3 kap. 5 §; traffic psychology
+  image: scenes/junctions-waiting-halfway
+  source: 1998:1276 3 kap. 5 §; 1998:1276 3 kap. 20 §
   sv:
-    text: Du kör fordon A och ska korsa landsvägen. Motorcykeln B närmar sig. Vilket misstag är vanligt i det här läget?
-    correct: Att tro att B är längre bort än den är
+    text: Du kör fordon A och ska korsa landsvägen. Från höger kommer en lång rad fordon. Får du köra fram till mittlinjen och vänta på en lucka där?
+    correct: Nej, där skulle jag stå i vägen för B
     wrong:
-      - Att tro att B är närmare än den är
-      - Att tro att B kör fortare än den gör
-      - Att tro att B tar större plats på vägen än den gör
-    explanation: Ett smalt fordon verkar lätt vara längre bort och långsammare än det är. Därför kommer motorcykeln ofta fram tidigare än du tror, så titta en extra gång.
+      - Ja, om jag hinner dit innan B är framme
+      - Ja, eftersom B får plats bakom mig
+      - Nej, märket innebär att jag har stopplikt
+    explanation: Du har väjningsplikt åt båda hållen och får inte tvinga B att bromsa eller väja. Vänta bakom väjningslinjen tills du kan korsa hela vägen.
   en:
-    text: You are driving vehicle A and are about to cross the country road. Motorcycle B is approaching. Which mistake is common in this situation?
-    correct: Thinking that B is further away than it is
+    text: You are driving vehicle A and want to cross the country road. A long line of vehicles is coming from the right. May you move up to the centre line and wait for a gap there?
+    correct: No, I would be standing in the way of B
     wrong:
-      - Thinking that B is closer than it is
-      - Thinking that B is going faster than it is
-      - Thinking that B takes up more of the road than it does
-    explanation: A narrow vehicle easily seems further away and slower than it is. The motorcycle therefore often arrives sooner than you expect, so take another look.
+      - Yes, if I can get there before B arrives
+      - Yes, because B has room behind me
+      - No, the sign means that I have a duty to stop
+    explanation: You must give way in both directions and must not force B to brake or swerve. Wait behind the give-way line until you can cross the whole road.
 
 - key: junctions-give-way-sign-empty-road
   learningPoint: give-way-sign
@@ -1049,7 +1049,7 @@
   categories: [car, truck, motorcycle, moped]
   source: 1998:1276 3 kap. 65 §
   sv:
-    text: Huvudleden svänger vänster i en fyrvägskorsning, och du ska följa den. Ska du ge tecken?
+    text: I en fyrvägskorsning kan du köra åt tre håll. Du svänger vänster, dit huvudleden fortsätter. Ska du ge tecken?
     correct: Ja, åt vänster, eftersom jag svänger i en korsning
     wrong:
       - Nej, eftersom jag stannar kvar på huvudleden
@@ -1057,7 +1057,7 @@
       - Ja, men först när jag är mitt i svängen
     explanation: Du ger tecken när du svänger i en korsning, även om huvudleden svänger åt samma håll. Utan tecken kan andra tro att du ska rakt fram.
   en:
-    text: The priority road turns left at a crossroads and you are going to follow it. Should you signal?
+    text: At a crossroads you can go three ways. You turn left, where the priority road continues. Should you signal?
     correct: Yes, left, because I am turning at a junction
     wrong:
       - No, because I am staying on the priority road

@@ -78,13 +78,16 @@ junctions-small-gap:
     A: { from: south, to: east, at: line }
     B: { from: west, at: -16, route: 10 }
 
-junctions-motorcycle-approaching:
+junctions-waiting-halfway:
   layout: { type: crossroads, setting: country }
   view: { width: 50 }
   signs: [{ sign: B1, for: south }, { sign: B1, for: north }]
   roadUsers:
     A: { from: south, at: line }
     B: { type: motorcycle, from: west, at: -21, route: 8 }
+    first: { from: east, at: 8 }
+    second: { type: van, from: east, at: 16 }
+    third: { from: east, at: 24 }
 
 junctions-give-way-both:
   layout: crossroads

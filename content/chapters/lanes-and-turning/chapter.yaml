@@ -79,11 +79,11 @@ blocks:
       sv: |
         Du får byta körfält bara om det går utan fara eller onödigt hinder, även när ditt körfält är blockerat eller en sned pil visar att du måste byta. Byt ett fält i taget och se upp för andra som siktar på samma lucka. Vill någon in i ditt körfält ska du anpassa farten och underlätta.
         Kör inte slalom. Där du får välja körfält för att gränsen är högst 70 km/h får du byta bara för att köra om, stanna, parkera eller förbereda en sväng. I tät kö får du som inte ligger längst till höger byta bara för att stanna, parkera eller placera dig inför en korsning.
-        Byt inte över en heldragen linje eller ett spärrområde. Mellan heldragna linjer måste du följa pilen i körfältet. Med särskild försiktighet får du korsa en heldragen linje för att nå en fastighet eller passera ett hinder. En kö är inget sådant hinder.
+        Byt inte över en heldragen linje eller ett spärrområde. Är körfältslinjen heldragen måste du följa pilen i körfältet. Med särskild försiktighet får du korsa en heldragen linje för att nå en fastighet eller passera ett hinder, till exempel ett havererat fordon.
       en: |
         Change lanes only if it causes no danger or needless obstruction, even when your lane is blocked or a slanting arrow tells you to change. Take one lane at a time and watch for others aiming at the same gap. If someone wants to enter your lane, adjust your speed to help.
         Do not weave. Where you may choose your lane because the limit is 70 km/h or lower, you may change only to overtake, stop, park or prepare a turn. In dense queues, unless you are in the far right lane, you may change only to stop, park or get in position for a junction.
-        Do not change across a solid line or hatched area. Between solid lines you must follow your lane's arrow. With special care you may cross a solid line to reach a property or pass an obstacle. A queue is no such obstacle.
+        Do not change across a solid line or hatched area. Where the lane line is solid, you must follow your lane's arrow. With special care you may cross a solid line to reach a property or pass an obstacle, such as a broken-down vehicle.
     source: 1998:1276 3 kap. 43 §; 1998:1276 3 kap. 9 §; 1998:1276 3 kap. 11 §; 2007:90 4 kap. 9 §
   - type: imageSeries
     key: lanes-changing-lanes
@@ -102,9 +102,9 @@ blocks:
   - type: text
     body:
       sv: |
-        Där två körfält går ihop till ett har inget av dem förtur. Alla ska anpassa sig till varandra, och i kö kör vartannat fordon.
+        Där två körfält går ihop till ett har inget av dem förtur. Alla ska anpassa sig till varandra, och i kö fungerar det bäst om vartannat fordon kör.
       en: |
-        Where two lanes merge into one, neither has priority. Everyone must adapt to each other, and in a queue vehicles take turns.
+        Where two lanes merge into one, neither has priority. Everyone must adapt to each other, and in a queue it works best if vehicles take turns.
     image: signs/E15
     caption: { sv: Sammanvävning., en: Merging lanes. }
     source: 1998:1276 3 kap. 44 §

@@ -52,7 +52,7 @@
     wrong:
       - Jag får använda det först när jag kör om någon
       - Jag ska ligga till höger tills vägen delar sig
-      - Jag får använda det om jag sänker farten till 70 km/h
+      - Jag måste ner i 70 km/h för att få använda det
     explanation: När körfältsvägvisare anvisar körfälten för olika mål får du använda det som passar din färd. Det gäller oavsett hastighetsgräns.
   en:
     text: Signs like this show different destinations above the lanes of a 90 km/h road. Your destination is above the left lane. What applies?
@@ -60,7 +60,7 @@
     wrong:
       - I may not use it until I overtake someone
       - I must keep right until the road divides
-      - I may use it if I slow down to 70 km/h
+      - I must slow to 70 km/h before I may use it
     explanation: When lane direction signs assign the lanes to different destinations, you may use the one that suits your journey. That applies whatever the speed limit.
 
 - key: lanes-four-lanes-left-half
@@ -227,7 +227,7 @@
     correct: Jag får korsa linjen om jag är särskilt försiktig
     wrong:
       - Jag måste köra vidare och vända någon annanstans
-      - Jag får korsa linjen om jag själv bor på fastigheten
+      - Linjen får korsas av de boende, men inte av besökare
       - Jag får korsa linjen om gränsen är högst 50 km/h
     explanation: En heldragen linje får korsas när det behövs för att komma till eller från en fastighet. Undantaget gäller alla förare, men kräver särskild försiktighet.
   en:
@@ -235,7 +235,7 @@
     correct: I may cross the line if I take special care
     wrong:
       - I must drive on and turn round somewhere else
-      - I may cross the line if I live at the property myself
+      - Residents may cross the line, but visitors may not
       - I may cross the line if the limit is 50 km/h or less
     explanation: A solid line may be crossed when that is needed to get to or from a property. The exception applies to all drivers but requires special care.
 
@@ -267,7 +267,7 @@
   image: scenes/lanes-three-lanes
   source: 1998:1276 3 kap. 43 §; driving technique
   sv:
-    text: Du kör fordon A och ska byta till mittkörfältet, som är tomt. Varför behöver du ändå hålla ögonen på B?
+    text: Du kör fordon A och ska byta till det tomma mittkörfältet, på väg mot en vänstersväng. Varför behöver du ändå hålla ögonen på B?
     correct: B kan byta till samma körfält samtidigt
     wrong:
       - B har rätt till mittkörfältet före mig
@@ -275,7 +275,7 @@
       - B måste bekräfta mitt tecken
     explanation: Två förare kan se samma lucka från var sitt håll. Ingen av er har förtur, utan båda ska byta bara om det kan ske utan fara.
   en:
-    text: You are driving vehicle A and moving to the middle lane, which is empty. Why do you still need to watch B?
+    text: You are driving vehicle A and moving to the empty middle lane on your way to a left turn. Why do you still need to watch B?
     correct: B may move into the same lane at the same time
     wrong:
       - B has a right to the middle lane before me
@@ -381,7 +381,7 @@
     wrong:
       - Nej, pilen i körfältet visar vart jag ska
       - Nej, inte om jag blinkade när jag bytte körfält
-      - Ja, om det finns fordon bakom mig
+      - Nej, inte när det är tomt bakom mig
     explanation: Skyldigheten att ge tecken har inget undantag för svängkörfält. Gående och mötande ser ofta inte pilen i ditt körfält.
   en:
     text: You are driving vehicle A in a lane that is for turning left only. Do you need to indicate for the turn?
@@ -389,7 +389,7 @@
     wrong:
       - No, the arrow in the lane shows where I am going
       - No, not if I indicated when I changed lanes
-      - Yes, if there are vehicles behind me
+      - No, not when there is nobody behind me
     explanation: The duty to signal has no exception for turning lanes. Pedestrians and oncoming drivers often cannot see the arrow in your lane.
 
 - key: lanes-signal-timing-two-turnings
@@ -1099,7 +1099,7 @@
     text: Du kör fordon A längs en rad parkerade bilar och har inget möte. Hur placerar du dig?
     correct: Så långt ut att en bildörr kan öppnas
     wrong:
-      - Så nära bilarna som möjligt, eftersom jag ska hålla höger
+      - Några decimeter från bilarna, så att andra lätt kan köra om
       - Intill gatans vänstra kant
       - In mot kanten i varje lucka mellan bilarna
     explanation: En dörr kan öppnas eller någon kan kliva ut mellan bilarna, så du behöver marginal i sidled. Att hålla till höger betyder inte att köra tätt intill hinder.
@@ -1107,32 +1107,32 @@
     text: You are driving vehicle A past a row of parked cars with nothing coming the other way. How do you position yourself?
     correct: Far enough out for a car door to open
     wrong:
-      - As close to the cars as possible, because I must keep right
+      - Almost touching the cars, so that others can overtake easily
       - Next to the left kerb
       - In towards the kerb in every gap between the cars
     explanation: A door may open or someone may step out between the cars, so you need a margin at the side. Keeping right does not mean driving close to obstacles.
 
-- key: lanes-hatched-area-to-turn-lane
-  learningPoint: solid-lines
+- key: lanes-reason-to-change-in-town
+  learningPoint: limits-on-lane-changes
   categories: [car, truck, motorcycle, moped]
-  image: signs/M9
-  source: 1998:1276 3 kap. 11 §
+  image: scenes/lanes-two-lanes-at-fifty
+  source: 1998:1276 3 kap. 9 §
   sv:
-    text: Du står i kö. Körfältet för vänstersväng börjar strax efter den här markeringen. Får du köra över den för att komma dit tidigare?
-    correct: Nej, jag väntar tills kön har rullat fram
+    text: Du kör fordon A i gles trafik. Vilket är ett tillåtet skäl att byta till vänster körfält här?
+    correct: Jag ska köra om ett annat fordon
     wrong:
-      - Ja, om jag ger tecken och kör sakta
-      - Ja, om inte alla hjul hamnar på markeringen
-      - Ja, eftersom kön räknas som ett hinder på vägen
-    explanation: Markeringen är ett spärrområde, där du inte får köra med något hjul. En vanlig kö är trafik och inget sådant hinder som ger undantag.
+      - Vänster körfält är tomt just nu
+      - Jag vill slippa tänka på trafik från sidogatorna
+      - Jag vill hålla nere farten på dem bakom
+    explanation: Med två markerade körfält och högst 70 km/h får du byta för att köra om, stanna, parkera eller förbereda en sväng. Att det andra körfältet är tomt eller känns bekvämare räcker inte.
   en:
-    text: You are in a queue. The left-turn lane starts just beyond this marking. May you drive over it to get there sooner?
-    correct: No, I wait until the queue has moved up
+    text: You are driving vehicle A in light traffic. Which is a permitted reason to move to the left lane here?
+    correct: I am going to overtake another vehicle
     wrong:
-      - Yes, if I signal and drive slowly
-      - Yes, if not all my wheels go onto the marking
-      - Yes, because the queue counts as an obstacle in the road
-    explanation: The marking is a hatched area, where you must not drive with any wheel. An ordinary queue is traffic, not the kind of obstacle that makes an exception.
+      - The left lane is empty just now
+      - I want to avoid dealing with side-street traffic
+      - I want to hold down the speed of those behind
+    explanation: With two marked lanes and a limit of 70 km/h or lower, you may change to overtake, stop, park or prepare a turn. The other lane being empty or feeling more comfortable is not enough.
 
 - key: lanes-crossing-two-lanes
   learningPoint: lane-change
@@ -1291,16 +1291,16 @@
     text: Du ska svänga höger i en korsning och ser inga andra trafikanter. Vad gäller för blinkersen?
     correct: Jag ska blinka ändå
     wrong:
-      - Jag behöver blinka om det är mörkt
-      - Jag behöver blinka om jag lämnar en huvudled
+      - Jag kan låta bli i dagsljus
+      - Jag kan låta bli om vägen inte är huvudled
       - Jag kan låta bli, eftersom ingen berörs
     explanation: Du ska ge tecken före varje sväng. Tecknet gör störst nytta för den trafikant som du själv inte har upptäckt.
   en:
     text: You are turning right at a junction and can see no other road users. What applies to the indicator?
     correct: I must indicate all the same
     wrong:
-      - I need to indicate if it is dark
-      - I need to indicate if I am leaving a priority road
+      - I can leave it in daylight
+      - I can leave it unless I am on a priority road
       - I can leave it, because nobody is affected
     explanation: You must signal before every turn. The signal is most useful to the road user whom you have not noticed.
 

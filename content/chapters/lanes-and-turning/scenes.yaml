@@ -207,6 +207,12 @@ lanes-double-left:
     A: { from: west, to: north, lane: right, at: -19, indicator: left }
     B: { from: west, to: north, lane: left, at: -19, indicator: left }
 
+lanes-two-lanes-at-fifty:
+  layout: { type: street, lanes: 2, centreLine: median }
+  signs: [{ sign: C31-50, for: west, at: -14 }]
+  roadUsers:
+    A: { from: west, at: -6, route: false }
+
 lanes-blocked-lane:
   layout: { type: street, lanes: 2, centreLine: solid, setting: city }
   roadUsers:

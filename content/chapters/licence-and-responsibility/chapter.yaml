@@ -30,7 +30,7 @@ blocks:
       en: |
         Before you practise, you need a learner permit from Transportstyrelsen. The agency assesses your eyesight, your health and whether you can be expected to stay sober and follow the rules. The permit is valid for five years. It gives you no right to drive alone.
         For a car or motorcycle you take a risk course before the tests. It is also valid for five years. For a moped you take a course with an authorised trainer, and a theory test. Other categories require both a theory test and a driving test. You take the tests at Trafikverket.
-    source: 1998:488 3 kap. 2 §; 1998:488 3 kap. 4 §; 1998:488 3 kap. 4 a §; 1998:488 3 kap. 4 b §; 1998:488 4 kap. 1 §; 1998:980 3 kap. 3 §; 1998:980 3 kap. 14 §
+    source: 1998:488 3 kap. 2 §; 1998:488 3 kap. 4 §; 1998:488 3 kap. 4 a §; 1998:488 3 kap. 4 b §; 1998:488 4 kap. 1 §; 1998:980 3 kap. 3 §; 1998:980 4 kap. 14 §
   - type: imageSeries
     key: licence-four-steps
     title: { sv: Fyra steg till körkortet, en: Four steps to a licence }

@@ -87,7 +87,7 @@
 - key: licence-learner-id
   learningPoint: practice
   categories: [car, truck, motorcycle]
-  source: 1998:488 3 kap. 15 a §
+  source: 1998:488 3 kap. 15 a §; 1998:980 4 kap. 9 §
   sv:
     text: Vad måste du som elev ha med dig när du övningskör privat?
     correct: En id-handling
@@ -524,7 +524,7 @@
     text: Ett körkort återkallas med sex månaders spärrtid. Vad betyder spärrtiden?
     correct: Inget nytt körkort får utfärdas under tiden
     wrong:
-      - Föraren får bara köra med handledare under tiden
+      - Körkortet gäller bara för resor till arbetet under tiden
       - Fordonet får inte användas under tiden
       - Föraren har så lång tid på sig att lämna in kortet
     explanation: Spärrtiden är den tid då personen inte kan få ett nytt körkort. Den är lägst en månad och högst tre år, och gäller personen och inte fordonet.
@@ -532,7 +532,7 @@
     text: A licence is revoked with a disqualification period of six months. What does the period mean?
     correct: No new licence may be issued during it
     wrong:
-      - The person may drive only with a supervisor
+      - The licence is valid only for journeys to work
       - The vehicle may not be used during it
       - The person has that long to hand in the card
     explanation: It is the time during which the person cannot get a new licence. It lasts from one month to three years, and concerns the person, not the vehicle.
@@ -627,7 +627,7 @@
   learningPoint: careless-driving
   categories: [car, truck, motorcycle, moped]
   image: scenes/licence-street-race
-  source: 1951:649 1 §; 1998:488 5 kap. 3 §
+  source: 1951:649 1 §; 1998:488 5 kap. 3 §; 1998:488 5 kap. 6 §
   sv:
     text: B och C kappkör i 100 km/h förbi barnen och döms för grov vårdslöshet i trafik. Vad riskerar de?
     correct: Fängelse i upp till två år och återkallat körkort

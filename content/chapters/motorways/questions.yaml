@@ -77,7 +77,7 @@
     explanation: Kravet gäller fordonet och är ingen lägsta hastighet. I kö, dimma eller halka ska du köra så sakta som säkerheten kräver.
   en:
     text: What does the figure of 40 km/h mean in the motorway rules?
-    correct: The vehicle must be built for and allowed that speed
+    correct: The vehicle must be built and permitted to go at least that fast
     wrong:
       - I must keep at least that speed even in queues and on ice
       - It is the speed limit on slip roads
@@ -211,27 +211,27 @@
       - 120 km/h
     explanation: The basic motorway limit is 110 km/h. You may do 120 km/h only where signs say so.
 
-- key: motorways-caravan-ahead
-  learningPoint: speed
+- key: motorways-expressway-speed
+  learningPoint: expressway
   categories: [car, truck, motorcycle]
-  image: signposts/motorways-limit-120
-  source: 1998:1276 4 kap. 20 §
+  image: signs/E3
+  source: 1998:1276 9 kap. 2 §; 1998:1276 3 kap. 17 §
   sv:
-    text: Efter de här märkena ser du en personbil med husvagn långt fram. Vilken fart får den högst hålla?
-    correct: 80 km/h
+    text: Du kör in på en väg med det här märket. Vad säger märket om vägens hastighetsgräns?
+    correct: Inget, så jag följer hastighetsmärkena
     wrong:
-      - 90 km/h
-      - 100 km/h
-      - 120 km/h
-    explanation: En bil med bromsat släp får köras i högst 80 km/h, vad märket än visar. Annan trafik hinner därför i kapp den mycket snabbt.
+      - Att den är 110 km/h, precis som på motorväg
+      - Att den är 100 km/h
+      - Att den är 120 km/h där det finns mitträcke
+    explanation: En motortrafikled har motorvägens förbud, men inte dess gräns på 110 km/h. Utan hastighetsmärken gäller 70 km/h utanför tättbebyggt område.
   en:
-    text: After these signs you see a car with a caravan far ahead. What is the fastest it may go?
-    correct: 80 km/h
+    text: You enter a road with this sign. What does the sign say about the road's speed limit?
+    correct: Nothing, so I follow the speed signs
     wrong:
-      - 90 km/h
-      - 100 km/h
-      - 120 km/h
-    explanation: A car with a braked trailer is limited to 80 km/h, whatever the sign shows. Other traffic therefore catches up with it very quickly.
+      - That it is 110 km/h, just as on a motorway
+      - That it is 100 km/h
+      - That it is 120 km/h where there is a central barrier
+    explanation: An expressway has the motorway's prohibitions, but not its 110 km/h limit. Without speed signs, the limit outside built-up areas is 70 km/h.
 
 - key: motorways-too-slow
   learningPoint: speed

@@ -139,14 +139,14 @@ blocks:
         - Strax före och i en vägkorsning. Det är ändå tillåtet om korsande trafik har väjningsplikt eller stopplikt, till exempel när du kör på huvudled, om trafiksignaler eller polis reglerar korsningen, eller om du ska köra om till höger.
         - Strax före och i en plankorsning som varken har bommar eller vanliga trafiksignaler.
         De tre förbuden gäller inte när du kör om ett tvåhjuligt fordon utan sidvagn, men det måste ändå ske utan fara. Vid obevakade övergångsställen, obevakade cykelpassager och cykelöverfarter får du inte köra om något fordon alls.
-        Märket Förbud mot omkörning förbjuder omkörning av motordrivna fordon, utom tvåhjuliga mopeder och tvåhjuliga motorcyklar utan sidvagn. Omkörningen ska vara klar före märket. Efter slutmärket gäller de vanliga reglerna. En heldragen linje på din sida får du inte korsa för att köra om, hur sakta fordonet framför än kör.
+        Märket Förbud mot omkörning förbjuder omkörning av motordrivna fordon, utom tvåhjuliga mopeder och tvåhjuliga motorcyklar utan sidvagn. Omkörningen ska vara klar före märket. Efter slutmärket gäller de vanliga reglerna. En heldragen linje på din sida får du inte korsa för att köra om. Får du plats med säkert avstånd utan att korsa den hindrar linjen inte omkörningen.
       en: |
         Overtaking is prohibited:
         - At crests and bends with a blocked view, if you must use a lane for oncoming traffic.
         - Just before and in a junction. It is still allowed if crossing traffic must give way or stop, as when you are on a priority road, if lights or police control the junction, or if you are to overtake on the right.
         - Just before and on a level crossing with neither barriers nor ordinary traffic lights.
         These three bans do not apply when you overtake a two-wheeler without a sidecar, but it must still be safe. At uncontrolled pedestrian crossings, uncontrolled cycle passages and cycle crossings you may not overtake any vehicle.
-        The No overtaking sign bans overtaking power-driven vehicles, except two-wheeled mopeds and two-wheeled motorcycles without a sidecar. You must finish before the sign. After the end sign, the usual rules apply. You may not cross a solid line on your side to overtake, however slowly the vehicle ahead is moving.
+        The No overtaking sign bans overtaking power-driven vehicles, except two-wheeled mopeds and two-wheeled motorcycles without a sidecar. You must finish before the sign. After the end sign, the usual rules apply. You may not cross a solid line on your side to overtake. If you can pass at a safe distance without crossing it, the line does not prevent overtaking.
     image: diagrams/overtaking-crest
     caption:
       sv: Krönet döljer den mötande bilen. Att du inte ser någon betyder inte att vägen är fri.

@@ -464,7 +464,7 @@
   image: scenes/overtaking-no-gap
   source: 1998:1276 3 kap. 36 §
   sv:
-    text: Du kör fordon A sist i en lång, långsam kö utan luckor. Just nu syns inget möte. Får du börja köra om B?
+    text: Du kör fordon A sist i en lång, långsam kö utan luckor. Just nu syns inget möte. Får du börja köra om B i det mötande körfältet?
     correct: Nej, jag måste ha en lucka att köra tillbaka till
     wrong:
       - Ja, de andra är skyldiga att släppa in mig
@@ -472,7 +472,7 @@
       - Nej, det är förbjudet att köra om flera fordon
     explanation: Du får inte köra om utan möjlighet att återvända till höger utan fara. Antalet fordon är inte avgörande, men du kan inte räkna med att en lucka uppstår.
   en:
-    text: You are driving vehicle A at the back of a long, slow queue with no gaps. Nothing is coming just now. May you start overtaking B?
+    text: You are driving vehicle A at the back of a long, slow queue with no gaps. Nothing is coming just now. May you start overtaking B in the oncoming lane?
     correct: No, I must have a gap to return to
     wrong:
       - Yes, the others are obliged to let me in
@@ -585,26 +585,26 @@
       - Gaining speed before I pull out
     explanation: It is the speed difference that takes you past. If it is small, you spend a long time in the oncoming lane.
 
-- key: overtaking-time-saved
-  learningPoint: distance-needed
-  categories: [car, motorcycle]
-  source: physics
+- key: overtaking-gap-for-overtakers
+  learningPoint: being-overtaken
+  categories: [car, truck, motorcycle, moped]
+  source: 1998:1276 3 kap. 2 §
   sv:
-    text: Efter en omkörning kan du hålla 90 i stället för 80 km/h. Ungefär hur mycket tid vinner du på en mil?
-    correct: Knappt en minut
+    text: Du ligger bakom en traktor och tänker inte köra om, men förarna bakom dig vill förbi. Vilket avstånd ska du hålla till traktorn?
+    correct: Så långt att den som kör om får plats framför mig
     wrong:
-      - Två minuter
-      - Drygt tre minuter
-      - Fem minuter
-    explanation: En mil tar 7 minuter och 30 sekunder i 80 km/h, och 6 minuter och 40 sekunder i 90. Vinsten på 50 sekunder är sällan värd en chansning.
+      - Så kort att de kan köra om oss båda på en gång
+      - Precis så långt att jag själv hinner stanna, inte mer
+      - Så kort att ingen lockas att köra in emellan
+    explanation: Avståndet framåt ska både räcka för att stanna och underlätta andras omkörning. Ligger du tätt måste de ta två fordon på en gång, och då blir omkörningen längre och farligare.
   en:
-    text: After overtaking you can do 90 instead of 80 km/h. About how much time do you save over ten kilometres?
-    correct: Just under a minute
+    text: You are behind a tractor and do not intend to overtake, but the drivers behind you want to pass. What gap must you keep to the tractor?
+    correct: Long enough for an overtaking vehicle to fit in
     wrong:
-      - Two minutes
-      - Just over three minutes
-      - Five minutes
-    explanation: Ten kilometres takes 7 minutes 30 seconds at 80 km/h, and 6 minutes 40 seconds at 90. Saving 50 seconds is seldom worth a gamble.
+      - Short enough for them to pass us both in one go
+      - Just long enough for me to stop, and no more
+      - Short enough that nobody is tempted to pull in
+    explanation: Your gap must both let you stop and make it easier for others to overtake. If you stay close, they must take two vehicles at once, which makes the manoeuvre longer and more dangerous.
 
 - key: overtaking-long-vehicle
   learningPoint: distance-needed
@@ -1020,27 +1020,27 @@
       - I may overtake if nothing is coming
     explanation: The ban applies from the sign, so the manoeuvre must be complete by then. Having started earlier does not help.
 
-- key: overtaking-solid-line
+- key: overtaking-within-solid-line
   learningPoint: signs-and-lines
   categories: [car, truck, motorcycle, moped]
   image: scenes/overtaking-solid-line
-  source: 1998:1276 3 kap. 11 §
+  source: 1998:1276 3 kap. 11 §; 1998:1276 3 kap. 33 §
   sv:
-    text: Du kör fordon A. Traktorn B håller 30 km/h och du kommer inte förbi utan att korsa mittlinjen. Vad gäller?
-    correct: Jag ska ligga kvar bakom B
+    text: Du kör fordon A och hinner i kapp mopeden B, som håller 25 km/h. Du kan passera med god marginal utan att röra mittlinjen. Får du köra om?
+    correct: Ja, linjen hindrar inte det
     wrong:
-      - Jag får korsa linjen, eftersom B räknas som ett hinder
-      - Jag får korsa linjen när sikten är fri
-      - Jag får korsa linjen med hjulen på ena sidan
-    explanation: Du får inte föra något hjul över en heldragen linje för att köra om. En traktor som kör i sin vanliga fart är trafik, inte ett hinder på vägen.
+      - Nej, en heldragen linje betyder omkörningsförbud
+      - Nej, inte när linjen är dubbel
+      - Ja, och jag får korsa linjen eftersom B är tvåhjulig
+    explanation: En heldragen linje förbjuder dig att föra något hjul över den, men är inget omkörningsförbud. Räcker inte utrymmet på din sida till ett säkert avstånd måste du vänta.
   en:
-    text: You are driving vehicle A. Tractor B is doing 30 km/h and you cannot pass without crossing the centre line. What applies?
-    correct: I must stay behind B
+    text: You are driving vehicle A and catch up with moped B, which is doing 25 km/h. You can pass with a good margin without touching the centre line. May you overtake?
+    correct: Yes, the line does not prevent it
     wrong:
-      - I may cross the line, as B counts as an obstacle
-      - I may cross the line when the view is clear
-      - I may cross with the wheels on one side
-    explanation: No wheel may cross a solid line in order to overtake. A tractor moving at its normal speed is traffic, not an obstacle on the road.
+      - No, a solid line means no overtaking
+      - No, not when the line is double
+      - Yes, and I may cross the line as B is a two-wheeler
+    explanation: A solid line forbids you to put any wheel across it, but it is not an overtaking ban. If there is too little room on your side for a safe distance, you must wait.
 
 - key: overtaking-end-sign
   learningPoint: signs-and-lines

@@ -220,11 +220,11 @@ overtaking-sign-ahead:
     B: { type: tractor, from: west, at: -5, route: 4 }
 
 overtaking-solid-line:
-  layout: { type: countryRoad, centreLine: solid }
-  view: { width: 40 }
+  layout: { type: countryRoad, centreLine: solid, shoulder: true }
+  view: { width: 36 }
   roadUsers:
-    A: { from: west, at: -11, route: false }
-    B: { type: tractor, from: west, at: 1, route: 4 }
+    A: { from: west, at: -10, route: false }
+    B: { type: moped, from: west, lane: shoulder, at: 3, route: 5 }
 
 overtaking-being-passed:
   layout: countryRoad

@@ -33,12 +33,12 @@ blocks:
       sv: |
         Ett övergångsställe visas med vägmärke, vägmarkering eller båda. Det är bevakat när trafiksignaler eller en polis reglerar trafiken. Annars är det obevakat, också när signalen är släckt eller blinkar gult.
         Vid ett obevakat övergångsställe har du väjningsplikt mot gående som har gått ut eller just ska gå ut, från vilken sida de än kommer. Visa det genom att sakta in tidigt. Är du osäker på vad någon tänker göra, kör så att du kan stanna. Det gäller också när mörker eller ett fordon skymmer sikten.
-        Som gående räknas även den som leder en cykel, åker rullskridskor eller kör rullstol i gångfart. Den som cyklar eller kör elsparkcykel är inte gående. Du har då ingen väjningsplikt, men ska göra vad du kan för att undvika en olycka.
+        Som gående räknas även den som leder en cykel, åker rullskridskor eller kör rullstol i gångfart. Den som cyklar eller kör elsparkcykel är inte gående. Övergångsstället ger dig då ingen väjningsplikt, men du ska göra vad du kan för att undvika en olycka.
         Gående ska ta hänsyn till fordonens avstånd och fart. Det minskar inte ditt ansvar. Där övergångsställe saknas får de korsa vägen bara om det kan ske utan fara eller olägenhet.
       en: |
         A pedestrian crossing is shown by a sign, a marking or both. It is controlled when traffic lights or a police officer direct the traffic. Otherwise it is uncontrolled, also when the lights are off or flashing amber.
         At an uncontrolled crossing you must give way to pedestrians who have stepped out or are about to, from either side. Show it by slowing down early. If you are unsure what someone intends, drive so that you can stop. The same applies when darkness or a vehicle blocks your view.
-        People pushing a bicycle, roller skating or using a wheelchair at walking pace count as pedestrians. Someone riding a bicycle or an electric scooter does not. You then have no duty to give way, but must do what you can to avoid an accident.
+        People pushing a bicycle, roller skating or using a wheelchair at walking pace count as pedestrians. Someone riding a bicycle or an electric scooter does not. The crossing then gives you no duty to give way, but you must do what you can to avoid an accident.
         Pedestrians must allow for the distance and speed of vehicles. That does not reduce your responsibility. Away from a crossing, they may cross only if it causes no danger or inconvenience.
     image: scenes/pedestrians-waiting
     caption:
@@ -131,10 +131,10 @@ blocks:
     body:
       sv: |
         Ett cykelfält är ett körfält för cyklar och moped klass II. Andra får korsa det, men inte köra längs det, stanna eller parkera där. Ska du svänga höger tittar du i spegeln och kontrollerar döda vinkeln. Låt cyklister som ska rakt fram passera först.
-        Räkna med cyklister på körbanan även där det finns cykelbana. Den som har fyllt 15 år får välja körbanan där hastighetsgränsen är högst 50 km/h. Cyklister får köra i bredd när det inte orsakar fara eller olägenhet.
+        Räkna med cyklister på körbanan även där det finns cykelbana. Den som har fyllt 15 år får med särskild försiktighet välja körbanan där hastighetsgränsen är högst 50 km/h. Cyklister får köra i bredd när det inte orsakar fara eller olägenhet.
       en: |
         A cycle lane is for bicycles and class II mopeds. Others may cross it, but not drive along it, stop or park there. Before turning right, check your mirror and blind spot. Let cyclists going straight on pass first.
-        Expect cyclists on the carriageway even where there is a cycle path. From the age of 15 they may choose the carriageway where the limit is 50 km/h or lower. Cyclists may ride side by side when it causes no danger or inconvenience.
+        Expect cyclists on the carriageway even where there is a cycle path. From the age of 15 they may, with special care, choose the carriageway where the limit is 50 km/h or lower. Cyclists may ride side by side when it causes no danger or inconvenience.
     source: 1998:1276 3 kap. 10 §; 1998:1276 3 kap. 26 §; 1998:1276 3 kap. 53 §; 1998:1276 3 kap. 6 §; 1998:1276 6 kap. 1 §; 2001:651 2 §
   - type: imageSeries
     key: pedestrians-across-cycle-lane

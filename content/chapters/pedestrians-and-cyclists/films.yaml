@@ -45,5 +45,5 @@
   captions:
     - { at: 0, sv: Märket och väjningslinjen visar en cykelöverfart., en: The sign and give-way line show a cycle crossing. }
     - { at: 4, sv: B ska just cykla ut. A stannar., en: B is about to ride out. A stops. }
-    - { at: 7, sv: Väjningsplikten gäller även mot vänster., en: The duty also applies towards the left. }
+    - { at: 7, sv: Du väjer även för cyklister från vänster., en: You also give way to cyclists from the left. }
     - { at: 11, sv: A kör när överfarten är fri., en: A goes when the crossing is clear. }

@@ -13,9 +13,9 @@
   title: { sv: Blinka före utfarten, en: Indicate before the exit }
   captions:
     - { at: 0, sv: A ska rakt fram och kör in utan att blinka., en: A is going straight on and enters without indicating. }
-    - { at: 5, sv: A passerar den första utfarten., en: A passes the first exit. }
-    - { at: 8, sv: Nu blinkar A åt höger., en: Now A indicates right. }
-    - { at: 12, sv: B ser att A svänger ut och kan köra in., en: B sees A turning off and can enter. }
+    - { at: 6, sv: A passerar den första utfarten., en: A passes the first exit. }
+    - { at: 9.5, sv: Nu blinkar A åt höger., en: Now A indicates right. }
+    - { at: 12.5, sv: B ser att A svänger ut och kan köra in., en: B sees A turning off and can enter. }
 
 - key: roundabouts-changing-lanes
   scene: roundabouts-changing-lanes-film

@@ -78,7 +78,7 @@ roundabouts-exit-pedestrian:
 
 roundabouts-exit-cycle-passage:
   layout: { type: roundabout, cyclePath: true, crossing: cyclePassage }
-  view: { width: 46, x: 4, y: 2 }
+  view: { width: 48, x: 1, y: 2 }
   roadUsers:
     A: { from: west, to: east, at: exitCrossing-3, route: 10 }
     B: { type: cyclist, cross: east, from: south, route: 8 }
@@ -152,7 +152,7 @@ roundabouts-exit-signal-film:
   layout: { type: roundabout, setting: country }
   routes: never
   roadUsers:
-    A: { from: west, to: east, at: -24, speed: 3, indicator: { 0: 'off', 8: right, 13.5: 'off' } }
+    A: { from: west, to: east, at: -24, speed: 3, indicator: { 0: 'off', 9.5: right, 13.5: 'off' } }
     B: { type: van, from: east, to: west, at: outside, start: 6, speed: 2.5 }
 
 roundabouts-changing-lanes-film:
@@ -164,7 +164,7 @@ roundabouts-changing-lanes-film:
 
 roundabouts-crossing-at-exit-film:
   layout: { type: roundabout, cyclePath: true, crossing: pedestrianAndCyclePassage }
-  view: { width: 50, x: 5, y: 2 }
+  view: { width: 50, x: 6.5, y: 2 }
   routes: never
   signs: [{ sign: B3, for: east, exit: true, at: 24 }]
   roadUsers:

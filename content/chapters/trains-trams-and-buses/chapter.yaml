@@ -78,10 +78,10 @@ blocks:
     heading: { sv: Om du fastnar, en: If you are trapped }
     body:
       sv: |
-        Blir du instängd mellan bommarna ska du köra vidare. Bommen är gjord för att ge vika.
+        Blir du instängd mellan bommarna ska du köra vidare. Bommen är gjord för att ge vika för en bil. Med moped eller motorcykel tar du dig förbi eller under den, om så behövs utan fordonet.
         Går fordonet inte att flytta direkt ska alla lämna det och gå bort från spåret. Ring 112 och berätta var du är, så att tågen kan stoppas. Du är skyldig att skydda passagerarna och se till att lokföraren varnas. Gå inte tillbaka efter saker.
       en: |
-        If you are trapped between the barriers, drive on. The barrier is made to give way.
+        If you are trapped between the barriers, drive on. The barrier is made to yield to a car. On a moped or motorcycle, get past or under it, without the vehicle if need be.
         If the vehicle cannot be moved at once, everyone must leave it and move away from the track. Call 112 and say where you are, so that trains can be stopped. You are obliged to protect your passengers and see that the train driver is warned. Do not go back for belongings.
     source: 1998:1276 3 kap. 57 §; 2007:90 6 kap. 8 §
   - type: exerciseRef
@@ -138,11 +138,11 @@ blocks:
     heading: { sv: Utryckningsfordon, en: Emergency vehicles }
     body:
       sv: |
-        Alla trafikanter, även gående och cyklister, ska lämna fri väg för ett utryckningsfordon med blåljus eller siren. Stanna om det behövs. Det gäller också på huvudled och i cirkulationsplats. Utryckningsföraren ska ändå ta hänsyn till andras säkerhet. Ett orange blinkande ljus är bara en varning.
+        Alla trafikanter, även gående och cyklister, ska lämna fri väg för ett utryckningsfordon med blinkande blåljus eller siren. Stanna om det behövs. Det gäller också på huvudled och i cirkulationsplats. Utryckningsföraren ska ändå ta hänsyn till andras säkerhet. Ett orange blinkande ljus är bara en varning.
         Hör du en siren sänker du farten och tar reda på varifrån fordonet kommer. Ge tecken, håll åt sidan och sakta in utan att tvärbromsa. Stanna inte där du täpper till vägen, som vid en refug eller i ett smalt körfält med mitträcke. Fortsätt då tills det går att komma förbi.
         Står två körfält stilla skapar ni en fri gata i mitten: vänster fil håller åt vänster och höger fil åt höger. Se efter om fler utryckningsfordon kommer innan du kör ut igen.
       en: |
-        All road users, including pedestrians and cyclists, must give free passage to an emergency vehicle using blue lights or a siren. Stop if necessary. This also applies on a priority road and on a roundabout. The emergency driver must still consider others' safety. A flashing orange light is only a warning.
+        All road users, including pedestrians and cyclists, must give free passage to an emergency vehicle using flashing blue lights or a siren. Stop if necessary. This also applies on a priority road and on a roundabout. The emergency driver must still consider others' safety. A flashing amber light is only a warning.
         If you hear a siren, reduce speed and find out where the vehicle is coming from. Signal, move aside and slow down without braking sharply. Do not stop where you block the road, such as beside an island or in a narrow lane with a central barrier. Continue until there is room to pass.
         When two lanes are stationary, form a clear corridor in the middle: the left lane moves left and the right lane moves right. Check for more emergency vehicles before pulling out again.
     source: 1998:1276 2 kap. 5 §; 1998:1276 11 kap. 12 §

@@ -899,7 +899,7 @@
   image: scenes/trains-ambulance-barrier
   source: 1998:1276 2 kap. 5 §
   sv:
-    text: Du kör fordon A mellan två räcken. Ambulansen B har blåljus men får inte plats att passera. Vad gör du?
+    text: Bilen A kör mellan två räcken. Ambulansen B har blåljus men får inte plats att passera. Hur lämnar bilföraren bäst fri väg?
     correct: Fortsätter tills vägen blir bredare
     wrong:
       - Stannar tätt intill det högra räcket
@@ -907,7 +907,7 @@
       - Stannar tätt intill mitträcket
     explanation: Om du stannar eller kryper fram blir ambulansen fast bakom dig. Kör vidare utan att bryta mot hastighetsgränsen, och släpp förbi den så snart det finns plats.
   en:
-    text: You are driving vehicle A between two barriers. Ambulance B has blue lights on but no room to pass. What do you do?
+    text: Car A is travelling between two barriers. Ambulance B has blue lights on but no room to pass. What should the car driver do to give free passage?
     correct: Continue until the road widens
     wrong:
       - Stop close to the right-hand barrier
@@ -1014,10 +1014,10 @@
       - Föraren får köra mot rött
     explanation: Bara utryckningsfordon kan kräva fri väg med sina larmanordningar. Orange ljus gör dig uppmärksam på ett fordon som kan vara brett, långsamt eller i arbete.
   en:
-    text: A recovery truck comes from behind with a flashing orange light. What does the light mean?
+    text: A recovery truck comes from behind with a flashing amber light. What does the light mean?
     correct: It warns, but does not demand free passage
     wrong:
       - I must give free passage as for an ambulance
       - I must stop at the roadside
       - The driver may go through red lights
-    explanation: Only emergency vehicles can demand free passage with their warning devices. An orange light alerts you to a vehicle that may be wide, slow or at work.
+    explanation: Only emergency vehicles can demand free passage with their warning devices. An amber light alerts you to a vehicle that may be wide, slow or at work.

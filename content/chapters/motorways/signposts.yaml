@@ -1,2 +1,0 @@
-- key: motorways-limit-120
-  items: [E1, C31-120]
