@@ -7,11 +7,11 @@ import {
   type Choice,
   type ExerciseOption,
   type ExerciseProgress,
+  type ExerciseTask,
   listExpectedChoices,
   NO_EXERCISE_PROGRESS,
   shuffleOptions,
 } from '../models/exercises';
-import type { ExerciseRead } from '../services/api/generated';
 import { playErrorHaptic, playSelectionHaptic, playSuccessHaptic } from '../services/haptics';
 
 export interface ExerciseRound extends ExerciseProgress {
@@ -24,7 +24,7 @@ export interface ExerciseRound extends ExerciseProgress {
   revealAnswer: () => void;
 }
 
-export function useExercise(exercise: ExerciseRead): ExerciseRound {
+export function useExercise(exercise: ExerciseTask): ExerciseRound {
   const { t } = useTranslation();
   const [progress, setProgress] = useState(NO_EXERCISE_PROGRESS);
   const [isRevealed, setIsRevealed] = useState(false);

@@ -1,11 +1,16 @@
 import { type RandomSource, shuffleItems } from './shuffle';
-import type { ExerciseRead } from '../services/api/generated';
+import type { ExerciseRead, TapOrderExercise } from '../services/api/generated';
 
 /** The id of a tap area, or the text of a step or of a pair's right side. */
 export type Choice = string;
 
+export type TapOrderTask = Pick<TapOrderExercise, 'kind' | 'imageRef' | 'tapAreas' | 'order'>;
+
+/** An exercise, or a game round that is answered like one. */
+export type ExerciseTask = ExerciseRead | TapOrderTask;
+
 /** Every kind of exercise is solved by making these choices in order. */
-export function listExpectedChoices(exercise: ExerciseRead): Choice[] {
+export function listExpectedChoices(exercise: ExerciseTask): Choice[] {
   switch (exercise.kind) {
     case 'tapOrder':
       return exercise.order;

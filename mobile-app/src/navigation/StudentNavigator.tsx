@@ -2,6 +2,7 @@ import { accountScreens } from './accountScreens';
 import { chatScreens } from './chatScreens';
 import { battleScreens, forumScreens } from './communityScreens';
 import { drivingScreens } from './drivingScreens';
+import { gameScreens } from './gameScreens';
 import { Stack } from './routes';
 import { StackContainer } from './StackContainer';
 import { StudentTabs } from './StudentTabs';
@@ -34,6 +35,7 @@ export function StudentNavigator() {
             {chatScreens}
             {drivingScreens}
             {forumScreens}
+            {gameScreens}
             {testScreens}
             {theoryScreens}
           </StackContainer>

@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { TapAreaMarker } from './TapAreaMarker';
 import type { ExerciseRound } from '../../hooks/useExercise';
+import type { TapOrderTask } from '../../models/exercises';
 import { findTappedArea, PICTURE_ASPECT_RATIO } from '../../models/pictures';
-import type { FindHazardExercise, TapOrderExercise } from '../../services/api/generated';
+import type { FindHazardExercise } from '../../services/api/generated';
 import { sizes, spacing } from '../../theme';
 import { ContentPicture } from '../media/ContentPicture';
 
@@ -12,12 +13,15 @@ import { ContentPicture } from '../media/ContentPicture';
 const BACKGROUND_CHOICE = '';
 
 interface SceneBoardProps {
-  exercise: TapOrderExercise | FindHazardExercise;
+  exercise: TapOrderTask | FindHazardExercise;
   round: ExerciseRound;
 }
 
-/** A scene in which the student taps road users. It spans the width of the exercise card. */
-export function SceneBoard({ exercise, round }: SceneBoardProps) {
+/**
+ * A scene in which the student taps road users. It spans the width of its card. `children` lie
+ * between the picture and the markers.
+ */
+export function SceneBoard({ exercise, round, children }: PropsWithChildren<SceneBoardProps>) {
   const [width, setWidth] = useState<number>();
   const isOrdering = exercise.kind === 'tapOrder';
   const areas = exercise.tapAreas
@@ -41,6 +45,7 @@ export function SceneBoard({ exercise, round }: SceneBoardProps) {
   return (
     <View style={styles.board}>
       <ContentPicture path={exercise.imageRef} label="" isRounded={false}>
+        {children}
         <View
           onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
           onStartShouldSetResponder={() => true}

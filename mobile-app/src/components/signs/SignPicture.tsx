@@ -6,8 +6,16 @@ import { MediaImage } from '../media/MediaImage';
 const PADDING_FRACTION = 0.12;
 const RADIUS_FRACTION = 0.18;
 
-/** A sign on a white square, beside a text that names it. */
-export function SignPicture({ path, size = 48 }: { path: string; size?: number }) {
+interface SignPictureProps {
+  path: string;
+  size?: number;
+  /** For a sign that no adjacent text names. Such a sign offers Retry if it fails to load. */
+  label?: string;
+  onLoad?: () => void;
+}
+
+/** A sign on a white square. */
+export function SignPicture({ path, size = 48, label = '', onLoad }: SignPictureProps) {
   const { colors } = useTheme();
   return (
     <View
@@ -21,7 +29,13 @@ export function SignPicture({ path, size = 48 }: { path: string; size?: number }
         backgroundColor: colors.background.sign,
       }}
     >
-      <MediaImage isThumbnail path={path} label="" style={{ flex: 1 }} />
+      <MediaImage
+        isThumbnail={label === ''}
+        path={path}
+        label={label}
+        onLoad={onLoad}
+        style={{ flex: 1 }}
+      />
     </View>
   );
 }

@@ -14,6 +14,7 @@ export { exercises } from './exercises';
 export { feedback } from './feedback';
 export { films } from './films';
 export { forum } from './forum';
+export { games } from './games';
 export { home } from './home';
 export { invitation } from './invitation';
 export { lessons } from './lessons';

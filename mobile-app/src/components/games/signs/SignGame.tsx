@@ -1,0 +1,92 @@
+import { useTranslation } from 'react-i18next';
+
+import { SignPrompt } from './SignPrompt';
+import { useTimeout } from '../../../hooks/gameTimers';
+import { useSignGame } from '../../../hooks/useSignGame';
+import { isSignGameOver, SIGN_GAME_DURATION_MS } from '../../../models/signGame';
+import { AnswerOption, type OptionState } from '../../tests/AnswerOption';
+import { Button, Column, Notice, ProgressBar, Text, TimerBadge } from '../../ui';
+import { GameFrame } from '../GameFrame';
+import type { GameProps } from '../gameProps';
+
+const RUNNING_OUT_SECONDS = 10;
+/** Keeps a late tap on an option from pressing a button of the result. */
+const GAME_OVER_DISPLAY_MS = 900;
+
+export function SignGame({ course, level, controls, onFinish }: GameProps) {
+  const { t } = useTranslation();
+  const game = useSignGame(course.signs, level, controls.isPaused);
+  const { sign, options } = game.question;
+  const { chosenName, remainingMs, score, streakLength, correctCount, missedSigns } = game.state;
+  const remainingSeconds = Math.ceil(remainingMs / 1000);
+  const isWrong = chosenName !== null && chosenName !== sign.name;
+  const isOver = isSignGameOver(game.state);
+
+  useTimeout(
+    () => onFinish({ game: 'signs', level, score, correctCount, missedSigns }),
+    isOver ? GAME_OVER_DISPLAY_MS : null,
+  );
+
+  function getOptionState(name: string): OptionState {
+    if (chosenName !== null && name === sign.name) {
+      return 'correct';
+    }
+    return name === chosenName ? 'wrong' : 'unselected';
+  }
+
+  // After a wrong answer, the sign's meaning takes the space of the unmarked options.
+  const visibleOptions = options.filter(
+    (name) => !isWrong || getOptionState(name) !== 'unselected',
+  );
+
+  return (
+    <GameFrame
+      title={t('games.level', { level })}
+      score={score}
+      controls={controls}
+      timer={
+        <TimerBadge
+          time={String(remainingSeconds).padStart(2, '0')}
+          label={t('games.signs.secondsLeft', { count: remainingSeconds })}
+          isRunningOut={remainingSeconds <= RUNNING_OUT_SECONDS}
+        />
+      }
+      progress={
+        <ProgressBar
+          fraction={remainingMs / SIGN_GAME_DURATION_MS}
+          label={t('games.signs.timeLeft')}
+          tone={remainingSeconds <= RUNNING_OUT_SECONDS ? 'danger' : 'accent'}
+        />
+      }
+      scene={
+        <SignPrompt
+          sign={sign}
+          streakLength={streakLength}
+          isWrong={isWrong}
+          onLoad={game.markPictureLoaded}
+        />
+      }
+      footer={isWrong && <Button label={t('common.continue')} onPress={game.showNextQuestion} />}
+    >
+      {isOver ? (
+        <Text role="alert" variant="display" align="center" color="accent">
+          {t('games.signs.timeUp')}
+        </Text>
+      ) : (
+        <Column role="radiogroup" aria-label={t('games.signs.question')} gap="sm">
+          {visibleOptions.map((name) => (
+            <AnswerOption
+              key={name}
+              number={options.indexOf(name) + 1}
+              text={name}
+              state={getOptionState(name)}
+              isChecked={name === chosenName}
+              onPress={game.isAnswerable ? () => game.submitAnswer(name) : undefined}
+            />
+          ))}
+        </Column>
+      )}
+      {isWrong && <Notice icon="bulb" message={sign.meaning} />}
+    </GameFrame>
+  );
+}
