@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -9,19 +10,20 @@ import { SignPicture } from '../signs/SignPicture';
 import { Row } from '../ui';
 
 const FEATURED_SIGNS = [
-  { code: 'A19', size: 78, rotate: '-10deg' },
-  { code: 'B2', size: 104, rotate: '0deg' },
-  { code: 'D3', size: 78, rotate: '10deg' },
+  { code: 'A19', widthFraction: 0.22, rotate: '-10deg' },
+  { code: 'B2', widthFraction: 0.3, rotate: '0deg' },
+  { code: 'D3', widthFraction: 0.22, rotate: '10deg' },
 ];
 
 function SignArtwork({ signs }: { signs: SignRead[] }) {
+  const [width, setWidth] = useState(0);
   return (
-    <Row fill justify="center">
-      {FEATURED_SIGNS.map(({ code, size, rotate }) => {
+    <Row fill justify="center" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      {FEATURED_SIGNS.map(({ code, widthFraction, rotate }) => {
         const sign = signs.find((candidate) => candidate.code === code);
         return (
           <View key={code} style={{ transform: [{ rotate }] }}>
-            {sign && <SignPicture path={sign.imageRef} size={size} />}
+            {sign && <SignPicture path={sign.imageRef} size={width * widthFraction} />}
           </View>
         );
       })}
