@@ -35,6 +35,20 @@ def migrate_database() -> None:
 app.command("import-content")(import_content)
 
 
+def run_server(app_factory: str, host: str, port: int, worker_count: int) -> None:
+    """`app_factory` is the import path of a function that each worker calls."""
+    uvicorn.run(
+        app_factory,
+        factory=True,
+        host=host,
+        port=port,
+        workers=worker_count,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        # Frames are small, and a compressor for each socket would dominate memory use.
+        ws_per_message_deflate=False,
+    )
+
+
 @app.command("serve")
 def serve_api(
     host: Annotated[str, typer.Option(help="Address to listen on.")] = "127.0.0.1",
@@ -44,13 +58,4 @@ def serve_api(
     """Serve the API."""
     # Report invalid settings once, rather than from every worker.
     load_settings(ProductionSettings)
-    uvicorn.run(
-        "milstolpe.main:create_production_app",
-        factory=True,
-        host=host,
-        port=port,
-        workers=worker_count,
-        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
-        # Frames are small, and a compressor for each socket would dominate memory use.
-        ws_per_message_deflate=False,
-    )
+    run_server("milstolpe.main:create_production_app", host, port, worker_count)
