@@ -7,6 +7,7 @@ from contextlib import asynccontextmanager
 from typing import Annotated, cast
 
 from fastapi import Depends
+from pydantic_core import from_json
 from sqlalchemy import URL, QueuePool, make_url
 from sqlalchemy.exc import InterfaceError, OperationalError
 from sqlalchemy.ext.asyncio import (
@@ -48,6 +49,7 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         pool_size=settings.database_pool_size,
         max_overflow=0,
         hide_parameters=True,
+        json_deserializer=from_json,
     )
 
 

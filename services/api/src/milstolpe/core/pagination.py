@@ -8,7 +8,7 @@ from uuid import UUID
 
 from pydantic import Field, JsonValue, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Date, Integer, LargeBinary, Select, String, Uuid, tuple_
+from sqlalchemy import Date, Integer, LargeBinary, Select, String, Uuid, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -21,6 +21,8 @@ SortColumn = InstrumentedAttribute[Any]
 ColumnSelect = Select[*tuple[Any, ...]]
 
 PageLimit = Annotated[int, Field(ge=1, le=500)]
+
+ROW_LIMIT = bindparam("row_limit", type_=Integer)
 
 CURSOR_ADAPTER = TypeAdapter(list[JsonValue])
 VALUE_ADAPTER_BY_COLUMN_TYPE: dict[type, TypeAdapter[Any]] = {
@@ -78,6 +80,40 @@ def encode_cursor(row: dict[str, Any], columns: Sequence[SortColumn]) -> str:
     return urlsafe_b64encode(to_json([row[column.key] for column in columns])).decode()
 
 
+class Paginator:
+    """Fetches one page with one SQL statement.
+
+    `statement` must select the `order_by` columns, which are not null and together unique. An
+    instance that is reused, with `bindparam` for the values, saves constructing the statement.
+    """
+
+    def __init__(
+        self, statement: ColumnSelect, *, order_by: Sequence[SortColumn], descending: bool = False
+    ) -> None:
+        self._order_by = order_by
+        self._descending = descending
+        ordering = [column.desc() if descending else column.asc() for column in order_by]
+        self._statement = statement.order_by(*ordering).limit(ROW_LIMIT)
+
+    async def fetch_page(
+        self, db_session: AsyncSession, query: PageQuery, **parameters: object
+    ) -> RowPage:
+        statement = self._statement
+        if query.cursor:
+            sort_values = tuple_(*self._order_by)
+            boundary = decode_cursor(query.cursor, self._order_by)
+            statement = statement.where(
+                sort_values < boundary if self._descending else sort_values > boundary
+            )
+        result = await db_session.execute(statement, {**parameters, ROW_LIMIT.key: query.limit + 1})
+
+        column_names = list(result.keys())
+        rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
+        items = rows[: query.limit]
+        has_next_page = len(rows) > query.limit
+        return RowPage(items, encode_cursor(items[-1], self._order_by) if has_next_page else None)
+
+
 async def fetch_page(
     db_session: AsyncSession,
     statement: ColumnSelect,
@@ -86,21 +122,6 @@ async def fetch_page(
     order_by: Sequence[SortColumn],
     descending: bool = False,
 ) -> RowPage:
-    """Fetch one page with one SQL statement.
-
-    `statement` must select the `order_by` columns, which are not null and together unique.
-    """
-    if query.cursor:
-        sort_values = tuple_(*order_by)
-        boundary = decode_cursor(query.cursor, order_by)
-        statement = statement.where(
-            sort_values < boundary if descending else sort_values > boundary
-        )
-    ordering = [column.desc() if descending else column.asc() for column in order_by]
-    result = await db_session.execute(statement.order_by(*ordering).limit(query.limit + 1))
-
-    column_names = list(result.keys())
-    rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
-    items = rows[: query.limit]
-    has_next_page = len(rows) > query.limit
-    return RowPage(items, encode_cursor(items[-1], order_by) if has_next_page else None)
+    """Use a `Paginator` once."""
+    paginator = Paginator(statement, order_by=order_by, descending=descending)
+    return await paginator.fetch_page(db_session, query)

@@ -51,6 +51,9 @@ Text = Annotated[
 # A name or a title: not empty, and without line breaks or other control characters.
 TextLine = Annotated[Text, Field(min_length=1, max_length=120, pattern=r"^[^\x00-\x1f\x7f]*$")]
 
+# For ids in responses that the database stores as JSON text. It saves parsing each to a UUID.
+UuidText = Annotated[str, WithJsonSchema({"type": "string", "format": "uuid"})]
+
 SearchTerms = Annotated[Text, Field(max_length=200)]
 
 # The app's forms validate by this schema. Format "email" would refuse info@körskola.se.

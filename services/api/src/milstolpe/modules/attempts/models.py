@@ -28,10 +28,11 @@ class Attempt(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     type: Mapped[AttemptType]
     category: Mapped[Category]
-    question_ids: Mapped[list[UUID]]
+    # The id lists stay text: a long history holds over 100,000 ids, which are slow to parse.
+    question_ids: Mapped[list[str]] = mapped_column(JSON_DOCUMENT)
     answers: Mapped[list[int | None]] = mapped_column(JSON_DOCUMENT)
     correctness: Mapped[list[bool]] = mapped_column(JSON_DOCUMENT)
-    chapter_ids: Mapped[list[UUID]]
+    chapter_ids: Mapped[list[str]] = mapped_column(JSON_DOCUMENT)
     subject_areas: Mapped[list[str]] = mapped_column(JSON_DOCUMENT)
     started_at: Mapped[datetime]
     finished_at: Mapped[datetime]

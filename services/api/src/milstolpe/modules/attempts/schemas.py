@@ -2,11 +2,11 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from milstolpe.core.enums import Category
 from milstolpe.core.pagination import Page, PageQuery
-from milstolpe.core.schemas import ApiModel, Instant
+from milstolpe.core.schemas import ApiModel, Instant, UuidText
 from milstolpe.modules.attempts.models import AttemptType
 from milstolpe.modules.content.enums import SubjectArea
 from milstolpe.modules.content.limits import ATTEMPT_LIMITS
@@ -37,14 +37,17 @@ class AttemptCreate(ApiModel):
 class AttemptRead(ApiModel):
     """`answers`, `correctness`, `chapterIds` and `subjectAreas` are parallel to `questionIds`."""
 
+    # Strings serialise faster than the members of SubjectArea.
+    model_config = ConfigDict(use_enum_values=True)
+
     id: UUID
     user_id: UUID
     type: AttemptType
     category: Category
-    question_ids: list[UUID]
+    question_ids: list[UuidText]
     answers: list[int | None]
     correctness: list[bool]
-    chapter_ids: list[UUID]
+    chapter_ids: list[UuidText]
     subject_areas: list[SubjectArea]
     started_at: datetime
     finished_at: datetime

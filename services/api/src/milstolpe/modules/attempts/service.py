@@ -77,10 +77,11 @@ def score_attempt(
         for question, answer in zip(questions, submission.answers, strict=True)
     ]
     attempt = Attempt(
-        **submission.model_dump(by_alias=False),
+        **submission.model_dump(by_alias=False, exclude={"question_ids"}),
         user_id=user_id,
+        question_ids=[str(question.id) for question in questions],
         correctness=correctness,
-        chapter_ids=[question.chapter_id for question in questions],
+        chapter_ids=[str(question.chapter_id) for question in questions],
         subject_areas=[question.chapter.subject_area for question in questions],
         score=sum(correctness),
     )
@@ -123,10 +124,11 @@ async def get_attempt_detail(
     attempt = await find_attempt(db_session, attempt_id=attempt_id, user_id=user_id)
     if attempt is None:
         raise NotFoundError("Attempt", attempt_id)
-    question_by_id = await find_questions_by_id(db_session, question_ids=attempt.question_ids)
+    question_ids = [UUID(question_id) for question_id in attempt.question_ids]
+    question_by_id = await find_questions_by_id(db_session, question_ids=question_ids)
     questions = [
         serialize_question(question_by_id[question_id], category=attempt.category, locale=locale)
-        for question_id in attempt.question_ids
+        for question_id in question_ids
     ]
     return AttemptDetail(**dict(AttemptRead.model_validate(attempt)), questions=questions)
 

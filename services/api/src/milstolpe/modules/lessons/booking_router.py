@@ -13,6 +13,7 @@ from milstolpe.modules.lessons import (
     booking_service,
     cancellation_service,
     feedback_service,
+    list_service,
     query_service,
 )
 from milstolpe.modules.lessons.schemas import (
@@ -35,7 +36,7 @@ async def list_slots(
     query: Annotated[SlotQuery, Query()], caller: CurrentCaller, db_session: DbSession
 ) -> SlotPage:
     """List a student's lessons or an instructor's schedule, by start. Dates are Stockholm's."""
-    return await query_service.list_slots(db_session, caller=caller, query=query)
+    return await list_service.list_slots(db_session, caller=caller, query=query)
 
 
 @router.get("/open-days")
@@ -47,7 +48,7 @@ async def list_open_days(
 ) -> OpenDayPage:
     """Count the slots of `GET /slots?open=1` for each date that has any."""
     query = SlotQuery(instructor_id=instructor_id, category=category)
-    open_days = await query_service.list_open_days(db_session, caller=caller, query=query)
+    open_days = await list_service.list_open_days(db_session, caller=caller, query=query)
     return OpenDayPage(items=open_days, next_cursor=None)
 
 

@@ -8,7 +8,7 @@ from milstolpe.core.clock import get_now
 from milstolpe.core.enums import Category
 from milstolpe.core.errors import SlotConflict
 from milstolpe.core.pagination import Page, PageLimit, PageQuery
-from milstolpe.core.schemas import ApiModel, CalendarDate, Instant, Text, TextLine
+from milstolpe.core.schemas import ApiModel, CalendarDate, Instant, Text, TextLine, UuidText
 from milstolpe.modules.lessons.models import SlotStatus, get_cancellation_deadline
 from milstolpe.modules.training.schemas import FocusStepIds, Note, Rating
 
@@ -52,14 +52,14 @@ class SlotRead(ApiModel):
     lesson_number: int | None = Field(
         default=None, description="Counts the student's lessons in this category at this school."
     )
-    planned_focus_step_ids: list[UUID] = Field(
+    planned_focus_step_ids: list[UuidText] = Field(
         default_factory=list, description="From the latest feedback before this lesson."
     )
 
     @computed_field  # type: ignore[prop-decorator]
     @property
     def duration_min(self) -> int:
-        return (self.end - self.start) // dt.timedelta(minutes=1)
+        return int((self.end - self.start).total_seconds()) // 60
 
     @computed_field  # type: ignore[prop-decorator]
     @property

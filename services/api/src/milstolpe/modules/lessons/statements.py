@@ -1,12 +1,14 @@
 """Column selects for `SlotRead`. They are constructed once; each request adds its filters."""
 
-from sqlalchemy import and_, case, exists, func, select
+from sqlalchemy import and_, case, exists, func, literal, select, type_coerce
 from sqlalchemy.orm import aliased
 
+from milstolpe.core.models import JSON_DOCUMENT
 from milstolpe.modules.lessons.models import LessonFeedback, LessonSlot, SlotStatus
 from milstolpe.modules.users.models import User
 
-LESSON_STATUSES = (SlotStatus.BOOKED, SlotStatus.COMPLETED)
+# With plain values, `in_` would rewrite the SQL text on every execution.
+LESSON_STATUSES = (literal(SlotStatus.BOOKED.value), literal(SlotStatus.COMPLETED.value))
 
 Instructor = aliased(User, name="instructor")
 Student = aliased(User, name="student")
@@ -31,7 +33,7 @@ LESSON_NUMBER = case(
 )
 
 PLANNED_FOCUS_STEP_IDS = (
-    select(LessonFeedback.focus_step_ids)
+    select(type_coerce(LessonFeedback.focus_step_ids, JSON_DOCUMENT))
     .join(EarlierSlot, EarlierSlot.id == LessonFeedback.slot_id)
     .where(IS_EARLIER_LESSON)
     .order_by(EarlierSlot.starts_at.desc())
@@ -60,5 +62,7 @@ SLOT_STATEMENT = OPEN_SLOT_STATEMENT.add_columns(
     LessonSlot.is_no_show,
     exists().where(LessonFeedback.slot_id == LessonSlot.id).label("has_feedback"),
     LESSON_NUMBER.label("lesson_number"),
-    PLANNED_FOCUS_STEP_IDS.label("planned_focus_step_ids"),
+    func.coalesce(PLANNED_FOCUS_STEP_IDS, literal([], JSON_DOCUMENT)).label(
+        "planned_focus_step_ids"
+    ),
 ).outerjoin_from(LessonSlot, Student, Student.id == LessonSlot.student_id)
