@@ -19,6 +19,7 @@ async def print_startup_summary(database: Database, *, port: int) -> None:
         }
     lines = [
         f"\nAPI: http://localhost:{port}",
+        f"Back office: http://localhost:{port}/back-office",
         f"\nTest logins (password {TEST_PASSWORD}, school {school_name}):",
         *(f"  {email:<24}{description}" for email, description in TEST_LOGIN_DESCRIPTIONS.items()),
         "\nUnused access codes:",

@@ -4,6 +4,7 @@ from pathlib import Path
 
 from dev.api.seed.access_codes import seed_access_codes
 from dev.api.seed.accounts import seed_accounts
+from dev.api.seed.back_office import seed_editor, seed_question_reports
 from dev.api.seed.battles import seed_battles
 from dev.api.seed.chat import seed_chat
 from dev.api.seed.forum import seed_forum
@@ -31,3 +32,5 @@ async def seed_database(database: Database, media_directory: Path) -> None:
         await seed_training(db_session, accounts)
         await seed_chat(db_session, accounts, media_directory)
         await seed_notifications(db_session, accounts)
+        await seed_editor(db_session)
+        await seed_question_reports(db_session, accounts)

@@ -18,6 +18,7 @@ TEST_LOGIN_DESCRIPTIONS = {
     "trial@example.com": "student on the free trial",
     "instructor@example.com": "instructor",
     "admin@example.com": "school admin",
+    "editor@example.com": "editor, in the back office only",
 }
 
 OTHER_INSTRUCTOR_NAMES = ["Samira Lund", "Erik Åström", "Lena Öberg"]

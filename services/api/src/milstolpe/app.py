@@ -10,6 +10,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from sqlalchemy.ext.asyncio import AsyncEngine
 
+from milstolpe.back_office.admin import mount_back_office
 from milstolpe.core.body_limit import register_body_limit
 from milstolpe.core.database import Database
 from milstolpe.core.error_handlers import register_error_handlers
@@ -138,4 +139,5 @@ def create_app(
     for router in ROUTERS:
         app.include_router(router)
     add_component_schemas(app, [*SOCKET_FRAME_MODELS, *CHAT_FRAME_MODELS])
+    mount_back_office(app, settings, database, app.state.password_hasher)
     return app

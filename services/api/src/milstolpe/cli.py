@@ -6,6 +6,7 @@ import typer
 import uvicorn
 from sqlalchemy.exc import OperationalError
 
+from milstolpe.back_office.commands import app as back_office_commands
 from milstolpe.core.commands import load_settings
 from milstolpe.core.settings import DatabaseSettings, ProductionSettings
 from milstolpe.migrations import upgrade_database
@@ -33,6 +34,7 @@ def migrate_database() -> None:
 
 
 app.command("import-content")(import_content)
+app.add_typer(back_office_commands)
 
 
 def run_server(app_factory: str, host: str, port: int, worker_count: int) -> None:

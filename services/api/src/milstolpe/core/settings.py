@@ -24,11 +24,14 @@ class MediaSettings(EnvironmentSettings):
     media_directory: Path
 
 
-class Settings(MediaSettings):
+class PasswordSettings(EnvironmentSettings):
+    bcrypt_rounds: int = Field(default=12, ge=4, le=31)
+
+
+class Settings(MediaSettings, PasswordSettings):
     """The settings that `create_app` takes."""
 
     signing_key: SecretStr = Field(min_length=32)
-    bcrypt_rounds: int = Field(default=12, ge=4, le=31)
 
 
 class SmtpSettings(EnvironmentSettings):

@@ -4,12 +4,9 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
-from psycopg.errors import UndefinedColumn, UndefinedTable
-from sqlalchemy.exc import ProgrammingError
 
-from milstolpe.core.commands import load_settings
+from milstolpe.core.commands import exit_on_database_error, load_settings
 from milstolpe.core.database import open_database
-from milstolpe.core.errors import ServiceUnavailableError
 from milstolpe.core.settings import DatabaseSettings, MediaSettings
 from milstolpe.modules.content.course.course_format import Course
 from milstolpe.modules.content.course.importer import import_course
@@ -37,15 +34,10 @@ def import_content(
     gc.freeze()
     settings = load_settings(ImportSettings)
     try:
-        result = asyncio.run(run_import(load_course(content_directory), settings))
+        with exit_on_database_error():
+            result = asyncio.run(run_import(load_course(content_directory), settings))
     except InvalidCourseError as error:
         raise SystemExit(f"Nothing was imported, because the course is invalid:\n{error}") from None
-    except ServiceUnavailableError as error:
-        raise SystemExit(f"Cannot use the database at DATABASE_URL: {error.__cause__}") from None
-    except ProgrammingError as error:
-        if not isinstance(error.orig, UndefinedTable | UndefinedColumn):
-            raise
-        raise SystemExit("The database schema is out of date. Run `milstolpe migrate`.") from None
     except OSError as error:
         raise SystemExit(f"Cannot copy media files to MEDIA_DIRECTORY: {error}") from None
     typer.echo(

@@ -1,17 +1,50 @@
-"""The rules for changing a question, which the course import and the back office share."""
+"""The rules for changing content, which the course import and the back office share."""
 
 from typing import Annotated, Self
 from uuid import UUID, uuid4
 
 from pydantic import BaseModel, ConfigDict, Field, model_validator
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from milstolpe.core.clock import get_now
 from milstolpe.core.enums import Category
 from milstolpe.core.schemas import Text
-from milstolpe.modules.content.models import Question
+from milstolpe.modules.content.enums import ReviewStatus
+from milstolpe.modules.content.models import ContentItem, ContentVersion, Question
 
 RequiredText = Annotated[Text, Field(min_length=1)]
 Options = Annotated[list[RequiredText], Field(min_length=2, max_length=4)]
+
+
+async def lock_content(db_session: AsyncSession) -> None:
+    """Block other content changes until commit. Each of them updates the locked row."""
+    await db_session.execute(select(ContentVersion.id).with_for_update())
+
+
+def record_review(item: ContentItem, *, status: ReviewStatus, reviewer_name: str) -> None:
+    item.review_status = status
+    item.reviewer_name = reviewer_name
+    item.reviewed_at = get_now()
+
+
+def discard_review(item: ContentItem) -> None:
+    item.review_status = ReviewStatus.UNREVIEWED
+    item.reviewer_name = None
+    item.reviewed_at = None
+
+
+def record_edit(item: ContentItem) -> None:
+    """Protect `item` from the course import, and discard the review of its previous content."""
+    item.edited_at = get_now()
+    discard_review(item)
+
+
+def set_retired(item: ContentItem, *, is_retired: bool) -> None:
+    """Retire or publish `item` so that the course import does not reverse it."""
+    if item.is_retired != is_retired:
+        item.is_retired = is_retired
+        item.edited_at = get_now()
 
 
 class QuestionFields(BaseModel):

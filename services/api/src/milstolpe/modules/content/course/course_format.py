@@ -22,9 +22,11 @@ from milstolpe.modules.content.course.fields import (
 )
 from milstolpe.modules.content.enums import SignGroup, StepOwnerRole
 
+SIGN_CODE_PATTERN = r"^[A-Z]{1,3}\d{1,3}[a-z]?$"
+
 
 class SignEntry(FileModel):
-    code: str = Field(pattern=r"^[A-Z]{1,3}\d{1,3}[a-z]?$")
+    code: str = Field(pattern=SIGN_CODE_PATTERN)
     name: Translations
     meaning: Translations
 

@@ -1,7 +1,6 @@
 from collections.abc import Iterator
 from pathlib import Path
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from milstolpe.modules.content.course import row_values
@@ -9,10 +8,10 @@ from milstolpe.modules.content.course.course_format import Course
 from milstolpe.modules.content.course.media_references import get_film_file, list_media_references
 from milstolpe.modules.content.course.row_values import MediaPaths
 from milstolpe.modules.content.course.row_writer import ImportResult, RowWriter
+from milstolpe.modules.content.editing import lock_content
 from milstolpe.modules.content.models import (
     Chapter,
     ChecklistStep,
-    ContentVersion,
     DrivingStep,
     Exercise,
     Film,
@@ -26,8 +25,7 @@ async def import_course(
     db_session: AsyncSession, *, course: Course, media_directory: Path
 ) -> ImportResult:
     """Create, update and retire items to match `course`. An unchanged course writes nothing."""
-    # Every content change updates this row, so the lock keeps editors' saves out until commit.
-    await db_session.execute(select(ContentVersion.id).with_for_update())
+    await lock_content(db_session)
     path_by_file = await store_course_files(
         db_session, files=read_media_files(course), media_directory=media_directory
     )

@@ -10,8 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from milstolpe.modules.content.course.row_values import Values
-from milstolpe.modules.content.editing import QuestionFields, change_question
-from milstolpe.modules.content.enums import ReviewStatus
+from milstolpe.modules.content.editing import QuestionFields, change_question, discard_review
 from milstolpe.modules.content.models import Chapter, ChapterBlock, ContentItem, Question
 
 ItemT = TypeVar("ItemT", bound=ContentItem)
@@ -107,9 +106,7 @@ class RowWriter:
     def _record_update(self, item: ContentItem) -> None:
         """Publish `item`, and discard its review, which applied to the previous content."""
         item.is_retired = False
-        item.review_status = ReviewStatus.UNREVIEWED
-        item.reviewer_name = None
-        item.reviewed_at = None
+        discard_review(item)
         if item.id not in self.result.created_ids:
             self.result.updated_ids.add(item.id)
 

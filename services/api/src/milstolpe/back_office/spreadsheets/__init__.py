@@ -1,0 +1,1 @@
+"""Import and export of questions and schools, as CSV and XLSX."""

@@ -1,0 +1,2 @@
+{% import "components.html" as ui with context %}
+{{ ui.badge(data) }}

@@ -1,0 +1,1 @@
+{{ "Yes" if data else "No" }}

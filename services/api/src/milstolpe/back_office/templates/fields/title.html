@@ -1,0 +1,1 @@
+<a class="row-title" href="{{ row._meta.detailUrl }}">{{ data }}</a>
