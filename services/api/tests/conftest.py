@@ -6,4 +6,5 @@ pytest_plugins = [
     "tests.fixtures.community",
     "tests.fixtures.lessons",
     "tests.fixtures.chat",
+    "tests.fixtures.back_office",
 ]

@@ -11,7 +11,7 @@ from starlette.requests import Request
 from starlette_admin import BaseField, FieldsetWidget, RequestAction, RowActionsPosition
 from starlette_admin.contrib.sqla import ModelView
 from starlette_admin.exceptions import FormValidationError
-from starlette_admin.filters import FilterGroup
+from starlette_admin.filters import FilterGroup, FilterRegistry
 from starlette_admin.widgets import normalize_widget
 
 from milstolpe.back_office.context import get_db_session
@@ -116,6 +116,10 @@ class TableView(ModelView, Generic[RowT]):
 
     async def repr(self, obj: RowT, request: Request) -> str:
         return shorten(getattr(obj, self.title_column), MAX_TITLE_LENGTH, placeholder="…")
+
+    def get_filter_registry(self) -> FilterRegistry:
+        """Allow only the filters that fields declare themselves."""
+        return FilterRegistry()
 
     def build_filter_menus(self, request: Request, filters: FilterGroup) -> list[FilterMenu]:
         return build_filter_menus(request, self.columns, filters)

@@ -89,7 +89,7 @@ class BlockView(TableView[ChapterBlock]):
     variant_field = "type"
 
     def is_accessible(self, request: Request) -> bool:
-        return bool(request.state.action.is_form())
+        return request.url.path.endswith(("/create", "/edit"))
 
     async def repr(self, obj: ChapterBlock, request: Request) -> str:
         return f"{get_label(obj.type)} block"
