@@ -60,6 +60,17 @@ def upgrade() -> None:
     )
 
     op.create_table(
+        "editors",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_editors")),
+        sa.UniqueConstraint("email", name=op.f("uq_editors_email")),
+    )
+
+    op.create_table(
         "outbox_mails",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("recipient", sa.Text(), nullable=False),
@@ -279,6 +290,26 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_checklist_progress_done_by"), "checklist_progress", ["done_by"], unique=False
+    )
+
+    op.create_table(
+        "editor_auth_sessions",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("editor_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["editor_id"],
+            ["editors.id"],
+            name=op.f("fk_editor_auth_sessions_editor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_editor_auth_sessions")),
+    )
+    op.create_index(
+        op.f("ix_editor_auth_sessions_editor_id"),
+        "editor_auth_sessions",
+        ["editor_id"],
+        unique=False,
     )
 
     op.create_table(
@@ -1069,6 +1100,7 @@ def downgrade() -> None:
     op.drop_table("media_assets")
     op.drop_table("lesson_slots")
     op.drop_table("forum_suspensions")
+    op.drop_table("editor_auth_sessions")
     op.drop_table("checklist_progress")
     op.drop_table("chat_conversations")
     op.drop_table("battles")
@@ -1079,6 +1111,7 @@ def downgrade() -> None:
     op.drop_table("throttle_counters")
     op.drop_table("schools")
     op.drop_table("outbox_mails")
+    op.drop_table("editors")
     op.drop_table("driving_steps")
     op.drop_table("content_version")
     op.drop_table("checklist_steps")
