@@ -54,6 +54,10 @@ export default defineConfig(
     },
   },
   {
+    files: ['services/api/src/**/*.js'],
+    languageOptions: { globals: { $: 'readonly', StarletteAdmin: 'readonly' } },
+  },
+  {
     files: ['mobile-app/src/**'],
     rules: {
       'no-restricted-imports': [

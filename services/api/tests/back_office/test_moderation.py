@@ -29,7 +29,7 @@ async def test_photo_of_a_reported_post_is_readable(
     editor_client, student_client, create_upload, post_thread, hide_post
 ):
     path = await create_upload(student_client)
-    await hide_post(await post_thread(photoPath=path))
+    await hide_post(await post_thread(photoRef=path))
 
     assert (await editor_client.get(f"/files{path}")).status_code == 200
 

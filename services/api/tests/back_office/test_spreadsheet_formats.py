@@ -40,6 +40,12 @@ def test_csv_variant_reads_like_a_clean_file(text):
     assert read_cells(read_csv, text.encode()) == [CELLS]
 
 
+def test_no_break_space_reads_as_a_space():
+    content = SWEDISH_CSV.replace("0,2", "3\u00a0500").encode()
+
+    assert read_cells(read_csv, content)[0]["option_1_sv"] == "3 500"
+
+
 def test_row_numbers_are_those_of_a_spreadsheet_program():
     content = b'Title\n\ntext_sv;option_1_sv\n"Two\nlines";A\n\nLast;B'
 
@@ -72,7 +78,13 @@ def test_malformed_csv_names_the_cause(text, expected_message):
 
 @pytest.mark.parametrize(
     ("value", "number_format", "expected_text"),
-    [(0.2, "General", "0,2"), (1, "0.0", "1,0"), (0.07, "0%", "7 %"), (3500, "General", "3500")],
+    [
+        (0.2, "General", "0,2"),
+        (1, "0.0", "1,0"),
+        (0.07, "0%", "7 %"),
+        (3500, "General", "3500"),
+        (3500, "#,##0", "3 500"),
+    ],
 )
 def test_number_reads_as_it_was_typed(value, number_format, expected_text):
     workbook = build_workbook(CELLS | {"option_1_sv": value})

@@ -1,6 +1,6 @@
 import aiofiles.os
 import fontpkg
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from starlette.exceptions import HTTPException
 from starlette.requests import Request
 from starlette.responses import FileResponse, Response
@@ -34,8 +34,10 @@ async def can_read_file(request: Request, path: str) -> bool:
     """Editors see course media, and a user's photo only while its post awaits moderation."""
     if path.startswith(storage.COURSE_PATH_PREFIX):
         return True
-    is_queued = exists().where(ForumThread.photo_path == path, ForumThread.id.in_(QUEUED_POST_IDS))
-    return bool(await get_db_session(request).scalar(select(is_queued)))
+    statement = select(ForumThread.id).where(
+        ForumThread.photo_path == path, ForumThread.id.in_(QUEUED_POST_IDS)
+    )
+    return await get_db_session(request).scalar(statement) is not None
 
 
 async def get_media_file(request: Request) -> Response:

@@ -23,7 +23,9 @@ def unescape_formula(text: str) -> str:
 
 
 def normalize_text(text: str) -> str:
-    return unicodedata.normalize("NFC", text).replace("\r\n", "\n").replace("\r", "\n").strip()
+    """Use composed letters, LF line breaks and ordinary spaces."""
+    composed_text = unicodedata.normalize("NFC", text).replace("\N{NO-BREAK SPACE}", " ")
+    return composed_text.replace("\r\n", "\n").replace("\r", "\n").strip()
 
 
 def merge_cells(old_cells: Cells, file_cells: Cells) -> Cells:

@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from hashlib import sha256
 
 from milstolpe.back_office.inputs.questions import OPTION_NUMBERS, flatten_options
-from milstolpe.back_office.inputs.validation import InvalidInputError
+from milstolpe.back_office.inputs.validation import MESSAGE_BY_ERROR_TYPE, InvalidInputError
 from milstolpe.back_office.labels import get_label
 from milstolpe.back_office.spreadsheets.cells import format_boolean
 from milstolpe.back_office.spreadsheets.tables import Cells, Column
@@ -75,6 +75,8 @@ class ReferenceIndex:
                 self._assets_by_name[name].append(asset)
 
     def parse_chapter(self, text: str) -> Chapter:
+        if not text:
+            raise InvalidInputError({"chapter": MESSAGE_BY_ERROR_TYPE["missing"]})
         chapters = list(self._chapters_by_name[text.casefold()])
         if len(chapters) != 1:
             subject = "Several chapters are" if chapters else "No chapter is"

@@ -113,7 +113,9 @@ def format_number(value: float, number_format: str) -> str:
     """Excel stores "50 %" as 0.5 and "1,0" as 1, and keeps the rest in `number_format`."""
     if "%" in number_format:
         return f"{format_number(value * 100, number_format.replace('%', ''))} %"
-    if match := DECIMAL_PLACES_PATTERN.search(number_format):
-        return f"{value:.{len(match[1])}f}"
+    grouping = "," if "#,##0" in number_format else ""
+    match = DECIMAL_PLACES_PATTERN.search(number_format)
+    precision = f".{len(match[1])}" if match else ""
     # Excel shows 15 significant digits.
-    return f"{Decimal(f'{value:.15g}'):f}"
+    number = Decimal(f"{value:.15g}")
+    return f"{number:{grouping}{precision}f}".replace(",", " ")

@@ -8,7 +8,7 @@
 {% block fonts %}{% endblock %}
 
 {% block head %}
-  {% for name in ["theme", "layout", "components"] %}
+  {% for name in ["theme", "layout", "components", "media"] %}
     <link rel="stylesheet" href="{{ static_url(request, 'back-office/' ~ name ~ '.css') }}">
   {% endfor %}
 {% endblock %}

@@ -85,9 +85,11 @@
 {% endmacro %}
 
 {% macro file_input(label, suffixes, max_megabytes, is_multiple=true) %}
-  <label class="form-label" for="files">{{ label }}</label>
-  <input class="form-control file-input" id="files" name="files" type="file" required {{ "multiple" if is_multiple }}
-         accept="{{ suffixes | join(',') }}" data-max-megabytes="{{ max_megabytes }}">
+  <div>
+    <label class="form-label" for="files">{{ label }}</label>
+    <input class="form-control file-input" id="files" name="files" type="file" required {{ "multiple" if is_multiple }}
+           accept="{{ suffixes | join(',') }}" data-max-megabytes="{{ max_megabytes }}">
+  </div>
 {% endmacro %}
 
 {% macro upload_errors(errors) %}

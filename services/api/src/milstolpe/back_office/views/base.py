@@ -106,6 +106,7 @@ class TableView(ModelView, Generic[RowT]):
         for field in self.columns:
             field.exclude_from_detail = field.exclude_from_create = field.exclude_from_edit = True
         self.fields = [*form_fields, *self.columns]
+        self.form_layout = self.sections
         self.sortable_fields = [
             field.name for field in self.columns if not isinstance(field, ChoiceField | MediaField)
         ]

@@ -44,9 +44,11 @@ class PriorityRoundView(ContentView[PriorityRound]):
     empty_hint = "Load the shipped course with “milstolpe import-content”."
     columns = COLUMNS
     sections = SECTIONS
-    title_column = "key"
     search_columns = ("key", "explanation_sv", "explanation_en", "source")
     fields_default_sort = ("level",)
+
+    async def repr(self, obj: PriorityRound, request: Request) -> str:
+        return obj.key.replace("-", " ").capitalize()
 
     def can_create(self, request: Request) -> bool:
         return False

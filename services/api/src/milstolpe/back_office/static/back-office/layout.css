@@ -126,8 +126,13 @@ td .menu-link {
   gap: 8px;
   font-size: 0.9375rem;
 }
+.list-filters input {
+  width: 150px;
+}
 .list-filters select {
+  field-sizing: content;
   width: auto;
+  padding-inline: 12px 34px;
   max-width: 170px;
   text-overflow: ellipsis;
 }
@@ -188,4 +193,8 @@ td .menu-link {
   .card-row {
     flex-wrap: wrap;
   }
+}
+
+[data-column='chapter_id'] {
+  min-width: 160px;
 }

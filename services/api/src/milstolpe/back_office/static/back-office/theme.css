@@ -170,3 +170,17 @@ mark {
   background: var(--accent);
   color: var(--page);
 }
+
+.form-label.required::after {
+  content: none;
+}
+.form-check-input[type='checkbox']:not(.field-boolean) {
+  border-radius: 4px;
+}
+.file-input::file-selector-button {
+  background: var(--inset);
+  color: var(--text);
+}
+.dropdown-menu {
+  border-color: var(--control-border);
+}

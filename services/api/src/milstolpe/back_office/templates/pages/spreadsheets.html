@@ -30,9 +30,7 @@
           <h2>Import</h2>
           <small class="form-hint">You see what would change first. Either every row is imported or none, and nothing is deleted.</small>
         </div>
-        <div>
-          {{ ui.file_input("Excel or CSV file, up to {:,} rows and {} MB".format(max_row_count, max_file_megabytes), [".xlsx", ".csv"], max_file_megabytes, is_multiple=false) }}
-        </div>
+        {{ ui.file_input("Excel or CSV file, up to {:,} rows and {} MB".format(max_row_count, max_file_megabytes), [".xlsx", ".csv"], max_file_megabytes, is_multiple=false) }}
         <div><button class="btn btn-primary" formaction="{{ table_url }}/preview">Preview changes</button></div>
         <div class="stack" id="import-result" aria-live="polite"></div>
       </div>
