@@ -17,8 +17,8 @@
     sv: Markeringsskärm för sidohinder, farthinder med mera
     en: Side obstacle marker
   meaning:
-    sv: Skärmen visar vägens kant eller ett hinder vid sidan. Kör på den sida som de gula fälten lutar ner mot.
-    en: The board marks the edge of the road or an obstacle at the side. Pass on the side that the yellow stripes slope down towards.
+    sv: Skärmen visar vägens kant eller ett hinder vid sidan. Kör på den sida som de gula fälten lutar ner mot. Är fälten vågräta får du välja sida.
+    en: The board marks the edge of the road or an obstacle at the side. Pass on the side that the yellow stripes slope down towards. If they are horizontal, you may pass on either side.
 - code: X4
   name:
     sv: Avfartsskärm

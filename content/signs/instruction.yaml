@@ -129,8 +129,8 @@
     sv: Parkering
     en: Parking
   meaning:
-    sv: Du får parkera här, på de villkor som tilläggstavlorna visar. Utan tavla gäller högst 24 timmar i följd på vardagar, utom vardag före söndag och helgdag.
-    en: You may park here, on the terms shown on the additional plates. With no plate, the limit is 24 hours in a row on weekdays, except a weekday before a Sunday or public holiday.
+    sv: Du får parkera på platsen eller på den här sidan av vägen, på de villkor som tilläggstavlorna visar. Utan tavla gäller högst 24 timmar i följd på vardagar, utom vardag före söndag och helgdag.
+    en: You may park in this car park or on this side of the road, on the terms shown on the additional plates. With no plate, the limit is 24 hours in a row on weekdays, except a weekday before a Sunday or public holiday.
 - code: "E20"
   name:
     sv: Områdesmärke
@@ -213,8 +213,8 @@
     sv: Miljözon
     en: Low emission zone
   meaning:
-    sv: Här ställs krav på fordonens utsläpp, så kontrollera att ditt får köra in. Klass 1 gäller tunga lastbilar och bussar. Klass 2 gäller personbilar och lätta lastbilar och bussar, och klass 3 gäller alla dessa.
-    en: Emission requirements apply here, so check that your vehicle may enter. Class 1 covers heavy trucks and buses. Class 2 covers cars and light trucks and buses, and class 3 covers all of these.
+    sv: Här ställs krav på fordonens utsläpp, så kontrollera att ditt får köra in. Klass 1 gäller tunga lastbilar och tunga bussar. Klass 2 gäller personbilar, lätta lastbilar och lätta bussar, och klass 3 gäller alla dessa.
+    en: Emission requirements apply here, so check that your vehicle may enter. Class 1 covers heavy trucks and heavy buses. Class 2 covers cars, light trucks and light buses, and class 3 covers all of these.
 - code: "E32"
   name:
     sv: Slut på miljözon

@@ -18,7 +18,7 @@
     en: Level crossing barrier
   meaning:
     sv: Du får inte köra in när bommen fälls, är nere eller är på väg upp. Blir du instängd mellan bommarna ska du köra igenom, för de ger vika.
-    en: You must not enter while the barrier is lowering, down or rising. If you are trapped between the barriers, drive through, because they will yield.
+    en: You must not enter while the barrier is lowering, down or rising. If you are trapped between the barriers, drive through, because they are made to break away.
 - code: Y4
   name:
     sv: Plankorsningsskärm

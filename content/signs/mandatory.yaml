@@ -24,8 +24,8 @@
     sv: Påbjuden cykelbana
     en: Cycle path
   meaning:
-    sv: Banan är till för cyklar och moped klass II, om inte en tilläggstavla förbjuder moped. Du får inte köra bil, motorcykel eller moped klass I på den.
-    en: The path is for bicycles and class II mopeds, unless an additional plate bans mopeds. You must not drive a car, motorcycle or class I moped along it.
+    sv: Banan är till för cyklar och tvåhjuliga mopeder klass II, om inte en tilläggstavla förbjuder moped. Du får inte köra bil, motorcykel eller moped klass I på den.
+    en: The path is for bicycles and two-wheeled class II mopeds, unless an additional plate bans mopeds. You must not drive a car, motorcycle or class I moped along it.
 - code: D5
   name:
     sv: Påbjuden gångbana
@@ -38,15 +38,15 @@
     sv: Påbjuden gång- och cykelbana
     en: Shared pedestrian and cycle path
   meaning:
-    sv: Gående och cyklister delar på samma bana, så ta hänsyn och håll låg fart. Du får köra moped klass II här, om inte en tilläggstavla förbjuder det.
-    en: Pedestrians and cyclists share the same path, so take care and keep your speed low. You may ride a class II moped here, unless an additional plate forbids it.
+    sv: Gående och cyklister delar på samma bana, så ta hänsyn och håll låg fart. Du får köra tvåhjulig moped klass II här, om inte en tilläggstavla förbjuder det.
+    en: Pedestrians and cyclists share the same path, so take care and keep your speed low. You may ride a two-wheeled class II moped here, unless an additional plate forbids it.
 - code: D7
   name:
     sv: Påbjudna gång- och cykelbanor
     en: Separate pedestrian and cycle paths
   meaning:
-    sv: Gående och cyklister har var sin del, och symbolerna visar vilken sida som är din. Moped klass II kör på cykeldelen, om inte en tilläggstavla förbjuder det.
-    en: Pedestrians and cyclists each have their own part, and the symbols show which side is yours. Class II mopeds use the cycle side, unless an additional plate forbids it.
+    sv: Gående och cyklister har var sin del, och symbolerna visar vilken sida som är din. Tvåhjulig moped klass II kör på cykeldelen, om inte en tilläggstavla förbjuder det.
+    en: Pedestrians and cyclists each have their own part, and the symbols show which side is yours. Two-wheeled class II mopeds use the cycle side, unless an additional plate forbids it.
 - code: D8
   name:
     sv: Påbjuden ridväg

@@ -59,8 +59,8 @@
     sv: Spärrområde
     en: Hatched area
   meaning:
-    sv: Ytan håller isär trafiken. Du får inte köra, stanna eller parkera på den.
-    en: The area keeps streams of traffic apart. You must not drive, stop or park on it.
+    sv: Ytan håller isär trafiken. Du får inte köra, stanna eller parkera på den. Det finns några undantag, till exempel för att försiktigt passera ett hinder.
+    en: The area keeps streams of traffic apart. You must not drive, stop or park on it. There are a few exceptions, such as carefully passing an obstacle.
 - code: M10
   name:
     sv: Mittlinje eller körfältslinje och heldragen linje
@@ -108,8 +108,8 @@
     sv: Cykelpassage eller cykelöverfart
     en: Cycle passage or cycle crossing
   meaning:
-    sv: Rutorna visar var cyklister korsar vägen, så anpassa farten. Finns också väjningslinje och märket för cykelöverfart har du väjningsplikt mot dem.
-    en: The squares show where cyclists cross the road, so adjust your speed. If there is also a give way line and a cycle crossing sign, you must give way to them.
+    sv: Rutorna visar var cyklister korsar vägen, så anpassa farten. Har du svängt eller lämnar en cirkulationsplats ska du låta dem passera. Finns också väjningslinje och märket för cykelöverfart har du alltid väjningsplikt mot dem.
+    en: The squares show where cyclists cross the road, so adjust your speed. After turning or when leaving a roundabout, you must let them pass. If there is also a give way line and a cycle crossing sign, you must always give way to them.
 - code: M17
   name:
     sv: Farthinder

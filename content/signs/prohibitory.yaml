@@ -213,8 +213,8 @@
     sv: Hastighetsbegränsning
     en: Speed limit
   meaning:
-    sv: Du får inte köra fortare än siffran visar, i kilometer i timmen. Kör saktare när sikten, väglaget eller trafiken kräver det.
-    en: You must not drive faster than the figure shown, in kilometres per hour. Go slower when the view, road surface or traffic requires it.
+    sv: Du får inte köra fortare än siffran visar, i kilometer i timmen. Gränsen gäller tills en annan anges, även efter korsningar. Kör saktare när sikten, väglaget eller trafiken kräver det.
+    en: You must not drive faster than the figure shown, in kilometres per hour. The limit applies until another is shown, even after junctions. Go slower when the view, road surface or traffic requires it.
 - code: C32
   name:
     sv: Tillfällig hastighetsbegränsning upphör

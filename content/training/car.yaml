@@ -77,8 +77,8 @@ checklist:
       sv: Boka proven
       en: Book your tests
     help:
-      sv: Boka kunskapsprov och körprov hos Trafikverket. Stäm av datumen med din lärare.
-      en: Book the theory test and the driving test with Trafikverket. Agree the dates with your instructor.
+      sv: Boka kunskapsprov och körprov hos Trafikverket. Riskutbildningen måste vara klar före båda proven. Stäm av datumen med din lärare.
+      en: Book the theory test and the driving test with Trafikverket. You must complete the risk course before either test. Agree the dates with your instructor.
   - key: theory-test
     ownerRole: student
     title:

@@ -77,16 +77,16 @@ checklist:
       sv: Boka proven
       en: Book your tests
     help:
-      sv: Boka kunskapsprov och körprov hos Trafikverket. Stäm av datumen med din lärare.
-      en: Book the theory test and the driving test with Trafikverket. Agree the dates with your instructor.
+      sv: Boka kunskapsprov och körprov hos Trafikverket. Riskutbildningen måste vara klar före båda proven. Stäm av datumen med din lärare.
+      en: Book the theory test and the driving test with Trafikverket. You must complete the risk course before either test. Agree the dates with your instructor.
   - key: theory-test
     ownerRole: student
     title:
       sv: Kunskapsprov
       en: Theory test
     help:
-      sv: Du får 70 frågor på 50 minuter. 65 av dem ger poäng och du behöver 52 rätt. Ta med giltig legitimation.
-      en: You get 70 questions in 50 minutes. Of these, 65 are scored and you need 52 right. Bring valid ID.
+      sv: Du får 70 frågor på 50 minuter. 65 av dem ger poäng och du behöver 52 rätt. Ta med giltig legitimation. Har du redan A1 eller A2 behövs inget nytt kunskapsprov.
+      en: You get 70 questions in 50 minutes. Of these, 65 are scored and you need 52 right. Bring valid ID. If you already hold A1 or A2 you need no new theory test.
   - key: driving-test
     ownerRole: student
     title:
@@ -193,8 +193,8 @@ drivingSteps:
       sv: Passagerare och last
       en: Passenger and load
     help:
-      sv: Du anpassar fjädring, lufttryck och körsätt efter den extra vikten.
-      en: You adapt the suspension, tyre pressure and your riding to the extra weight.
+      sv: Du anpassar fjädring, lufttryck och körsätt efter den extra vikten. Passagerare får du skjutsa först när du har fyllt 18 år.
+      en: You adapt the suspension, tyre pressure and your riding to the extra weight. You may carry a passenger only once you are 18.
   - key: final-check
     title:
       sv: Utbildningskontroll
