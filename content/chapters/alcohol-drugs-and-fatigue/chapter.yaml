@@ -98,14 +98,14 @@ blocks:
     heading: { sv: Följder och ansvar, en: Consequences and responsibility }
     body:
       sv: |
-        I en trafikkontroll får polisen ta utandningsprov utan att misstänka dig. Vid rattfylleri återkallas körkortet normalt, utöver straffet. Är brottet grovt blir spärrtiden minst ett år, och under den tiden får du inget nytt körkort.
+        I en trafikkontroll får polisen ta utandningsprov utan att misstänka dig. Vid rattfylleri återkallas körkortet normalt, utöver straffet. Under spärrtiden får du inget nytt körkort. Beror brottet på alkohol är den normalt minst ett år, och minst två år om brottet är grovt.
         Den som har kört med alkohol i kroppen kan ansöka om att få fortsätta köra med alkolås. Det går inte för den som använder narkotika. Fordonet kan förverkas, alltså tas ifrån ägaren, om det behövs för att hindra nya brott.
         Lånar du ut ett fordon till någon som du vet är berusad kan du dömas för medhjälp.
       en: |
-        At a traffic check the police may take a breath test without suspecting you. After drink-driving the licence is normally revoked, in addition to the penalty. If the offence is aggravated, the disqualification period, in which you cannot get a new licence, is at least a year.
+        At a traffic check the police may take a breath test without suspecting you. After drink-driving the licence is normally revoked, in addition to the penalty. During the disqualification period you cannot get a new licence. If alcohol was the cause, it is normally at least a year, and at least two years if the offence is aggravated.
         Someone who drove after drinking can apply to keep driving with an alcohol interlock. This is not open to users of narcotics. The vehicle can be forfeited, that is, taken from its owner, if this is needed to prevent new offences.
         If you lend a vehicle to someone you know is drunk, you can be convicted of aiding the offence.
-    source: 1976:1090 2 §; 1998:488 5 kap. 3 §; 1998:488 5 kap. 6 §; 1998:488 5 kap. 16-19 §§; 1951:649 7 §; 1962:700 23 kap. 4 §
+    source: 1976:1090 2 §; 1998:488 5 kap. 3 §; 1998:488 5 kap. 6 §; 1998:488 5 kap. 16-20 §§; 1951:649 7 §; 1962:700 23 kap. 4 §
   - type: text
     style: tip
     body:

@@ -574,23 +574,23 @@
 - key: impairment-disqualification-period
   learningPoint: consequences
   categories: [car, truck, motorcycle, moped]
-  source: 1998:488 5 kap. 6 §
+  source: 1998:488 5 kap. 6 §; 1998:488 5 kap. 16 §; 1998:488 5 kap. 20 §
   sv:
-    text: Ett körkort återkallas på grund av grovt rattfylleri. Hur lång är spärrtiden minst?
-    correct: Ett år
+    text: En förare som bor i Sverige döms för grovt rattfylleri med 1,4 promille, och körkortet återkallas. Hur lång blir spärrtiden normalt minst?
+    correct: Två år
     wrong:
       - Tre månader
       - Sex månader
       - Fem år
-    explanation: Vid grovt rattfylleri är spärrtiden minst ett år, och den kan bli längre. Under spärrtiden får inget nytt körkort utfärdas. Kortare spärrtider gäller mindre allvarliga fall.
+    explanation: Grovt rattfylleri ger minst ett års spärrtid. När brottet beror på alkohol ska spärrtiden dessutom vara minst lika lång som tiden med alkolås hade varit, här två år. Längre än tre år blir den inte.
   en:
-    text: A licence is revoked for aggravated drink-driving. What is the minimum disqualification period?
-    correct: One year
+    text: A driver who lives in Sweden is convicted of aggravated drink-driving with 1.4 per mille, and the licence is revoked. What is normally the minimum disqualification period?
+    correct: Two years
     wrong:
       - Three months
       - Six months
       - Five years
-    explanation: For aggravated drink-driving the disqualification period is at least one year, and it can be longer. No new licence may be issued during it. Shorter periods are for less serious cases.
+    explanation: Aggravated drink-driving means at least a year of disqualification. When alcohol is the cause, the period must also be at least as long as the time with an interlock would have been, here two years. It never exceeds three years.
 
 - key: impairment-licence-after-offence
   learningPoint: consequences
@@ -1078,26 +1078,26 @@
       - I notice road signs earlier
     explanation: An uneven speed, yawning and wandering thoughts show that your concentration is failing. A fast pulse and sweaty hands point to stress instead.
 
-- key: impairment-microsleep-distance
-  learningPoint: fatigue-signs
+- key: impairment-afternoon-dip
+  learningPoint: fatigue-causes
   categories: [car, truck, motorcycle, moped]
-  source: physics
+  source: physiology
   sv:
-    text: En förare nickar till i tre sekunder i 90 km/h. Hur långt rullar fordonet under tiden?
-    correct: 75 meter
+    text: Du ska köra en hel dag i dagsljus. När bör du vara mest vaksam på sömnighet?
+    correct: På eftermiddagen, efter en stor lunch
     wrong:
-      - 25 meter
-      - 45 meter
-      - 270 meter
-    explanation: 90 km/h är 25 meter per sekund, så på tre sekunder blir det 75 meter. Det räcker gott för att hamna i diket eller i mötande körfält.
+      - På förmiddagen, ett par timmar efter frukost
+      - Strax före lunch, när jag börjar bli hungrig
+      - Direkt efter en paus med en promenad
+    explanation: Dygnsrytmen har en svacka på eftermiddagen, och tung mat förstärker den. Dagsljus skyddar alltså inte mot att somna. På förmiddagen är de flesta som piggast.
   en:
-    text: A driver nods off for three seconds at 90 km/h. How far does the vehicle travel in that time?
-    correct: 75 metres
+    text: You will be driving all day in daylight. When should you be most on guard against sleepiness?
+    correct: In the afternoon, after a large lunch
     wrong:
-      - 25 metres
-      - 45 metres
-      - 270 metres
-    explanation: 90 km/h is 25 metres per second, so three seconds make 75 metres. That is easily enough to end up in the ditch or the oncoming lane.
+      - In the morning, two hours after breakfast
+      - Just before lunch, as I start to get hungry
+      - Straight after a break with a walk
+    explanation: Your body clock has a dip in the afternoon, and a heavy meal deepens it. So daylight is no protection against falling asleep. Most people are at their most alert in the morning.
 
 - key: impairment-drifting-at-night
   learningPoint: fatigue-signs

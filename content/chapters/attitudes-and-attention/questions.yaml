@@ -253,26 +253,26 @@
       - It stops me from being dazzled
     explanation: Your field of vision is about 180 degrees, but only a couple of degrees in the middle are sharp. To understand what is happening to the side, you have to look there.
 
-- key: attitudes-beginner-gaze
-  learningPoint: field-of-vision
+- key: attitudes-sensing-lost-grip
+  learningPoint: other-senses
   categories: [car, truck, motorcycle, moped]
-  source: traffic psychology
+  source: physiology
   sv:
-    text: Hur använder en nybörjare ofta blicken, jämfört med en erfaren förare?
-    correct: Tittar närmare fordonet och flyttar blicken mindre
+    text: Vägen ser torr ut, men fordonet börjar glida lite i en kurva. Vilka sinnen brukar varna dig först?
+    correct: Känseln och balansen
     wrong:
-      - Tittar längre fram och flyttar blicken mer
-      - Tittar mer i speglarna än på vägen framför
-      - Tittar mer åt sidorna än framåt
-    explanation: Nybörjaren är upptagen av att hålla fordonet rätt på vägen och fäster blicken nära. Den erfarna föraren söker av ett större område och upptäcker därför faror tidigare.
+      - Synen och hörseln
+      - Hörseln och lukten
+      - Lukten och periferiseendet
+    explanation: Kroppen känner små rörelser i sidled och att styrningen blir lätt, ofta innan det syns att kursen ändras. På halt underlag glider däcken nästan ljudlöst.
   en:
-    text: How does a beginner often use their eyes, compared with an experienced driver?
-    correct: Looks closer to the vehicle and moves the eyes less
+    text: The road looks dry, but your vehicle starts to slide slightly in a bend. Which senses usually warn you first?
+    correct: Touch and balance
     wrong:
-      - Looks further ahead and moves the eyes more
-      - Looks more in the mirrors than at the road
-      - Looks more to the sides than ahead
-    explanation: A beginner is busy keeping the vehicle in position and fixes the eyes close by. An experienced driver scans a larger area and therefore spots hazards earlier.
+      - Sight and hearing
+      - Hearing and smell
+      - Smell and peripheral vision
+    explanation: Your body feels small sideways movements and the steering going light, often before you can see your course change. On a slippery surface the tyres slide almost silently.
 
 - key: attitudes-tunnel-vision-meaning
   learningPoint: field-of-vision
@@ -401,48 +401,48 @@
       - The driver has overlearnt the controls
     explanation: 'This is called selective perception: the brain filters out what it does not expect. So look deliberately for cyclists, mopeds and pedestrians, not just for cars.'
 
-- key: attitudes-narrow-vehicle-distance
-  learningPoint: perception-errors
+- key: attitudes-too-little-stress
+  learningPoint: stress
   categories: [car, truck, motorcycle, moped]
-  image: scenes/attitudes-oncoming-motorcycle
+  image: diagrams/attitudes-stress-curve
   source: traffic psychology
   sv:
-    text: Du kör fordon A och ska svänga vänster. Vilken felbedömning av motorcykeln B är vanlig?
-    correct: Att den verkar vara längre bort än den är
+    text: Kurvan visar hur prestationen ändras när stressen ökar. Vilken förare är troligast vid A?
+    correct: Den som kör samma tomma väg som varje dag
     wrong:
-      - Att den verkar vara närmare än den är
-      - Att den verkar köra fortare än den gör
-      - Att den verkar vara bredare än den egentligen är
-    explanation: Hjärnan tolkar något litet som att det är långt borta, och ett smalt fordons fart är svår att se. Räkna med att motorcykeln är framme tidigare än det känns.
+      - Den som är sen och letar efter en adress
+      - Den som kör i en storstad för första gången
+      - Den som just har varit nära att krocka
+    explanation: Vid A är kraven så låga att uppmärksamheten sjunker, så även en lätt och välkänd väg har sina risker. De andra förarna har mer stress och ligger längre åt höger.
   en:
-    text: You are driving vehicle A and are going to turn left. Which misjudgement of motorcycle B is common?
-    correct: It seems further away than it is
+    text: The curve shows how performance changes as stress rises. Which driver is most likely to be at A?
+    correct: One who is on the same empty road as every day
     wrong:
-      - It seems closer than it is
-      - It seems to be going faster than it is
-      - It seems wider than it really is
-    explanation: The brain takes something small to be far away, and the speed of a narrow vehicle is hard to see. Expect the motorcycle to arrive sooner than it feels.
+      - One who is late and looking for an address
+      - One who is in a big city for the first time
+      - One who has just had a near miss
+    explanation: At A the demands are so low that attention drops, so even an easy, familiar road has its risks. The other drivers are under more stress and are further to the right.
 
-- key: attitudes-speed-blindness
-  learningPoint: perception-errors
+- key: attitudes-driving-elated
+  learningPoint: emotions
   categories: [car, truck, motorcycle, moped]
   source: traffic psychology
   sv:
-    text: Du har kört länge i jämn, hög fart och kommer in på en sträcka med 30 km/h. Hur upplever du troligen din fart?
-    correct: Som lägre än den är
+    text: Du har just fått ett fantastiskt besked och är överlycklig. Hur kan det påverka din körning?
+    correct: Jag kan bli mindre uppmärksam på trafiken
     wrong:
-      - Som högre än den är
-      - Mer exakt än vanligt
-      - Som ojämn, fast den är jämn
-    explanation: Du har vant dig vid den högre farten och blivit fartblind. Det känns som att du kryper fram även när du kör för fort, så kontrollera hastighetsmätaren.
+      - Jag upptäcker faror tidigare än vanligt
+      - Inte alls, eftersom känslan är positiv
+      - Jag bedömer fart och avstånd säkrare
+    explanation: Alla starka känslor upptar tankarna, även glädje. Det är alltså inte bara ilska och sorg som är skäl att vänta en stund innan du kör.
   en:
-    text: You have driven for a long time at a steady, high speed and enter a 30 km/h stretch. How are you likely to perceive your speed?
-    correct: As lower than it is
+    text: You have just had wonderful news and are overjoyed. How may that affect your driving?
+    correct: I may pay less attention to the traffic
     wrong:
-      - As higher than it is
-      - More exactly than usual
-      - As uneven, although it is steady
-    explanation: You have got used to the higher speed and become speed-blind. It feels like crawling even when you are going too fast, so check the speedometer.
+      - I will spot hazards sooner than usual
+      - Not at all, because the feeling is positive
+      - I will judge speed and distance better
+    explanation: All strong emotions occupy your thoughts, joy included. So anger and grief are not the only reasons to wait a while before you drive.
 
 - key: attitudes-moderate-stress
   learningPoint: stress
@@ -529,26 +529,26 @@
       - Phone someone who guides me as I drive
     explanation: With the route in your head and plenty of time, you can attend to the traffic, and a wrong turn does not matter. A call while driving is one more thing to handle.
 
-- key: attitudes-missed-turning
+- key: attitudes-stress-adds-up
   learningPoint: stress
   categories: [car, truck, motorcycle, moped]
   source: traffic psychology
   sv:
-    text: Du upptäcker i sista stund att du håller på att missa gatan där du ska svänga. Du har fordon bakom dig. Vad gör du?
-    correct: Fortsätter och vänder på en säker plats
+    text: Du har sovit dåligt, oroar dig för ett prov och är lite sen. Var för sig brukar du klara sådant. Vad ska du räkna med när du kör?
+    correct: Att påfrestningarna läggs ihop
     wrong:
-      - Bromsar hårt och svänger med blinkersen på
-      - Stannar efter korsningen och backar
-      - Svänger snabbt utan att bromsa
-    explanation: En plötslig manöver ger varken dig eller andra tid att se sig för. Att köra fel kostar bara någon minut.
+      - Att bara den största av dem påverkar mig
+      - Att brådskan tar bort tröttheten
+      - Att oron försvinner när jag börjar köra
+    explanation: Flera små påfrestningar kan tillsammans bli mer än du klarar, så att en vanlig korsning räcker för att du ska missa något. Sänk kraven genom att ta det lugnt eller åka med någon.
   en:
-    text: At the last moment you realise that you are about to miss the street where you should turn. There are vehicles behind you. What do you do?
-    correct: Carry on and turn round in a safe place
+    text: You have slept badly, are worried about an exam and are slightly late. You usually cope with each on its own. What should you expect when driving?
+    correct: The pressures will add up
     wrong:
-      - Brake hard and turn with my indicator on
-      - Stop after the junction and reverse
-      - Turn quickly without braking
-    explanation: A sudden manoeuvre gives neither you nor others time to look. Going the wrong way only costs a minute or so.
+      - Only the greatest of them will affect me
+      - The hurry will cancel out the tiredness
+      - The worry will go once I start driving
+    explanation: Several small pressures can together be more than you can handle, so that an ordinary junction is enough to make you miss something. Lower the demands by taking it easy or getting a lift.
 
 - key: attitudes-honking-behind
   learningPoint: stress

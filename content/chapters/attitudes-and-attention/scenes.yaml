@@ -53,13 +53,6 @@ attitudes-overlooked-moped:
     moped: { type: moped, from: west, at: -10, color: white }
     leaving: { from: west, at: 17, color: red }
 
-attitudes-oncoming-motorcycle:
-  layout: { type: tJunction, without: south, setting: country }
-  view: { width: 42, x: 4 }
-  roadUsers:
-    A: { from: west, to: north }
-    B: { type: motorcycle, from: east, at: 20, route: 9 }
-
 attitudes-cutting-in:
   layout: { type: street, lanes: 2, centreLine: solid }
   view: { width: 35, y: 1 }

@@ -49,7 +49,7 @@ blocks:
     style: warning
     body:
       sv: |
-        Säkerheten och reglerna går före bränslet. Vid stopplikt ska du stanna helt, även om vägen är tom. Bromsa när sikten är skymd och när du måste lämna företräde.
+        Säkerheten och reglerna går före bränslet. Vid stopplikt ska du stanna helt, även om vägen är tom. Bromsa när sikten är skymd och när du har väjningsplikt.
       en: |
         Safety and the rules come before fuel. Where you have a duty to stop, stop completely even if the road is empty. Brake when your view is blocked and when you must give way.
     source: 1998:1276 2 kap. 1 §; 1998:1276 3 kap. 15 §; 2007:90 2 kap. 6 §

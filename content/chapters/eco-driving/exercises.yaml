@@ -7,7 +7,7 @@
     sv: Du kör fordon A. Tryck på den trafikant som gör att du bör släppa gasen redan nu.
     en: You are driving vehicle A. Tap the road user who gives you reason to release the throttle right now.
   explanation:
-    sv: Den gående är på väg ut på övergångsstället, så B måste lämna företräde. Släpper du gasen innan B bromsar får du större marginal och kan kanske fortsätta rulla.
+    sv: Den gående är på väg ut på övergångsstället, så B har väjningsplikt. Släpper du gasen innan B bromsar får du större marginal och kan kanske fortsätta rulla.
     en: The pedestrian is about to step onto the crossing, so B must give way. If you ease off before B brakes, you get a larger margin and may be able to keep rolling.
 
 - key: eco-order-red-light

@@ -20,7 +20,7 @@ learningPoints:
   electric-drive: Electric vehicles have no exhaust but affect the environment in other ways.
   hybrids-and-fuel-cells: How hybrids, plug-in hybrids and fuel cell vehicles are powered.
   emission-class: The Euro class describes pollutants that harm health, not carbon dioxide.
-  environmental-zones: The three classes of environmental zone (1998:1276 4 kap. 22-22 d §§).
+  environmental-zones: The three classes of low emission zone (1998:1276 4 kap. 22-22 d §§).
   studded-tyres: Studs wear particles off the road and can be banned locally (2007:90 C44).
   noise: Where traffic noise comes from, what it does and how to reduce it.
   disturbing-driving: Unnecessary noise, exhaust and disturbing driving are prohibited (1998:1276 4 kap. 7-8 §§).
@@ -143,7 +143,7 @@ blocks:
   - type: exerciseRef
     exercise: emissions-match-fuels
   - type: text
-    heading: { sv: Miljözoner och dubbdäck, en: Environmental zones and studded tyres }
+    heading: { sv: Miljözoner och dubbdäck, en: Low emission zones and studded tyres }
     body:
       sv: |
         Utsläppsklassen, till exempel Euro 6, visar vilka krav på hälsoskadliga avgaser fordonet klarar. Högre siffra betyder hårdare krav. Klassen säger inget om koldioxiden.
@@ -155,7 +155,7 @@ blocks:
         Dubbdäck river loss partiklar ur asfalten, och mest virvlar upp när vägen är torr och bar. Därför kan kommunen förbjuda dem på vissa gator.
       en: |
         The emission class, such as Euro 6, shows which limits on health-damaging exhaust the vehicle meets. A higher number is stricter. The class says nothing about carbon dioxide.
-        A municipality can create environmental zones for cleaner air. Vehicle type, fuel and emission class decide whether you may enter.
+        A municipality can create low emission zones for cleaner air. Vehicle type, fuel and emission class decide whether you may enter.
         - Class 1 covers heavy trucks and heavy buses.
         - Class 2 covers cars, light trucks and light buses. Petrol engines must meet at least Euro 5 and diesel engines Euro 6.
         - Class 3 covers both groups. It admits electric, fuel cell and Euro 6 gas vehicles. Plug-in hybrids must be heavy vehicles and meet Euro 6.
@@ -164,7 +164,7 @@ blocks:
     image: signs/E31
     caption:
       sv: Här börjar en miljözon.
-      en: An environmental zone starts here.
+      en: A low emission zone starts here.
     source: 1998:1276 4 kap. 22-22 d §§; 1998:1276 10 kap. 1-2 §§
   - type: exerciseRef
     exercise: emissions-match-signs

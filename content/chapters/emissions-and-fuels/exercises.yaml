@@ -71,4 +71,4 @@
       right: { sv: Du kan tanka gas, en: You can fill up with gas }
   explanation:
     sv: Miljözoner minskar avgaserna och dubbdäcksförbud minskar slitagepartiklarna. Servicemärkena visar var det finns el och gas.
-    en: Environmental zones reduce exhaust, and bans on studded tyres reduce wear particles. The service signs show where to find electricity and gas.
+    en: Low emission zones reduce exhaust, and bans on studded tyres reduce wear particles. The service signs show where to find electricity and gas.

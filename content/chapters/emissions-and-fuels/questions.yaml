@@ -775,7 +775,7 @@
       - Samtliga fordon som har dieselmotor
     explanation: Klass 1 ställer krav på tunga lastbilar och tunga bussar. Personbilar och lätta lastbilar berörs först i klass 2 och 3, även om de har dieselmotor.
   en:
-    text: Which vehicles are covered by the rules of a class 1 environmental zone?
+    text: Which vehicles are covered by the rules of a class 1 low emission zone?
     correct: Heavy trucks and heavy buses
     wrong:
       - Cars and light trucks
@@ -803,7 +803,7 @@
       - No, diesel cars are banned whatever their class
       - Yes, Euro 5 is enough for both diesel and petrol
       - Yes, the zone applies to heavy vehicles
-    explanation: In a class 2 environmental zone a diesel engine must meet Euro 6. Euro 5 is enough for a petrol engine, but not for a diesel.
+    explanation: In a class 2 low emission zone a diesel engine must meet Euro 6. Euro 5 is enough for a petrol engine, but not for a diesel.
 
 - key: emissions-zone-class-three-car
   learningPoint: environmental-zones
@@ -818,7 +818,7 @@
       - En etanolbil i Euro 6
     explanation: Klass 3 tillåter personbilar som drivs helt med el, med bränslecell eller med gas och klarar Euro 6. En personbil som är laddhybrid med bensinmotor får inte köra där, inte ens på el.
   en:
-    text: Which of these cars may be driven in a class 3 environmental zone?
+    text: Which of these cars may be driven in a class 3 low emission zone?
     correct: A Euro 6 car powered by biogas
     wrong:
       - A Euro 6 plug-in hybrid with a petrol engine
@@ -846,7 +846,7 @@
       - Vehicles with high emissions may enter for a fee
       - Motor vehicles may not exceed walking speed there
       - Studded tyres are banned in the area's streets
-    explanation: The sign shows an environmental zone, where cars, trucks or buses must meet the requirements of the zone's class. You cannot pay to avoid them. A ban on studded tyres has its own sign.
+    explanation: The sign shows a low emission zone, where cars, trucks or buses must meet the requirements of the zone's class. You cannot pay to avoid them. A ban on studded tyres has its own sign.
 
 - key: emissions-studded-tyre-ban-reason
   learningPoint: studded-tyres
@@ -954,27 +954,27 @@
       - With short, hard bursts of throttle
     explanation: Low speed reduces tyre noise and low revs reduce engine noise. Going faster makes the disturbance shorter but louder, and it is loud sounds that wake people.
 
-- key: emissions-circling-near-homes
-  learningPoint: disturbing-driving
+- key: emissions-hybrid-energy-source
+  learningPoint: hybrids-and-fuel-cells
   categories: [car, truck, motorcycle, moped]
   free: true
-  source: 1998:1276 4 kap. 8 §
+  source: vehicle technology
   sv:
-    text: Några förare kör runt, runt i ett bostadskvarter för nöjes skull så att de boende störs. De håller hastighetsgränsen. Vad gäller?
-    correct: Det är förbjudet oavsett tid på dygnet
+    text: En hybridbil som inte kan laddas med kabel går ibland på el. Varifrån kommer den energin från början?
+    correct: Från bränslet i tanken
     wrong:
-      - Det är tillåtet fram till klockan 22
-      - Det är tillåtet om inget vägmärke förbjuder det
-      - Det är tillåtet om ljuddämparna är godkända
-    explanation: Onödig och störande körning med motordrivet fordon är förbjuden vid bostäder. Regeln gäller dygnet runt och behöver inte skyltas.
+      - Från solceller i taket
+      - Från fartvinden
+      - Från vätgas i en bränslecell
+    explanation: Batteriet laddas av förbränningsmotorn och vid inbromsningar, då bilen tar vara på fart som bränslet har gett den. Hybriden är alltså snålare, men all energi kommer från tanken.
   en:
-    text: Some drivers go round and round a residential block for fun, disturbing the residents. They keep to the speed limit. What applies?
-    correct: It is prohibited at any time of day
+    text: A hybrid car that cannot be plugged in sometimes runs on electricity. Where does that energy originally come from?
+    correct: From the fuel in the tank
     wrong:
-      - It is allowed until 10 p.m.
-      - It is allowed unless a road sign prohibits it
-      - It is allowed if their silencers are approved
-    explanation: Unnecessary and disturbing driving with a motor-driven vehicle is prohibited near homes. The rule applies at all hours and needs no sign.
+      - From solar cells in the roof
+      - From the passing air
+      - From hydrogen in a fuel cell
+    explanation: The battery is charged by the engine and by braking, when the car recovers speed that the fuel gave it. So the hybrid is more economical, but all its energy comes from the tank.
 
 - key: emissions-revving-at-red-light
   learningPoint: disturbing-driving

@@ -14,7 +14,7 @@ learningPoints:
   passing-place: Use a passing place to let oncoming traffic by (2007:90 2 kap. 12 §).
   zones: A zone sign applies on every street until the zone ends (2007:90 2 kap. 12 §).
   cameras-and-tolls: Recognise camera enforcement and toll roads (2007:90 2 kap. 12 §).
-  low-emission-zone: Know which vehicles each class of zone concerns (1998:1276 4 kap. 22 §).
+  low-emission-zone: Know whom a zone concerns and where it ends (1998:1276 4 kap. 22 §; 2007:90 2 kap. 12 §).
   emergency-signs: Use emergency lay-bys and escape routes (2007:90 2 kap. 12 §).
   direction-colours: The colour of a direction sign shows the kind of road or destination (2007:90 2 kap. 14 §).
   road-numbers: Read road numbers, dashed borders and diversion numbers (2007:90 2 kap. 17 §).
@@ -76,7 +76,7 @@ blocks:
         - Mötesplats, ett vitt M: här släpper du fram mötande på smal väg.
         - Områdesmärke, ett märke i en fyrkantig ram: gäller på alla gator tills området slutar.
         - Kamera: trafiken kan övervakas automatiskt. Hand med mynt: du ska betala avgift eller skatt.
-        - Miljözon: klass 1 ställer krav på tunga lastbilar och bussar, klass 2 på personbilar och andra lätta bilar och klass 3 på båda grupperna.
+        - Miljözon: klass 1 ställer krav på tunga lastbilar och bussar, klass 2 på personbilar och andra lätta bilar och klass 3 på båda grupperna. Zonen slutar vid sitt slutmärke eller där det tättbebyggda området upphör.
         - Nöduppställningsplats: för haveri och motorstopp, inte för pauser.
         - Utrymningsväg: visar gående riktningen och avståndet till en nödutgång.
       en: |
@@ -85,7 +85,7 @@ blocks:
         - Passing place, a white M: let oncoming traffic by here on a narrow road.
         - Zone, a sign in a square frame: applies on every street until the zone ends.
         - Camera: traffic may be monitored automatically. Hand with coins: you must pay a fee or tax.
-        - Low emission zone: class 1 sets requirements for heavy trucks and buses, class 2 for cars, vans and light buses, and class 3 for both groups.
+        - Low emission zone: class 1 sets requirements for heavy trucks and buses, class 2 for cars, light trucks and light buses, and class 3 for both groups. The zone ends at its end sign or where the built-up area ends.
         - Emergency lay-by: for breakdowns, not for breaks.
         - Escape route: shows pedestrians the direction and distance to an emergency exit.
     source: 2007:90 2 kap. 12 §; 1998:1276 4 kap. 22 §

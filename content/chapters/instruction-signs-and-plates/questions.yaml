@@ -136,7 +136,7 @@
   image: signs/D6
   source: 2007:90 2 kap. 9 §; 1998:1276 3 kap. 6 §
   sv:
-    text: En bana med det här märket går mellan gatan och ditt garage. Vad får du göra med en bil, motorcykel eller moped klass I?
+    text: En bana med det här märket går mellan gatan och ditt garage. Vad får du göra med en personbil, lastbil, motorcykel eller moped klass I?
     correct: Korsa banan, men inte köra längs den
     wrong:
       - Köra längs banan i gångfart
@@ -394,27 +394,27 @@
       - Fines are higher here
     explanation: The sign means toll road and is used where a fee or tax is charged, such as congestion tax. A parking fee is shown on a plate below the P sign.
 
-- key: instruction-zone-class-one
+- key: instruction-where-emission-zone-ends
   learningPoint: low-emission-zone
   categories: [car, truck, motorcycle, moped]
-  image: signs/E31-1
-  source: 2007:90 2 kap. 12 §; 1998:1276 4 kap. 22 §
+  image: signs/E6
+  source: 2007:90 2 kap. 12 §
   sv:
-    text: Vilka fordon måste uppfylla särskilda krav för att få köra in här?
-    correct: Tunga lastbilar och tunga bussar
+    text: Du kör i en miljözon och passerar det här märket. Vad händer med miljözonen?
+    correct: Den slutar här
     wrong:
-      - Personbilar och lätta lastbilar
-      - Alla fordon som har dieselmotor
-      - Motorcyklar och mopeder klass I
-    explanation: Miljözon klass 1 gäller tunga lastbilar och tunga bussar. Personbilar berörs först i klass 2 och 3. Siffran har inget med mopedklasser att göra.
+      - Den fortsätter till kommungränsen
+      - Den fortsätter till nästa korsning
+      - Den fortsätter till sitt eget slutmärke
+    explanation: En miljözon slutar där det tättbebyggda området upphör, även utan eget slutmärke. Inne i orten gäller den fram till slutmärket eller ett annat miljözonsmärke.
   en:
-    text: Which vehicles must meet special requirements to enter here?
-    correct: Heavy trucks and heavy buses
+    text: You are driving in a low emission zone and pass this sign. What happens to the zone?
+    correct: It ends here
     wrong:
-      - Cars and light trucks
-      - All vehicles with a diesel engine
-      - Motorcycles and class I mopeds
-    explanation: A class 1 low emission zone concerns heavy trucks and heavy buses. Cars are affected only in classes 2 and 3. The figure has nothing to do with moped classes.
+      - It continues to the municipal boundary
+      - It continues to the next junction
+      - It continues to its own end sign
+    explanation: A low emission zone ends where the built-up area ends, even without an end sign of its own. Within the town it applies up to its end sign or another low emission zone sign.
 
 - key: instruction-lay-by-in-tunnel
   learningPoint: emergency-signs

@@ -33,11 +33,11 @@ blocks:
     body:
       sv: |
         Rött betyder stopp, även om du ska svänga höger och även när korsningen är tom. Stanna vid stopplinjen. Saknas den stannar du omedelbart före signalen. Rött och gult tillsammans betyder också stopp, men det blir strax grönt.
-        Gult betyder stanna. Du får fortsätta bara om du har kommit så långt att du inte kan stanna utan fara. Har det varit grönt länge bör du titta i spegeln och vara beredd att bromsa. När det är halt måste du närma dig saktare.
+        Gult betyder stanna. Du får fortsätta bara om du har kommit så långt att du inte kan stanna utan fara. Har det varit grönt länge bör du titta i spegeln och vara beredd att bromsa. När det är halt måste du närma dig saktare. Efter gult kommer normalt rött, men en trafikstyrd signal kan gå direkt tillbaka till grönt.
         Grönt betyder att du får köra, inte att vägen är fri. Låt andra bli klara, och vänta om du riskerar att bli stående i korsningen. När du svänger kan mötande fordon, gående och cyklister ha grönt samtidigt. Slår det om medan du väntar inne i korsningen kör du ut så snart det är säkert.
       en: |
         Red means stop, even if you are turning right and even when the junction is empty. Stop at the stop line. If there is none, stop immediately before the signal. Red and amber together also mean stop, but green is about to follow.
-        Amber means stop. You may continue only if you have come so far that you cannot stop safely. If the light has been green for long, check your mirror and be ready to brake. On a slippery road you must approach more slowly.
+        Amber means stop. You may continue only if you have come so far that you cannot stop safely. If the light has been green for long, check your mirror and be ready to brake. On a slippery road you must approach more slowly. Amber is normally followed by red, but a signal that responds to traffic can go straight back to green.
         Green means that you may go, not that the way is clear. Let others finish, and wait if you risk getting stuck in the junction. When you turn, oncoming vehicles, pedestrians and cyclists may have green too. If the light changes while you wait inside the junction, leave as soon as it is safe.
     source: 2007:90 3 kap. 5 §; 2007:90 3 kap. 6 §; 1998:1276 3 kap. 19 §; 1998:1276 3 kap. 20 §; 1998:1276 3 kap. 24 §; 1998:1276 3 kap. 60 §
   - type: imageSeries
@@ -82,14 +82,14 @@ blocks:
       sv: |
         - Cykelsignaler gäller cykel och moped klass II. För dem går de före den vanliga signalen.
         - Gångsignaler tickar sakta vid rött och snabbt vid grönt. Den som är ute i gatan när det blir rött fortsätter till andra sidan eller till en refug.
-        - Vita signaler med S och streck gäller spårvagnar och bussar i linjetrafik. Vid ett kollektivkörfält gäller de alla som kör där. S är stopp och lodrätt streck är kör.
+        - Vita signaler med S och streck gäller spårvagnar och bussar i linjetrafik. Vid ett kollektivkörfält gäller de alla som kör där. S är stopp, vågrätt streck motsvarar gult och lodrätt streck är kör.
         - Över ett körfält betyder grön pil att det är öppet och gul sned pil att du ska byta körfält. Rött kryss stänger både körfältet och vägrenen intill.
         - Växelvis blinkande rött betyder stopp, till exempel vid en öppningsbar bro, en tunnel eller en brandstation.
         - På en avspärrning betyder fast rött att vägen är helt avstängd. Blinkande gult används där den är delvis avstängd.
       en: |
         - Cycle signals apply to bicycles and class II mopeds. For them, they override the ordinary signal.
         - Pedestrian signals tick slowly at red and quickly at green. Anyone in the road when it turns red continues to the far side or to an island.
-        - White signals with an S and bars apply to trams and scheduled buses. At a bus lane they apply to everyone using it. S is stop and a vertical bar is go.
+        - White signals with an S and bars apply to trams and scheduled buses. At a bus lane they apply to everyone using it. S is stop, a horizontal bar equals amber and a vertical bar is go.
         - Above a lane, a green arrow means that it is open, and a slanted amber arrow that you must change lane. A red cross closes both the lane and the adjoining hard shoulder.
         - Alternately flashing red means stop, for example at an opening bridge, a tunnel or a fire station.
         - On a barrier, steady red means that the road is completely closed. Flashing amber is used where it is partly closed.
@@ -105,14 +105,14 @@ blocks:
     body:
       sv: |
         En vanlig mittlinje har korta streck och långa mellanrum. Långa streck med korta mellanrum är en varningslinje. Den får du korsa, men det är olämpligt, och en heldragen linje kan följa. Böjda pilar i mittlinjen förvarnar om en heldragen linje eller ett mitträcke.
-        Inget hjul får komma över en heldragen linje eller in på ett spärrområde. Med särskild försiktighet får du ändå göra det:
-        - för att passera ett hinder, som ett havererat fordon. Ett långsamt fordon är inget hinder.
+        Vid en heldragen linje får du köra om inom ditt eget körfält, om det finns gott om plats. Men inget hjul får komma över linjen eller in på ett spärrområde. Med särskild försiktighet får du ändå göra det:
+        - för att passera ett hinder, som ett havererat fordon. Det ger ingen allmän rätt att köra om.
         - när utrymmet i en korsning inte räcker för ditt fordon.
         - när du behöver korsa linjen till eller från en fastighet.
       en: |
         An ordinary centre line has short dashes and long gaps. Long dashes with short gaps are a warning line. You may cross it, but doing so is unwise, and a solid line may follow. Curved arrows in the centre line give notice of a solid line or a central barrier.
-        No wheel may cross a solid line or enter a hatched area. With special care you may still do so:
-        - to pass an obstacle, such as a broken-down vehicle. A slow vehicle is not an obstacle.
+        Beside a solid line you may overtake within your own lane, if there is plenty of room. But no wheel may cross the line or enter a hatched area. With special care you may still do so:
+        - to pass an obstacle, such as a broken-down vehicle. This gives no general right to overtake.
         - when a junction has too little room for your vehicle.
         - when you need to cross the line to or from a property.
     image: diagrams/signals-four-lines
@@ -140,11 +140,11 @@ blocks:
     body:
       sv: |
         En bred, hel linje är en stopplinje. Den visar var du stannar när ett märke eller en signal kräver det. En rad trianglar är en väjningslinje. Ett schackmönster visar ett farthinder, och två rader stora rutor en cykelpassage eller cykelöverfart. Cykelboxen framför stopplinjen är till för cykel och moped klass II.
-        Körfältspilar visar lämpligt körfält. Är körfältslinjen heldragen måste du följa pilen. Pekar pilarna mot dig kör du åt fel håll.
+        Körfältspilar visar lämpligt körfält. Är körfältslinjen heldragen måste du följa pilen. Pekar pilarna mot dig kör du åt fel håll. En pil som böjer snett mot körfältet intill betyder att du snarast måste byta körfält.
         Vid vägarbeten gäller tillfälliga gula linjer i stället för de vita.
       en: |
         A broad, unbroken line is a stop line. It shows where to stop when a sign or signal requires it. A row of triangles is a give way line. A chequered pattern shows a speed hump, and two rows of large squares a cycle passage or cycle crossing. The cycle box beyond the stop line is for bicycles and class II mopeds.
-        Lane arrows show the suitable lane. If the lane line is solid, you must follow the arrow. If the arrows point towards you, you are going the wrong way.
+        Lane arrows show the suitable lane. If the lane line is solid, you must follow the arrow. If the arrows point towards you, you are going the wrong way. An arrow that slants towards the next lane means that you must change lane as soon as possible.
         At roadworks, temporary yellow lines apply instead of the white ones.
     image: diagrams/signals-four-across
     caption:

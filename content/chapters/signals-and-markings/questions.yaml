@@ -152,27 +152,27 @@
       - Close behind the vehicle in front
     explanation: A long green will soon change, and on ice the braking distance is much longer. You are responsible for matching your speed to the surface, and ice is no excuse for running a red light.
 
-- key: signals-green-with-cyclist-crossing
-  learningPoint: green-light
+- key: signals-white-horizontal-bar
+  learningPoint: public-transport-signals
   categories: [car, truck, motorcycle, moped]
-  image: scenes/signals-green-junction-occupied
-  source: 1998:1276 2 kap. 1 §; 2007:90 3 kap. 6 §
+  image: signs/SIG11
+  source: 2007:90 3 kap. 12 §
   sv:
-    text: Du kör A och har just fått grönt. Cyklisten B har inte hunnit ut ur korsningen. Vad gör du?
-    correct: Väntar tills B har passerat
+    text: Du kör bakom en spårvagn. En bit före korsningen växlar dess signal till det här. Vad ska du räkna med?
+    correct: Att spårvagnen bromsar och stannar
     wrong:
-      - Kör, eftersom B nu har rött
-      - Kör, eftersom B kommer från vänster
-      - Signalerar och kör sakta
-    explanation: Grönt ger dig lov att köra men tar inte bort ditt ansvar för att undvika olyckor. Den som redan är i korsningen måste få lämna den.
+      - Att spårvagnen fortsätter i samma fart
+      - Att spårvagnen svänger in på tvärgatan
+      - Att signalen är ur funktion
+    explanation: Ett fast vågrätt streck är kollektivtrafikens gula ljus, så föraren ska stanna om det går utan fara. Det är ett lodrätt streck eller en pil som betyder kör.
   en:
-    text: You are driving A and have just got green. Cyclist B has not yet cleared the junction. What do you do?
-    correct: Wait until B has passed
+    text: You are behind a tram. Some way before the junction, its signal changes to this. What should you expect?
+    correct: The tram will brake and stop
     wrong:
-      - Go, as B now has red and must stop
-      - Go, as B is coming from the left
-      - Hoot and go slowly
-    explanation: Green permits you to go but does not remove your duty to avoid accidents. Someone already in the junction must be allowed to leave it.
+      - The tram will continue at the same speed
+      - The tram will turn into the side street
+      - The signal is out of order
+    explanation: A steady horizontal bar is the amber light of public transport, so the driver must stop if that can be done safely. It is a vertical bar or an arrow that means go.
 
 - key: signals-what-round-green-promises
   learningPoint: green-light
@@ -438,26 +438,26 @@
       - Hurry past before the fire engine comes out
     explanation: Flashing red means stop, and you may not pass the stop line or the signal. It is flashing amber that merely calls for care.
 
-- key: signals-bridge-barriers-still-up
-  learningPoint: flashing-red
+- key: signals-green-straight-after-amber
+  learningPoint: signal-sequence
   categories: [car, truck, motorcycle, moped]
-  source: 2007:90 3 kap. 20 §
+  source: 2007:90 3 kap. 5 §; 2007:90 3 kap. 6 §
   sv:
-    text: Vid en öppningsbar bro blinkar röda lampor, men bommarna är fortfarande uppe. Från när är du skyldig att stanna?
-    correct: Redan nu
+    text: Du saktar in för gult ljus när signalen går direkt tillbaka till grönt. Vad gäller?
+    correct: Jag får köra, som vid vanligt grönt ljus
     wrong:
-      - När bommarna börjar fällas
-      - När en klocka också ringer
-      - När bron börjar röra sig
-    explanation: Det röda blinkande ljuset är i sig en stoppsignal. Bommarna fälls lite senare för att de som redan är på bron ska hinna av.
+      - Signalen är trasig, så högerregeln gäller
+      - Jag måste ändå stanna vid stopplinjen
+      - Jag får köra först efter nästa röda ljus
+    explanation: En signal som styrs av trafiken kan visa grönt direkt efter gult, och det gröna gäller som vanligt. Räkna aldrig med det i förväg, för gult följs normalt av rött.
   en:
-    text: Red lamps are flashing at an opening bridge, but the barriers are still up. From when are you obliged to stop?
-    correct: Right now
+    text: You are slowing for an amber light when the signal goes straight back to green. What applies?
+    correct: I may go, as at any other green light
     wrong:
-      - When the barriers start to lower
-      - When a bell also rings
-      - When the bridge starts to move
-    explanation: The flashing red light is a stop signal in itself. The barriers come down a little later so that those already on the bridge can get off.
+      - The signal is faulty, so the right-hand rule applies
+      - I must still stop at the stop line
+      - I may not go until after the next red
+    explanation: A signal that responds to the traffic can show green straight after amber, and that green applies as usual. Never count on it beforehand, since amber is normally followed by red.
 
 - key: signals-steady-red-on-barrier
   learningPoint: caution-lights
@@ -548,27 +548,27 @@
       - I must turn round and take another route
     explanation: You may cross a solid line when necessary to pass an obstacle on the road. Oncoming drivers will not expect you, so make sure that it is clear.
 
-- key: signals-slow-is-no-obstacle
-  learningPoint: solid-line
+- key: signals-pedestrian-caught-by-red
+  learningPoint: cycle-and-pedestrian-signals
   categories: [car, truck, motorcycle, moped]
-  image: scenes/signals-slow-vehicle-solid-line
-  source: 1998:1276 3 kap. 11 §
+  image: signs/SIG6
+  source: 2007:90 3 kap. 8 §
   sv:
-    text: Du kör A. B rullar i 15 km/h och sikten är god. Får du korsa mittlinjen för att komma förbi?
-    correct: Nej, ett långsamt fordon räknas inte som ett hinder
+    text: En gående är på väg mot refugen mitt i gatan när gångsignalen slår om till det här. Vad ska den gående göra?
+    correct: Fortsätta till refugen och vänta där
     wrong:
-      - Nej, inte förrän det har bildats kö bakom mig
-      - Ja, ett så långsamt fordon räknas som ett hinder
-      - Ja, om jag är tillbaka inom några sekunder
-    explanation: Undantaget gäller hinder på vägen, till exempel ett havererat fordon. En traktor som kör är trafik, så du får vänta tills linjen blir streckad.
+      - Fortsätta förbi refugen till andra sidan
+      - Vända och gå tillbaka till gångbanan
+      - Stanna på körbanan och släppa fram fordonen
+    explanation: Den som redan är ute på körbanan fortsätter framåt, men stannar på refugen om det finns en. Som förare låter du personen komma fram, även om du har fått grönt.
   en:
-    text: You are driving A. B is moving at 15 km/h and the view is good. May you cross the centre line to get past?
-    correct: No, a slow vehicle does not count as an obstacle
+    text: A pedestrian is heading for the island in the middle of the street when the signal changes to this. What must the pedestrian do?
+    correct: Continue to the island and wait there
     wrong:
-      - No, not until a queue has formed behind me
-      - Yes, such a slow vehicle counts as an obstacle
-      - Yes, if I am back within a few seconds
-    explanation: The exception is for obstacles on the road, such as a broken-down vehicle. A moving tractor is traffic, so you must wait until the line becomes broken.
+      - Continue past the island to the far side
+      - Turn round and go back to the pavement
+      - Stop on the carriageway and let vehicles by
+    explanation: Someone already on the carriageway carries on, but stops on the island if there is one. As a driver you let the person get there, even if your light has turned green.
 
 - key: signals-cutting-a-bend
   learningPoint: solid-line
@@ -657,27 +657,27 @@
       - Stay out until traffic comes
     explanation: You may cross the lines when the broken one lies to the right of the solid one in your direction of travel. That holds on the way back too, and you must not stay in the oncoming lane.
 
-- key: signals-hatched-area-to-turn-lane
+- key: signals-when-hatched-area-is-allowed
   learningPoint: hatched-area
   categories: [car, truck, motorcycle, moped]
   image: signs/M9
-  source: 1998:1276 3 kap. 11 §; 2007:90 4 kap. 6 §
+  source: 1998:1276 3 kap. 11 §; 1998:1276 3 kap. 53 §; 2007:90 4 kap. 6 §
   sv:
-    text: Du står i kö. Genom att köra över den randiga ytan skulle du nå ett tomt körfält. Får du det?
-    correct: Nej, jag ska vänta tills jag har passerat ytan
+    text: I vilket fall får du, med särskild försiktighet, köra in på den randiga ytan?
+    correct: När tappad last spärrar mitt körfält
     wrong:
-      - Nej, ytan är reserverad för bussar och taxi
-      - Ja, kön räknas som ett hinder på vägen
-      - Ja, om jag ger tecken och håller gångfart
-    explanation: Ytan är ett spärrområde, där du inte får köra med något hjul. En kö är vanlig trafik och inte ett sådant hinder som ger undantag.
+      - När jag har upptäckt min avfart för sent
+      - När jag vill släppa förbi snabbare trafik
+      - När en passagerare ska stiga av
+    explanation: Ytan är ett spärrområde. Du får köra på det när det behövs för att passera ett hinder på vägen. Det är varken en genväg till en avfart eller en plats att stanna på.
   en:
-    text: You are in a queue. By driving over the striped area you could reach an empty lane. May you?
-    correct: No, I must wait until I am past the area
+    text: In which case may you drive onto the striped area, taking special care?
+    correct: When a fallen load is blocking my lane
     wrong:
-      - No, the area is reserved for buses and taxis
-      - Yes, the queue counts as an obstacle
-      - Yes, if I signal and keep to walking speed
-    explanation: It is a hatched area, which no wheel may enter. A queue is ordinary traffic and not the kind of obstacle that gives an exception.
+      - When I have noticed my exit too late
+      - When I want to let faster traffic get past
+      - When a passenger wants to get off
+    explanation: It is a hatched area. You may drive on it when that is necessary to pass an obstacle on the road. It is neither a short cut to an exit nor a place to stop.
 
 - key: signals-who-crosses-solid-edge
   learningPoint: edge-lines
@@ -700,27 +700,27 @@
       - A truck driver doing 70 km/h
     explanation: With a solid edge line, the shoulder may be used only by those who belong there, such as bicycles, mopeds and slow vehicles. Others may move out briefly only if the line is broken.
 
-- key: signals-beyond-the-edge-line
-  learningPoint: edge-lines
+- key: signals-lane-change-arrow
+  learningPoint: painted-arrows
   categories: [car, truck, motorcycle, moped]
-  image: signs/M2
-  source: 2007:90 4 kap. 4 §; 2001:651 2 §
+  image: signs/M20
+  source: 2007:90 4 kap. 9 §
   sv:
-    text: Vad kommer du ut på om du kör över den streckade linjen längst till höger?
-    correct: Vägrenen
+    text: Långt från närmaste korsning ser du den här pilen mitt i ditt körfält. Vad ska du göra?
+    correct: Byta körfält så snart det går säkert
     wrong:
-      - Ett cykelfält
-      - Ett extra körfält
-      - En parkeringsyta
-    explanation: Kantlinjen visar körbanans yttre gräns, och utanför den ligger vägrenen. Ett cykelfält avgränsas av bredare och tätare streck och har en cykelsymbol.
+      - Sakta in inför en skarp kurva
+      - Ligga kvar, om jag inte tänker köra om
+      - Svänga av på nästa väg åt det hållet
+    explanation: Pilen visar att du snarast måste byta körfält, till exempel för att ditt tar slut. Den beskriver inte en kurva. Titta bakåt och ge tecken innan du byter.
   en:
-    text: What do you move onto if you cross the broken line on the far right?
-    correct: The hard shoulder
+    text: Far from the nearest junction, you see this arrow in the middle of your lane. What must you do?
+    correct: Change lane as soon as it is safe
     wrong:
-      - A cycle lane
-      - An extra traffic lane
-      - A parking strip
-    explanation: The edge line shows the outer limit of the carriageway, and beyond it lies the hard shoulder. A cycle lane has wider, more closely spaced dashes and a bicycle symbol.
+      - Slow down for a sharp bend
+      - Stay put, unless I intend to overtake
+      - Turn into the next road on that side
+    explanation: The arrow shows that you must change lane as soon as possible, for example because yours is ending. It does not describe a bend. Look behind and signal before you move.
 
 - key: signals-double-broken-lines
   learningPoint: special-lanes
@@ -1102,7 +1102,7 @@
     wrong:
       - Att jag får börja rulla över stopplinjen
       - Att det säkert är min tur härnäst
-      - Att signalen är trasig och högerregeln gäller
+      - Att signalen är trasig
     explanation: Gående, bussar eller svängande fordon kan stå på tur, och alla har rött en kort stund medan korsningen töms. Det är bara din egen signal som ger dig lov att köra.
   en:
     text: You are waiting at red and see that the crossing traffic gets red too. What can you conclude?

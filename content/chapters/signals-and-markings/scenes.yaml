@@ -34,12 +34,6 @@ signals-red-right-turn:
   signals: [{ for: south, light: red }]
   roadUsers:
     A: { from: south, to: east }
-signals-green-junction-occupied:
-  layout: { type: crossroads, setting: city }
-  signals: [{ for: south, light: green }]
-  roadUsers:
-    A: { from: south }
-    B: { type: cyclist, from: west, at: -2 }
 signals-green-arrow:
   layout: { type: crossroads, setting: city, west: { lanes: [2, 1], arrows: [straightLeft, right], laneLine: solid } }
   signals: [{ for: west, light: red, extraArrow: right }]
@@ -82,12 +76,6 @@ signals-obstacle-at-solid-line-film:
       speed: 3.5
       steps: [{ stop: -10, until: 9 }, { lane: oncoming, over: 9 }, { at: 8, lane: right, over: 10 }]
     C: { from: east, at: 21, speed: 4.2 }
-signals-slow-vehicle-solid-line:
-  layout: { type: countryRoad, centreLine: solid }
-  view: { width: 35 }
-  roadUsers:
-    A: { from: west, at: -8, route: false }
-    B: { type: tractor, from: west, at: 4 }
 signals-combined-line:
   layout: { type: countryRoad, centreLine: solidFar }
   view: { width: 32 }

@@ -74,7 +74,7 @@ blocks:
     title: { sv: Samma gräns men olika fart, en: Same limit but different speeds }
     steps:
       - image: scenes/speed-clear-road
-        caption: { sv: Vägen är torr och rak och sikten är fri. Här kan 70 vara lagom., en: The road is dry and straight and the view is clear. Here 70 can be right. }
+        caption: { sv: Vägen är torr och rak och sikten är fri. Här kan 70 vara lagom för en bil., en: The road is dry and straight and the view is clear. Here 70 can be right for a car. }
       - image: scenes/speed-blind-bend
         caption: { sv: Skogen skymmer kurvan. Du ska kunna stanna på den bit du ser., en: Trees hide the bend. You must be able to stop within what you can see. }
       - image: scenes/speed-snowfall

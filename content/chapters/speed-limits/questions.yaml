@@ -456,27 +456,27 @@
       - Neither, if we stay below the limit
     explanation: When meeting on a narrow road, every driver must keep a sufficiently low speed. The duty does not depend on the size of the vehicles.
 
-- key: speed-children-beside-the-road
-  learningPoint: low-speed-required
+- key: speed-overhead-limit-and-shoulder
+  learningPoint: special-limit-signs
   categories: [car, truck, motorcycle, moped]
-  image: scenes/speed-children-at-roadside
-  source: 1998:1276 3 kap. 15 §; 1998:1276 2 kap. 1 §
+  image: signs/C31-30
+  source: 2007:90 2 kap. 3 §
   sv:
-    text: Du kör A. Två barn leker strax utanför vägkanten och verkar ha sett dig. Måste du sänka farten?
-    correct: Ja, det gäller även barn bredvid vägen
+    text: Märket hänger över det högra körfältet. En moped klass I körs på vägrenen intill. Gäller gränsen för mopeden?
+    correct: Ja, den gäller även vägrenen intill körfältet
     wrong:
-      - Ja, men bara om ett märke varnar för barn
-      - Nej, inte förrän de går ut på vägen
-      - Nej, det räcker att signalera
-    explanation: Du ska hålla tillräckligt låg fart när du närmar dig barn på eller bredvid vägen. Barn kan springa ut även när de just har tittat på dig.
+      - Ja, men bara om kantlinjen är streckad
+      - Nej, den gäller bara körfältet under märket
+      - Nej, på vägrenen gäller mopedens egen gräns
+    explanation: Ett hastighetsmärke över ett körfält gäller också vägrenen intill. Det skiljer sig från andra förbudsmärken över vägen, som bara gäller körfältet under.
   en:
-    text: You are driving A. Two children are playing just off the edge of the road and seem to have seen you. Must you slow down?
-    correct: Yes, the rule covers children beside the road too
+    text: The sign hangs above the right-hand lane. A class I moped is on the adjoining hard shoulder. Does the limit apply to the moped?
+    correct: Yes, it also covers the shoulder beside the lane
     wrong:
-      - Yes, but only if a sign warns of children
-      - No, not until they step onto the road
-      - No, sounding the horn is enough
-    explanation: You must keep a sufficiently low speed when approaching children on or beside the road. Children may run out even when they have just looked at you.
+      - Yes, but only if the edge line is broken
+      - No, it covers only the lane below the sign
+      - No, on the shoulder the moped has its own limit
+    explanation: A speed limit sign above a lane also covers the adjoining hard shoulder. That differs from other prohibitory signs above the road, which cover only the lane below.
 
 - key: speed-hedge-before-junction
   learningPoint: low-speed-required
@@ -909,23 +909,23 @@
       - Less than 30 km/h
     explanation: You get used to high speed and then underestimate how fast you are going. This is called speed blindness, and the cure is to read the speedometer.
 
-- key: speed-minutes-saved
+- key: speed-arriving-on-time
   learningPoint: time-saved
   categories: [car, truck, motorcycle, moped]
-  source: physics
+  source: physics; 2007:90 2 kap. 8 §
   sv:
-    text: Du har 3 kilometer kvar på en 40-gata. Hur mycket tid skulle du som mest vinna på att köra olagligt i 45 km/h?
-    correct: En halv minut
+    text: Du ska vara framme om tio minuter och har en mil kvar på gator med gränsen 40 km/h. Hur går det om du kör lagligt?
+    correct: Jag blir minst fem minuter sen
     wrong:
-      - Två minuter
-      - Tre och en halv minut
-      - Fem minuter
-    explanation: Sträckan tar 4,5 minuter i 40 km/h och 4 minuter i 45. Ett enda rödljus äter upp vinsten, medan stoppsträckan är längre hela vägen.
+      - Jag hinner precis om jag slipper rödljus
+      - Jag blir högst två minuter sen
+      - Jag hinner med några minuters marginal
+    explanation: En mil tar 15 minuter i 40 km/h, även utan ett enda stopp. Den tiden går inte att köra in, så stanna och meddela att du blir sen.
   en:
-    text: You have 3 kilometres left on a 40 km/h street. How much time would you gain, at most, by illegally doing 45 km/h?
-    correct: Half a minute
+    text: You are due in ten minutes and have 10 km left on streets with a 40 km/h limit. What happens if you drive legally?
+    correct: I will be at least five minutes late
     wrong:
-      - Two minutes
-      - Three and a half minutes
-      - Five minutes
-    explanation: The distance takes 4.5 minutes at 40 km/h and 4 minutes at 45. A single red light wipes out the gain, while your stopping distance is longer all the way.
+      - I will just make it if I meet no red lights
+      - I will be two minutes late at most
+      - I will make it with a few minutes to spare
+    explanation: Ten kilometres take 15 minutes at 40 km/h, even without a single stop. You cannot make up that time, so stop and say that you will be late.

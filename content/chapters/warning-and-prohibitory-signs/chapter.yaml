@@ -83,7 +83,7 @@ blocks:
         - Avsmalnande väg: symbolen visar från vilken sida.
         - Mötande trafik: en enkelriktad körbana blir dubbelriktad.
         - Bro betyder en bro som kan öppnas. Kaj betyder att vägen slutar mot vatten.
-        - Sidvind kan knuffa fordonet i sidled. I en tunnel ändras ljus och väglag snabbt.
+        - Sidvind kan knuffa fordonet i sidled. I en tunnel ändras ljus och väglag snabbt. Lågt flygande flygplan kan skrämma dig med plötsligt buller.
       en: |
         - Bends: the symbol shows which way the first one goes. Brake before the bend.
         - Hills: read the symbol from left to right. 10% is 10 metres of height in 100 metres. Use engine braking downhill and expect slow vehicles uphill.
@@ -94,7 +94,7 @@ blocks:
         - Road narrows: the symbol shows from which side.
         - Two-way traffic: a one-way carriageway becomes two-way.
         - Bridge means a bridge that can open. Quay means that the road ends at water.
-        - Side winds can push you sideways. In a tunnel, light and grip change quickly.
+        - Side winds can push you sideways. In a tunnel, light and grip change quickly. Low-flying aircraft can startle you with sudden noise.
     image: signs/A27
     caption: { sv: Vägkanten kan ge vika eller ligga lägre än körbanan., en: The verge may give way or lie lower than the carriageway. }
     source: 2007:90 2 kap. 5 §; driving technique
@@ -188,11 +188,11 @@ blocks:
     heading: { sv: 'Sväng, omkörning och stopp', en: 'Turning, overtaking and stopping' }
     body:
       sv: |
-        En överstruken pil förbjuder just den svängen. Vid förbud mot U-sväng får du alltså svänga vänster.
+        En överstruken pil förbjuder sväng åt det hållet. Vid förbud mot U-sväng får du inte vända, men du får svänga vänster.
         Vid omkörningsförbud får du inte köra om motordrivna fordon, inte ens en traktor. Undantagen är tvåhjuliga mopeder och tvåhjuliga motorcyklar utan sidvagn. Cyklar omfattas inte. Är det röda fordonet en lastbil gäller förbudet bara den som kör tung lastbil.
         Vid märket Tull stannar du vid stopplinjen eller, om den saknas, vid märket. Detsamma gäller vid Stopp vakt, och vid Stopp signal när signalen visar rött.
       en: |
-        A crossed-out arrow bans that particular turn. So where U-turns are banned, you may still turn left.
+        A crossed-out arrow bans turning that way. Where U-turns are banned you may not turn round, but you may still turn left.
         Where overtaking is banned, you may not overtake motor-driven vehicles, not even a tractor. The exceptions are two-wheeled mopeds and two-wheeled motorcycles without a sidecar. Bicycles are not covered. If the red vehicle is a truck, the ban binds only drivers of heavy trucks.
         At the Tull (customs) sign, stop at the stop line or, without one, at the sign. The same goes for Stopp vakt (guard), and for Stopp signal when the light is red.
     source: 2007:90 2 kap. 8 §

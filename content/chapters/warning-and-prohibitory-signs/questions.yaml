@@ -172,27 +172,27 @@
       - Along a temporary loop around roadworks
     explanation: The sign warns of several dangerous bends. Follow the symbol from the bottom and you see that the first goes left. It does not say how many there are.
 
-- key: warning-when-to-brake-for-bend
-  learningPoint: bends-and-slopes
+- key: warning-snowmobiles-behind-snowbanks
+  learningPoint: people-and-animals
   categories: [car, truck, motorcycle, moped]
-  image: signs/A1-right
+  image: signs/A33
   source: 2007:90 2 kap. 5 §; driving technique
   sv:
-    text: Du ser märket och bedömer att din fart är för hög. När bör du bromsa?
-    correct: Medan vägen fortfarande är rak
+    text: Snövallarna är höga när du passerar det här märket. Vart riktar du främst uppmärksamheten?
+    correct: Mot öppningar i vallarna på båda sidor
     wrong:
-      - Samtidigt som jag börjar styra in
-      - Mitt i kurvan, där den är skarpast
-      - När jag ser kurvans slut
-    explanation: Bromsa klart på raksträckan, så kan däckens grepp användas till att styra. Bromsar du i kurvan ska samma grepp räcka till både bromsning och styrning.
+      - Mot mötande körfält, där en plogbil kan komma
+      - Mot backspegeln, där snabba skotrar kan dyka upp
+      - Mot vägbanan, som snart är oplogad
+    explanation: Märket står där snöskotrar ofta korsar eller kör in på vägen. Vallarna kan dölja en skoter tills den är ute på körbanan, så sänk farten. Märket säger inget om plogningen.
   en:
-    text: You see the sign and judge that your speed is too high. When should you brake?
-    correct: While the road is still straight
+    text: The snowbanks are high as you pass this sign. Where do you mainly direct your attention?
+    correct: To gaps in the banks on both sides
     wrong:
-      - At the moment I start to steer in
-      - In the middle, where the bend is sharpest
-      - When I see the end of the bend
-    explanation: Finish braking on the straight so that the tyres' grip can be used for steering. If you brake in the bend, the same grip has to do both jobs.
+      - To the oncoming lane, where a plough may come
+      - To the mirror, where fast snowmobiles may appear
+      - To the surface, soon to be unploughed
+    explanation: The sign stands where snowmobiles often cross or join the road. The banks can hide one until it is on the carriageway, so slow down. The sign says nothing about ploughing.
 
 - key: warning-long-descent
   learningPoint: bends-and-slopes
@@ -479,27 +479,27 @@
       - Fog drifting in across the road
     explanation: The windsock warns of strong side winds, which strike as you leave shelter. Slow down and keep a margin on both sides. Low-flying aircraft have their own sign, showing a plane.
 
-- key: warning-tunnel-on-sunny-day
+- key: warning-aircraft-overhead
   learningPoint: surroundings
   categories: [car, truck, motorcycle, moped]
-  image: signs/A26
-  source: 2007:90 2 kap. 5 §; physiology
+  image: signs/A23
+  source: 2007:90 2 kap. 5 §; driving technique
   sv:
-    text: Det är starkt solsken när du närmar dig platsen som märket varnar för. Vad är den största risken?
-    correct: Jag ser dåligt tills ögonen har vant sig
+    text: Varför behöver du som kör på vägen känna till det som märket visar?
+    correct: Plötsligt buller kan skrämma eller distrahera mig
     wrong:
-      - Jag får sidvind på en hög valvbro
-      - Jag måste väja i en smal stadsport
-      - Jag bländas av reflexer från vatten
-    explanation: Märket varnar för tunnel. Från solsken till mörker behöver ögonen tid, och då kan du missa en kö eller ett hinder. Sänk farten och öka avståndet före tunneln.
+      - Jag måste stanna när ett plan närmar sig
+      - Nästa avtagsväg leder till en flygplats
+      - Höga fordon är förbjudna på sträckan
+    explanation: Märket varnar för lågt flygande flygplan. Är du beredd är det lättare att hålla blicken på vägen. Ska trafiken stanna vid ett flygfält visas det med rött blinkande ljus.
   en:
-    text: It is bright and sunny as you approach the place that the sign warns of. What is the main risk?
-    correct: I see poorly until my eyes have adjusted
+    text: Why do you, as a driver on the road, need to know what this sign shows?
+    correct: Sudden noise may startle or distract me
     wrong:
-      - I meet side winds on a high arched bridge
-      - I must give way to traffic in a narrow gateway
-      - I am dazzled by reflections from water
-    explanation: The sign warns of a tunnel. Going from sunshine to darkness, your eyes need time, and you could miss a queue or an obstacle. Slow down and drop back before the tunnel.
+      - I must stop when a plane approaches
+      - The next turning leads to an airport
+      - Tall vehicles are banned on this stretch
+    explanation: The sign warns of low-flying aircraft. If you are prepared, it is easier to keep your eyes on the road. Where traffic must stop at an airfield, flashing red lights show it.
 
 - key: warning-crossing-further-on
   learningPoint: people-and-animals
