@@ -700,27 +700,27 @@
       - A truck driver doing 70 km/h
     explanation: With a solid edge line, the shoulder may be used only by those who belong there, such as bicycles, mopeds and slow vehicles. Others may move out briefly only if the line is broken.
 
-- key: signals-lane-change-arrow
-  learningPoint: painted-arrows
+- key: signals-open-lane-and-red-light
+  learningPoint: lane-signals
   categories: [car, truck, motorcycle, moped]
-  image: signs/M20
-  source: 2007:90 4 kap. 9 §
+  image: signs/SIG14
+  source: 2007:90 3 kap. 6 §; 2007:90 3 kap. 15 §
   sv:
-    text: Långt från närmaste korsning ser du den här pilen mitt i ditt körfält. Vad ska du göra?
-    correct: Byta körfält så snart det går säkert
+    text: Signalen lyser över ditt körfält. I korsningen längre fram visar trafiksignalen rött. Vad gäller?
+    correct: Jag får använda körfältet men ska stanna för rött
     wrong:
-      - Sakta in inför en skarp kurva
-      - Ligga kvar, om jag inte tänker köra om
-      - Svänga av på nästa väg åt det hållet
-    explanation: Pilen visar att du snarast måste byta körfält, till exempel för att ditt tar slut. Den beskriver inte en kurva. Titta bakåt och ge tecken innan du byter.
+      - Jag får köra rakt fram genom korsningen trots rött ljus
+      - Jag ska stanna under pilen och vänta på grönt
+      - Jag ska lämna körfältet före korsningen
+    explanation: En grön pil nedåt betyder bara att körfältet är öppet för trafik. Det är en grön pil på själva trafiksignalen som låter dig köra i pilens riktning när huvudsignalen är röd.
   en:
-    text: Far from the nearest junction, you see this arrow in the middle of your lane. What must you do?
-    correct: Change lane as soon as it is safe
+    text: The signal is lit above your lane. At the junction further on, the traffic light is red. What applies?
+    correct: I may use the lane but must stop at the red light
     wrong:
-      - Slow down for a sharp bend
-      - Stay put, unless I intend to overtake
-      - Turn into the next road on that side
-    explanation: The arrow shows that you must change lane as soon as possible, for example because yours is ending. It does not describe a bend. Look behind and signal before you move.
+      - I may go straight through the junction despite the red
+      - I must stop below the arrow and wait for green
+      - I must leave the lane before the junction
+    explanation: A green arrow pointing down only means that the lane is open to traffic. It is a green arrow on the traffic light itself that lets you go in its direction while the main light is red.
 
 - key: signals-double-broken-lines
   learningPoint: special-lanes
