@@ -32,3 +32,11 @@ test.each([
 test('Swedish numbers have a decimal comma', () => {
   expect(swedish.formatNumber(1.25)).toBe('1,25');
 });
+
+test.each([
+  ['en', 51_200, '51\u00a0kB'],
+  ['en', 10_340_000, '10.3\u00a0MB'],
+  ['sv', 2_140_000_000, '2,1\u00a0GB'],
+])('in %s, %d bytes are formatted as %s', (language, byteCount, expected) => {
+  expect(createFormatters(language).formatBytes(byteCount)).toBe(expected);
+});

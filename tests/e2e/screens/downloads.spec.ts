@@ -51,6 +51,7 @@ test('a complete download and its films', async ({ page, theory, t, checkScreen 
   const removeButton = getButton(page, t('downloads.films.actions.stored', { title }));
   await getButton(page, t('downloads.films.actions.remote', { title })).click();
   await expect(removeButton).toBeVisible();
+  await removeButton.evaluate((button) => button.scrollIntoView({ block: 'center' }));
   await checkScreen('downloads-films');
 
   await removeButton.click();

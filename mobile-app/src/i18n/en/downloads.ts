@@ -37,8 +37,8 @@ export const downloads = {
     },
   },
   films: {
-    explanation: 'Films play over the network unless you download them.',
-    storedCount: '{{stored}} of {{total}}',
+    summary:
+      '{{stored}} of {{total}} downloaded. A film that is not downloaded needs a connection.',
     downloadAll: 'Download all · {{size}}',
     removeAll: 'Remove all',
     statuses: {

@@ -39,8 +39,8 @@ export const downloads: typeof en.downloads = {
     },
   },
   films: {
-    explanation: 'Filmerna spelas upp via nätet om du inte laddar ner dem.',
-    storedCount: '{{stored}} av {{total}}',
+    summary:
+      '{{stored}} av {{total}} nedladdade. En film som inte är nedladdad kräver uppkoppling.',
     downloadAll: 'Ladda ner alla · {{size}}',
     removeAll: 'Ta bort alla',
     statuses: {

@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { CourseDownloads } from '../../../components/downloads/CourseDownloads';
 import { DownloadSummary } from '../../../components/downloads/DownloadSummary';
-import { FilmDownloads } from '../../../components/downloads/FilmDownloads';
+import { FilmDownloadList } from '../../../components/downloads/FilmDownloadList';
 import {
   QueryBoundary,
   Screen,
-  ScrollContent,
   Skeleton,
   SkeletonBlock,
   SkeletonList,
@@ -32,11 +31,16 @@ export function DownloadsScreen() {
     <Screen hidesRetryBanner header={<StackHeader title={t('theory.downloads')} />}>
       <QueryBoundary query={courseQuery} skeleton={skeleton}>
         {(course) => (
-          <ScrollContent onRefresh={retryDownloads}>
-            <DownloadSummary course={course} />
-            <CourseDownloads course={course} isSaved={!courseQuery.hasSaveFailed} />
-            {course.films.length > 0 && <FilmDownloads films={course.films} />}
-          </ScrollContent>
+          <FilmDownloadList
+            films={course.films}
+            onRefresh={retryDownloads}
+            header={
+              <>
+                <DownloadSummary course={course} />
+                <CourseDownloads course={course} isSaved={!courseQuery.hasSaveFailed} />
+              </>
+            }
+          />
         )}
       </QueryBoundary>
     </Screen>

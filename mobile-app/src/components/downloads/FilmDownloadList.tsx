@@ -8,9 +8,13 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { toggleItem } from '../../models/arrays';
 import { getMediaFileName, sumFilmBytes } from '../../models/downloads';
 import type { FilmRead } from '../../services/api/generated';
-import { Button, ConfirmationSheet, ListCard, Section, Text } from '../ui';
+import { Button, ConfirmationSheet, type ListBodyProps, Section, Text, VirtualList } from '../ui';
 
-export function FilmDownloads({ films }: { films: FilmRead[] }) {
+interface FilmDownloadListProps extends Pick<ListBodyProps, 'header' | 'onRefresh'> {
+  films: FilmRead[];
+}
+
+export function FilmDownloadList({ films, header, onRefresh }: FilmDownloadListProps) {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
   const { selectedFilmIds, selectFilms } = useFilmSelection();
@@ -25,8 +29,8 @@ export function FilmDownloads({ films }: { films: FilmRead[] }) {
     return storedFileNames.has(getMediaFileName(videoRef)) ? 'stored' : 'pending';
   }
 
-  function requestRemoval(selectedFilms: FilmRead[]): void {
-    setFilmsToRemove(selectedFilms);
+  function requestRemoval(requestedFilms: FilmRead[]): void {
+    setFilmsToRemove(requestedFilms);
     removalSheet.open();
   }
 
@@ -47,12 +51,15 @@ export function FilmDownloads({ films }: { films: FilmRead[] }) {
   const selectedFilms = films.filter((film) => getStatus(film) !== 'remote');
   const storedCount = films.filter((film) => getStatus(film) === 'stored').length;
 
-  return (
+  const filmsHeader = films.length > 0 && (
     <Section
       title={t('films.title')}
-      detail={t('downloads.films.storedCount', { stored: storedCount, total: films.length })}
+      detail={selectedFilms.length > 0 ? t('downloads.films.removeAll') : undefined}
+      onPressDetail={selectedFilms.length > 0 ? () => requestRemoval(selectedFilms) : undefined}
     >
-      <Text color="secondary">{t('downloads.films.explanation')}</Text>
+      <Text color="secondary">
+        {t('downloads.films.summary', { stored: storedCount, total: films.length })}
+      </Text>
       {remoteFilms.length > 0 && (
         <Button
           variant="secondary"
@@ -62,25 +69,29 @@ export function FilmDownloads({ films }: { films: FilmRead[] }) {
           onPress={() => selectFilms([...selectedFilmIds, ...remoteFilms.map(({ id }) => id)])}
         />
       )}
-      {selectedFilms.length > 0 && (
-        <Button
-          variant="dangerText"
-          size="small"
-          icon="trash-outline"
-          label={t('downloads.films.removeAll')}
-          onPress={() => requestRemoval(selectedFilms)}
-        />
-      )}
-      <ListCard>
-        {films.map((film) => (
+    </Section>
+  );
+
+  return (
+    <>
+      <VirtualList
+        items={films}
+        getKey={({ id }) => id}
+        renderItem={(film) => (
           <FilmDownloadItem
-            key={film.id}
             film={film}
             status={getStatus(film)}
             onPress={() => handleFilmPress(film)}
           />
-        ))}
-      </ListCard>
+        )}
+        header={
+          <>
+            {header}
+            {filmsHeader}
+          </>
+        }
+        onRefresh={onRefresh}
+      />
       <ConfirmationSheet
         isDestructive
         isOpen={removalSheet.isOpen}
@@ -90,6 +101,6 @@ export function FilmDownloads({ films }: { films: FilmRead[] }) {
         onConfirm={confirmRemoval}
         onClose={removalSheet.close}
       />
-    </Section>
+    </>
   );
 }
