@@ -56,6 +56,16 @@ async def test_overlapping_slot_names_the_conflict(instructor_client, create_slo
     assert response.json()["conflict"]["slotId"] == str(slot.id)
 
 
+async def test_last_minute_of_the_longest_slot_is_a_conflict(instructor_client):
+    start = get_now() + timedelta(days=3)
+    await instructor_client.post("/slots", json=build_slot_body(start, durationMin=480))
+    body = build_slot_body(start + timedelta(minutes=479))
+
+    response = await instructor_client.post("/slots", json=body)
+
+    assert get_error(response) == (409, "instructor_overlap")
+
+
 async def test_cancelled_lesson_blocks_no_new_slot(instructor_client, create_booking):
     slot = await create_booking(status=SlotStatus.CANCELLED)
 

@@ -8,7 +8,8 @@ from typing import Annotated, cast
 
 from fastapi import Depends
 from pydantic_core import from_json
-from sqlalchemy import URL, QueuePool, make_url
+from sqlalchemy import URL, QueuePool, event, make_url
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import InterfaceError, OperationalError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -34,6 +35,10 @@ DEFAULT_CONNECTION_PARAMETERS = {
     "tcp_user_timeout": "5000",
 }
 
+# The default random_page_cost of 4 assumes a rotating disk. With it, PostgreSQL scans all users to
+# list one large school's students. Instants that arrive in UTC need no conversion.
+SESSION_SETTINGS_SQL = "SET random_page_cost = 1.1; SET TIME ZONE 'UTC'"
+
 
 def build_engine_url(database_url: str) -> URL:
     """Add the driver and the default timeouts to a `postgresql://` URL."""
@@ -43,14 +48,21 @@ def build_engine_url(database_url: str) -> URL:
     )
 
 
+def apply_session_settings(connection: DBAPIConnection, _record: object) -> None:
+    connection.cursor().execute(SESSION_SETTINGS_SQL)
+    connection.commit()
+
+
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         build_engine_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
         hide_parameters=True,
         json_deserializer=from_json,
     )
+    event.listen(engine.sync_engine, "connect", apply_session_settings)
+    return engine
 
 
 class Database:

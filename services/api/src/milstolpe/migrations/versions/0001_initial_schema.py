@@ -259,9 +259,9 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        op.f("ix_chat_conversations_instructor_id"),
+        op.f("ix_chat_conversations_instructor_id_last_activity_at_id"),
         "chat_conversations",
-        ["instructor_id"],
+        ["instructor_id", "last_activity_at", "id"],
         unique=False,
     )
 
@@ -374,9 +374,22 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_lesson_slots_school_id_instructor_id_starts_at"),
+        "lesson_slots",
+        ["school_id", "instructor_id", "starts_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'booked'"),
+    )
+    op.create_index(
         op.f("ix_lesson_slots_school_id_starts_at_id"),
         "lesson_slots",
         ["school_id", "starts_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_lesson_slots_school_id_status_starts_at_id"),
+        "lesson_slots",
+        ["school_id", "status", "starts_at", "id"],
         unique=False,
     )
     op.create_index(
@@ -484,6 +497,12 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_school_links_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_school_links")),
+    )
+    op.create_index(
+        op.f("ix_school_links_school_id_created_at_id"),
+        "school_links",
+        ["school_id", "created_at", "id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_school_links_school_id_status"),

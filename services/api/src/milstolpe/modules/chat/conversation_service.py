@@ -29,8 +29,11 @@ async def list_conversations(
         order_by=[ChatConversation.last_activity_at, ChatConversation.id],
         descending=True,
     )
+    columns = get_participant_columns(user)
     unread_count = await db_session.scalar(
-        select(func.sum(get_participant_columns(user).unread_count)).where(match_participant(user))
+        select(func.sum(columns.unread_count)).where(
+            match_participant(user), ChatConversation.last_sequence > columns.read_sequence
+        )
     )
     return ConversationPage(
         items=[ConversationRead.model_validate(row) for row in page.items],

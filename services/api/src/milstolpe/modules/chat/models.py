@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from milstolpe.core.clock import get_now
@@ -13,13 +13,14 @@ class ChatConversation(Base):
     """Each participant has read the messages up to and including their `read_sequence`."""
 
     __tablename__ = "chat_conversations"
-    __table_args__ = (UniqueConstraint("student_id", "instructor_id"),)
+    __table_args__ = (
+        UniqueConstraint("student_id", "instructor_id"),
+        Index(None, "instructor_id", "last_activity_at", "id"),
+    )
 
     id: Mapped[UuidPrimaryKey]
     student_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
-    instructor_id: Mapped[UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), index=True
-    )
+    instructor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     last_sequence: Mapped[int] = mapped_column(default=0)
     student_read_sequence: Mapped[int] = mapped_column(default=0)
     instructor_read_sequence: Mapped[int] = mapped_column(default=0)

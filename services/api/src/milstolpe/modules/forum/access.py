@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import BindParameter, ColumnElement, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from milstolpe.core.errors import ErrorReason, ForbiddenError, NotFoundError
@@ -10,7 +10,9 @@ from milstolpe.modules.forum.models import ForumPost, ForumSuspension, ForumThre
 from milstolpe.modules.users.blocks import select_blocked_user_ids
 
 
-def is_visible_to(post: type[ForumPost], viewer_id: UUID) -> ColumnElement[bool]:
+def is_visible_to(
+    post: type[ForumPost], viewer_id: UUID | BindParameter[UUID]
+) -> ColumnElement[bool]:
     """Exclude other users' hidden posts, and the posts of blocked users."""
     return and_(
         or_(~post.hidden, post.author_id == viewer_id),

@@ -11,6 +11,7 @@ from milstolpe.core.enums import Category
 from milstolpe.core.models import Base, CreatedAt, UuidPrimaryKey
 
 CANCELLATION_NOTICE = timedelta(hours=24)
+MAX_SLOT_DURATION_MIN = 480
 
 
 def get_cancellation_deadline(starts_at: datetime) -> datetime:
@@ -39,7 +40,16 @@ class LessonSlot(Base):
     __tablename__ = "lesson_slots"
     __table_args__ = (
         Index(None, "school_id", "starts_at", "id"),
+        Index(None, "school_id", "status", "starts_at", "id"),
         Index(None, "instructor_id", "starts_at", "id"),
+        # For the lessons that await feedback.
+        Index(
+            None,
+            "school_id",
+            "instructor_id",
+            "starts_at",
+            postgresql_where=text("status = 'booked'"),
+        ),
         Index(None, "student_id", "starts_at", "id"),
         CheckConstraint("starts_at < ends_at", name="positive_duration"),
         build_overlap_constraint("instructor_id"),

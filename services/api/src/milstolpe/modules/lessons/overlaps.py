@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from milstolpe.core.errors import ErrorReason, SlotConflict
 from milstolpe.modules.lessons.errors import OverlapError
-from milstolpe.modules.lessons.models import LessonSlot, SlotStatus
+from milstolpe.modules.lessons.models import MAX_SLOT_DURATION_MIN, LessonSlot, SlotStatus
 
 
 async def list_conflicts(
@@ -22,6 +22,8 @@ async def list_conflicts(
             LessonSlot.status != SlotStatus.CANCELLED,
             LessonSlot.starts_at < ends_at,
             LessonSlot.ends_at > starts_at,
+            # Implied by the line above, but lets the index skip the user's history.
+            LessonSlot.starts_at > starts_at - timedelta(minutes=MAX_SLOT_DURATION_MIN),
         )
         .order_by(LessonSlot.starts_at)
     )

@@ -9,10 +9,14 @@ from milstolpe.core.enums import Category
 from milstolpe.core.errors import SlotConflict
 from milstolpe.core.pagination import Page, PageLimit, PageQuery
 from milstolpe.core.schemas import ApiModel, CalendarDate, Instant, Text, TextLine, UuidText
-from milstolpe.modules.lessons.models import SlotStatus, get_cancellation_deadline
+from milstolpe.modules.lessons.models import (
+    MAX_SLOT_DURATION_MIN,
+    SlotStatus,
+    get_cancellation_deadline,
+)
 from milstolpe.modules.training.schemas import FocusStepIds, Note, Rating
 
-SlotDurationMin = Annotated[int, Field(ge=15, le=480)]
+SlotDurationMin = Annotated[int, Field(ge=15, le=MAX_SLOT_DURATION_MIN)]
 ManagedInstructorId = Annotated[
     UUID | None, Field(description="Only an admin may name an instructor other than themselves.")
 ]

@@ -56,6 +56,7 @@ class SchoolLink(Base):
     __tablename__ = "school_links"
     __table_args__ = (
         Index(None, "school_id", "status"),
+        Index(None, "school_id", "created_at", "id"),
         Index(
             "uq_school_links_current_user_id",
             "user_id",

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from milstolpe.core.clock import get_now
@@ -22,21 +22,29 @@ from milstolpe.modules.training.models import ChecklistProgress
 from milstolpe.modules.users.models import User
 
 
+def match_upcoming_lessons(school_id: UUID) -> ColumnElement[bool]:
+    return and_(
+        LessonSlot.school_id == school_id,
+        LessonSlot.status == SlotStatus.BOOKED,
+        LessonSlot.starts_at > get_now(),
+    )
+
+
 def select_student_summaries(school_id: UUID) -> ColumnSelect:
     """Select the students with an active link. Lessons at other schools are not counted."""
     step_count = select(func.count(ChecklistStep.id)).where(
         ChecklistStep.category == User.active_category, ~ChecklistStep.is_retired
     )
     done_step_count = step_count.join(ChecklistProgress).where(ChecklistProgress.user_id == User.id)
-    is_student_slot = (LessonSlot.student_id == User.id) & (LessonSlot.school_id == school_id)
     completed_lesson_count = select(func.count(LessonSlot.id)).where(
-        is_student_slot,
+        LessonSlot.student_id == User.id,
+        LessonSlot.school_id == school_id,
         LessonSlot.category == User.active_category,
         LessonSlot.status == SlotStatus.COMPLETED,
         ~LessonSlot.is_no_show,
     )
     next_lesson_start = select(func.min(LessonSlot.starts_at)).where(
-        is_student_slot, LessonSlot.status == SlotStatus.BOOKED, LessonSlot.starts_at > get_now()
+        LessonSlot.student_id == User.id, match_upcoming_lessons(school_id)
     )
     return (
         select(
@@ -71,7 +79,10 @@ async def list_students(
         )
         statement = statement.where(User.id.in_(taught_student_ids))
     if query.without_booking:
-        statement = statement.where(statement.selected_columns.next_lesson_start.is_(None))
+        booked_student_ids = select(LessonSlot.student_id).where(
+            match_upcoming_lessons(school_id), LessonSlot.student_id.is_not(None)
+        )
+        statement = statement.where(SchoolLink.user_id.not_in(booked_student_ids))
     page = await fetch_page(db_session, statement, query=query, order_by=[User.sort_key, User.id])
     return StudentPage.model_validate(page)
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, ForeignKey, select, union_all
+from sqlalchemy import BindParameter, CompoundSelect, ForeignKey, select, union_all
 from sqlalchemy.orm import Mapped, mapped_column
 
 from milstolpe.core.models import Base, CreatedAt
@@ -20,7 +20,7 @@ class UserBlock(Base):
     created_at: Mapped[CreatedAt]
 
 
-def select_blocked_user_ids(user_id: UUID) -> CompoundSelect[UUID]:
+def select_blocked_user_ids(user_id: UUID | BindParameter[UUID]) -> CompoundSelect[UUID]:
     """Select the users whom `user_id` has blocked, and those who have blocked `user_id`."""
     return union_all(
         select(UserBlock.blocked_id).where(UserBlock.blocker_id == user_id),
