@@ -134,17 +134,17 @@ blocks:
     body:
       sv: |
         Du ska ha körkortet med dig och lämna fram det när en polis eller bilinspektör begär det. Ett foto av kortet i mobilen duger inte, och inte heller beslutet om körkortstillstånd. Har kortet ännu inte lämnats ut får du köra med en id-handling i upp till två månader från att körkortet utfärdades.
-        AM har ett års prövotid. Återkallas körkortet för något du gjort under den tiden behöver du nytt körkortstillstånd och måste göra om provet. Tar du senare ditt första körkort för motorcykel eller bil får du en ny prövotid på två år.
+        AM har ett års prövotid. Återkallas körkortet för något du gjort under den tiden behöver du nytt körkortstillstånd och måste göra om både kursen och provet. Tar du senare ditt första körkort för motorcykel eller bil får du en ny prövotid på två år.
         Körkortet kan återkallas om du till exempel kör mot rött, struntar i stopplikt eller kör påverkad. Gränsen för rattfylleri, 0,2 promille, gäller båda mopedklasserna.
       en: |
         You must carry the licence and hand it over when a police officer or vehicle inspector asks. A photo of it on your phone will not do, nor will your learner permit decision. If the card has not yet been handed out, you may ride with an identity document for up to two months from the day the licence was issued.
-        AM has a probationary period of one year. If the licence is revoked for something you did in that time, you need a new learner permit and must retake the test. If you later take your first motorcycle or car licence, a new probationary period of two years begins.
+        AM has a probationary period of one year. If the licence is revoked for something you did in that time, you need a new learner permit and must retake both the course and the test. If you later take your first motorcycle or car licence, a new probationary period of two years begins.
         The licence can be revoked if, for example, you run a red light, ignore a duty to stop or ride under the influence. The drink-driving limit, 0.2 per mille, applies to both moped classes.
     image: diagrams/moped-licence-card
     caption:
       sv: Körkortet ska vara med varje gång du kör.
       en: Carry the licence every time you ride.
-    source: 1998:488 3 kap. 15 §; 1998:488 3 kap. 18 §; 1998:488 5 kap. 3 §; 1998:488 5 kap. 14 §; 1998:488 5 kap. 15 §; 1951:649 4 §
+    source: 1998:488 3 kap. 4 a §; 1998:488 3 kap. 15 §; 1998:488 3 kap. 18 §; 1998:488 5 kap. 3 §; 1998:488 5 kap. 14 §; 1998:488 5 kap. 15 §; 1951:649 4 §
   - type: text
     style: tip
     body:

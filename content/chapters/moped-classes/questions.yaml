@@ -3,7 +3,7 @@
   categories: [moped]
   free: true
   image: diagrams/moped-with-plate
-  source: 2001:559 2 §; 1998:488 2 kap. 1 §
+  source: 2019:370 5 §; 1998:488 2 kap. 1 §
   sv:
     text: Mopeden på bilden har registreringsskylt. Vad säger det dig?
     correct: Den är klass I och kräver körkort
@@ -130,27 +130,27 @@
       - 70 km/h
     explanation: A class I moped may not be ridden faster than 45 km/h, whatever the sign shows. If it rolls faster downhill, you must brake.
 
-- key: moped-classes-forty-street
-  learningPoint: speed-cap
+- key: moped-classes-moped-car-after-course
+  learningPoint: entitlement
   categories: [moped]
-  image: signs/C31-40
-  source: 1998:1276 2 kap. 2 §; 1998:1276 4 kap. 20 §
+  image: diagrams/moped-car
+  source: 1998:488 2 kap. 5 §; 2001:559 2 §
   sv:
-    text: Din kompis säger att en EU-moped får köras för fullt även efter det här märket. Vad stämmer?
-    correct: Märkets gräns gäller, eftersom den är lägre än mopedens
+    text: Du är 15 år och tog AM efter en kurs på tvåhjulig moped. Vad mer krävs för att du ska få köra mopedbilen på bilden?
+    correct: Ingenting
     wrong:
-      - Mopedens egen gräns på 45 km/h går före märket
-      - Märket gäller fordon med fler än två hjul
-      - Märket är ett råd för mopedförare
-    explanation: När vägen och fordonet har olika gränser gäller den lägsta. Mopedens 45 km/h är ett tak och ger ingen rätt att köra fortare än märket tillåter.
+      - En tilläggskurs för fyra hjul
+      - Att jag har fyllt 16 år
+      - Att prövotiden är slut
+    explanation: AM gäller alla mopeder klass I, oavsett hur många hjul mopeden på kursen hade. Lär ändå känna mopedbilen på en lugn plats först.
   en:
-    text: Your friend says an EU moped may be ridden flat out even after this sign. What is correct?
-    correct: The sign's limit applies, because it is lower than the moped's
+    text: You are 15 and took AM after a course on a two-wheeled moped. What else do you need before you may drive the moped car in the picture?
+    correct: Nothing
     wrong:
-      - The moped's own limit of 45 km/h overrides the sign
-      - The sign applies to vehicles with more than two wheels
-      - The sign is advice for moped riders
-    explanation: When the road and the vehicle have different limits, the lower one applies. The moped's 45 km/h is a ceiling and gives no right to exceed the sign.
+      - An extra course for four wheels
+      - To have turned 16
+      - To have finished my probation
+    explanation: AM covers all class I mopeds, however many wheels the moped on the course had. Still, get to know the moped car somewhere quiet first.
 
 - key: moped-classes-strong-e-scooter
   learningPoint: bicycle-boundary
@@ -337,7 +337,7 @@
       - En mopedbil
       - En tvåhjulig EU-moped
       - En moped klass II
-    explanation: Märket förbjuder traktorer och motorredskap klass II. A-traktorn är en traktor fast den ser ut som en bil, medan mopedbilen är en moped.
+    explanation: Märket förbjuder traktor a och motorredskap klass II. A-traktorn är en traktor a fast den ser ut som en bil, medan mopedbilen är en moped.
   en:
     text: Which of these vehicles may you not drive past this sign?
     correct: An A-tractor
@@ -345,7 +345,7 @@
       - A moped car
       - A two-wheeled EU moped
       - A class II moped
-    explanation: The sign prohibits tractors and class II mobile machinery. An A-tractor is a tractor although it looks like a car, while a moped car is a moped.
+    explanation: The sign prohibits category a tractors and class II mobile machinery. An A-tractor is such a tractor although it looks like a car, while a moped car is a moped.
 
 - key: moped-classes-a-tractor-winter
   learningPoint: a-tractor
@@ -368,27 +368,27 @@
       - Summer tyres with a deep tread
     explanation: A tractor that is a converted car must have winter tyres or equivalent equipment in winter conditions from 1 December to 31 March. Its low speed is no exception.
 
-- key: moped-classes-lgf-plate
+- key: moped-classes-a-tractor-belt
   learningPoint: a-tractor
   categories: [moped]
-  image: diagrams/moped-slow-vehicle-plate
-  source: vehicle technology
+  image: diagrams/moped-a-tractor
+  source: 1998:1276 4 kap. 10 §
   sv:
-    text: Du kommer ikapp ett fordon med den här skylten baktill. Vad betyder den?
-    correct: Fordonet är långsamtgående
+    text: A-traktorn på bilden har bilbälten. Du ska köra en kompis till skolan. Vem av er måste använda bälte?
+    correct: Både jag och kompisen
     wrong:
-      - Föraren övningskör
-      - Fordonet har fått motorstopp
-      - Fordonet får inte köras om
-    explanation: Det är en LGF-skylt, som bland annat A-traktorer har. Den liknar en varningstriangel, men en sådan ställs på vägen och sitter inte fast på fordonet.
+      - Bara jag som kör
+      - Bara kompisen
+      - Ingen, eftersom den är en traktor
+    explanation: Bälteskravet gäller alla som färdas i en A-traktor. Att fordonet räknas som traktor och bara får köras i 30 km/h ger inget undantag.
   en:
-    text: You catch up with a vehicle that has this plate at the rear. What does it mean?
-    correct: The vehicle is slow-moving
+    text: The A-tractor in the picture has seat belts. You are driving a friend to school. Which of you must wear a belt?
+    correct: Both my friend and I
     wrong:
-      - The driver is a learner
-      - The vehicle has broken down
-      - The vehicle may not be overtaken
-    explanation: This is an LGF plate, carried by A-tractors among others. It resembles a warning triangle, but a triangle is placed on the road, not fixed to the vehicle.
+      - Only I, as the driver
+      - Only my friend
+      - Neither, because it is a tractor
+    explanation: Everyone travelling in an A-tractor must wear a belt. That it counts as a tractor and may only do 30 km/h is no exception.
 
 - key: moped-classes-before-first-lesson
   learningPoint: permit
@@ -541,10 +541,10 @@
 - key: moped-classes-photo-of-licence
   learningPoint: carry-licence
   categories: [moped]
-  image: diagrams/moped-licence-card
+  image: signs/P2
   source: 1998:488 3 kap. 15 §
   sv:
-    text: Du har haft ditt AM-körkort i ett halvår. Vad ska du kunna lämna fram i en poliskontroll?
+    text: Du har haft ditt AM-körkort i ett halvår när en polis stoppar dig på din EU-moped. Vad ska du kunna lämna fram?
     correct: Själva körkortet
     wrong:
       - Ett foto av körkortet
@@ -552,7 +552,7 @@
       - Beslutet om körkortstillstånd
     explanation: Körkortet ska vara med när du kör. En id-handling räcker bara under de första två månaderna, om kortet ännu inte har lämnats ut.
   en:
-    text: You have had your AM licence for six months. What must you be able to hand over at a police check?
+    text: You have had your AM licence for six months when a police officer stops you on your EU moped. What must you be able to hand over?
     correct: The licence itself
     wrong:
       - A photo of the licence
@@ -626,23 +626,23 @@
 - key: moped-classes-revoked-on-probation
   learningPoint: probation
   categories: [moped]
-  source: 1998:488 5 kap. 14 §; 1998:488 5 kap. 15 §
+  source: 1998:488 5 kap. 14 §; 1998:488 5 kap. 15 §; 1998:488 3 kap. 4 a §
   sv:
     text: Tre månader efter provet kör du mot rött med mopeden, och körkortet återkallas. Vad krävs för att få ett nytt efter spärrtiden?
-    correct: Nytt körkortstillstånd och nytt godkänt prov
+    correct: Nytt körkortstillstånd, ny kurs och nytt prov
     wrong:
       - En ansökan, men inget nytt prov
       - Att böterna är betalda, inget mer
       - Ett intyg från min vårdnadshavare
-    explanation: Förseelsen skedde under prövotiden. Då räcker det inte att ansöka om att få tillbaka körkortet, utan du måste ha nytt tillstånd och göra om provet.
+    explanation: Förseelsen skedde under prövotiden. Då räcker det inte att ansöka om att få tillbaka körkortet, utan du måste ha nytt tillstånd och göra om provet. Den gamla kursen slutade gälla när ditt första körkort utfärdades.
   en:
     text: Three months after the test you ride your moped through a red light and your licence is revoked. What do you need to get a new one after the disqualification period?
-    correct: A new learner permit and a new pass in the test
+    correct: A new learner permit, course and test
     wrong:
       - An application, but no new test
       - Payment of the fine, nothing more
       - A statement from my guardian
-    explanation: 'The offence happened during the probationary period. Applying to get the licence back is then not enough: you need a new permit and must retake the test.'
+    explanation: 'The offence happened during the probationary period. Applying to get the licence back is then not enough: you need a new permit and must retake the test. The old course stopped counting when your first licence was issued.'
 
 - key: moped-classes-stop-sign-consequence
   learningPoint: offences
@@ -666,26 +666,26 @@
       - Nothing, if the junction was empty
     explanation: AM is a real driving licence and can be revoked on the same grounds as any other. Ignoring a duty to stop is one such ground, even if you are under 18.
 
-- key: moped-classes-class-two-after-party
-  learningPoint: offences
+- key: moped-classes-tractor-licence
+  learningPoint: entitlement
   categories: [moped]
-  source: 1951:649 4 §
+  source: 1998:488 2 kap. 1 §; 1998:488 2 kap. 3 §
   sv:
-    text: Sam har druckit alkohol och tänker ta en moped klass II hem i stället för sin EU-moped. Vad gäller?
-    correct: Gränsen 0,2 promille gäller båda mopederna
+    text: Din kusin har nyss tagit traktorkort och har ingen annan behörighet. Vilka mopeder får hon köra?
+    correct: Klass II, men inte klass I
     wrong:
-      - Klass II saknar promillegräns
-      - Gränsen är 0,5 promille för klass II
-      - Gränsen gäller inte på cykelbanan
-    explanation: Reglerna om rattfylleri gäller motordrivna fordon, alltså båda mopedklasserna och oavsett var de körs. Sam riskerar både straff och körkortet.
+      - Båda klasserna
+      - Bara mopedbil klass I
+      - Inga mopeder
+    explanation: Ett traktorkort räcker för moped klass II. Klass I kräver körkort, även när mopeden har fyra hjul.
   en:
-    text: Sam has been drinking and plans to take a class II moped home instead of his EU moped. What applies?
-    correct: The 0.2 per mille limit applies to both mopeds
+    text: Your cousin has just taken a tractor licence and has no other entitlement. Which mopeds may she ride?
+    correct: Class II, but not class I
     wrong:
-      - Class II has no alcohol limit
-      - The limit is 0.5 per mille for class II
-      - The limit does not apply on cycle paths
-    explanation: The drink-driving rules cover power-driven vehicles, which means both moped classes wherever they are ridden. Sam risks both a penalty and his licence.
+      - Both classes
+      - Only a class I moped car
+      - No mopeds
+    explanation: A tractor licence is enough for a class II moped. Class I requires a driving licence, even when the moped has four wheels.
 
 - key: moped-classes-lend-to-friend
   learningPoint: lending

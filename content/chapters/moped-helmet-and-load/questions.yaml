@@ -536,27 +536,27 @@
       - The passenger hides the rear light
     explanation: Weight at the back tilts the moped backwards, and the dipped beam can then dazzle. Adjust the suspension or headlight as the handbook describes.
 
-- key: moped-gear-heavy-bag
+- key: moped-gear-bag-on-rack
   learningPoint: load
   categories: [moped]
   image: diagrams/moped-load-choice
   source: physics
   sv:
-    text: Du ska ta med en liten men tung väska. Var påverkar den mopedens balans minst?
-    correct: Vid B, under sadeln
+    text: Du flyttar en tung väska från B till A och spänner fast den. Hur förändras mopeden?
+    correct: Framhjulet blir lättare och styrningen vingligare
     wrong:
-      - Vid A, högt upp på pakethållaren
-      - Vid C, på styret
-      - Det spelar ingen roll om den sitter fast
-    explanation: Tung last ska ligga lågt och mellan hjulen. Högt där bak gör den framhjulet lätt, och på styret stör den styrningen.
+      - Framhjulet pressas ned och styrningen blir tyngre
+      - Bakhjulet avlastas och börjar lättare att spinna
+      - Den går stadigare, eftersom tyngdpunkten hamnar högre
+    explanation: Vid A ligger vikten högt och bakom bakhjulet, så den lyfter framvagnen som på en gungbräda. En högre tyngdpunkt gör mopeden svårare att balansera, inte stadigare.
   en:
-    text: You need to take a small but heavy bag. Where does it affect the moped's balance least?
-    correct: At B, under the seat
+    text: You move a heavy bag from B to A and strap it down. How does the moped change?
+    correct: The front wheel gets lighter and the steering wobbly
     wrong:
-      - At A, high on the luggage rack
-      - At C, on the bars
-      - It makes no difference if it is secured
-    explanation: A heavy load belongs low down and between the wheels. High at the back it makes the front wheel light, and on the handlebars it upsets the steering.
+      - The front wheel is pressed down and the steering heavy
+      - The rear wheel is unloaded and spins more easily
+      - It is steadier, because the centre of gravity is higher
+    explanation: At A the weight is high and behind the rear wheel, so it lifts the front like a seesaw. A higher centre of gravity makes the moped harder to balance, not steadier.
 
 - key: moped-gear-bag-over-lamp
   learningPoint: load

@@ -1,91 +1,91 @@
-- key: moped-turn-car-from-right
-  learningPoint: same-rules
+- key: moped-turn-car-turns-across-passage
+  learningPoint: from-cycle-path
   categories: [moped]
   free: true
-  image: scenes/moped-car-from-right
-  source: 1998:1276 3 kap. 18 §; 1998:1276 3 kap. 5 §
+  image: scenes/moped-passage-turning-car
+  source: 1998:1276 3 kap. 61 §; 1998:1276 6 kap. 6 §
   sv:
-    text: Du kör moped A och når korsningen samtidigt som bil B. Det finns inga vägmärken. Hur gör du?
-    correct: Saktar in i god tid och låter B köra
+    text: Du kör A, en moped klass II, på cykelbanan. Bil B svänger höger och ska låta dig passera på den obevakade cykelpassagen. Vad krävs av dig?
+    correct: Att jag sänker farten och korsar bara om det går utan fara
     wrong:
-      - Kör först, eftersom bilar ska väja för oskyddade
-      - Kör först, eftersom jag ska rakt fram
-      - Håller farten och bromsar vid behov
-    explanation: B kommer från höger, så du har väjningsplikt och ska visa det genom att sakta in tidigt. Att du är oskyddad ger dig inget företräde.
+      - Ingenting, eftersom hela ansvaret ligger på den som svänger
+      - Att jag ökar farten så att B slipper vänta
+      - Att jag kliver av och leder mopeden
+    explanation: Ni har skyldigheter båda två. Du ska sakta in och ta hänsyn till bilen innan du kör ut, för föraren kan ha missat dig snett bakom sig.
   en:
-    text: You are riding moped A and reach the junction at the same time as car B. There are no road signs. What do you do?
-    correct: Slow down in good time and let B go
+    text: You are riding A, a class II moped, on the cycle path. Car B is turning right and must let you pass on the uncontrolled cycle passage. What is required of you?
+    correct: To slow down and cross only if it is safe
     wrong:
-      - Go first, because cars must give way to vulnerable road users
-      - Go first, because I am going straight on
-      - Keep my speed and brake if needed
-    explanation: B is coming from the right, so you must give way and show it by slowing early. Being vulnerable gives you no priority.
+      - Nothing, as the turning driver bears all responsibility
+      - To speed up so that B need not wait
+      - To get off and wheel the moped
+    explanation: You both have duties. You must slow down and take the car into account before riding out, because the driver may have missed you behind and to the side.
 
-- key: moped-turn-truck-from-left
+- key: moped-turn-from-cycle-lane
   learningPoint: same-rules
   categories: [moped]
-  image: scenes/moped-truck-from-left
-  source: 1998:1276 3 kap. 18 §
+  image: scenes/moped-cycle-lane-junction
+  source: 1998:1276 3 kap. 18 §; 2001:651 2 §
   sv:
-    text: Du kör moped A på körbanan. Lastbil B kommer från vänster i en korsning utan vägmärken. Vem har väjningsplikt?
-    correct: B, eftersom jag kommer från höger
+    text: Du kör A, en moped klass II, i cykelfältet. Korsningen saknar vägmärken och bil B kommer från vänster. Vem ska väja?
+    correct: B, eftersom högerregeln gäller även i ett cykelfält
     wrong:
-      - Jag, eftersom mitt fordon är långsammast
-      - Jag, eftersom B har längre bromssträcka
+      - Jag, eftersom ett cykelfält räknas som cykelbana
+      - Jag, eftersom klass II ska väja för bilar
       - Den som kommer fram sist
-    explanation: Högerregeln gäller lika för alla fordon, så lastbilen ska väja. Kör ändå inte ut förrän du ser att föraren verkligen saktar in.
+    explanation: Ett cykelfält är ett körfält på körbanan, så du följer samma väjningsregler som bilarna. Det är när du kommer från en cykelbana som du ska väja åt båda håll.
   en:
-    text: You are riding moped A on the carriageway. Truck B comes from the left at a junction without signs. Who must give way?
-    correct: B, because I am coming from its right
+    text: You are riding A, a class II moped, in the cycle lane. The junction has no signs and car B is coming from the left. Who must give way?
+    correct: B, as the right-hand rule applies in a cycle lane too
     wrong:
-      - I must, because my vehicle is the slower one
-      - I must, because B has a longer braking distance
+      - I must, as a cycle lane counts as a cycle path
+      - I must, as class II gives way to cars
       - Whoever arrives last
-    explanation: The right-hand rule applies equally to all vehicles, so the truck must give way. Even so, do not ride out until you see that the driver really is slowing.
+    explanation: A cycle lane is a lane of the carriageway, so you follow the same give-way rules as the cars. It is when you come from a cycle path that you give way in both directions.
 
-- key: moped-turn-balancing-at-stop
-  learningPoint: stop
+- key: moped-turn-gap-for-a-car
+  learningPoint: same-rules
   categories: [moped]
-  image: signs/B2
-  source: 1998:1276 3 kap. 19 §
+  image: signs/B1
+  source: 1998:1276 3 kap. 5 §; driving technique
   sv:
-    text: Sikten är fri och du kan balansera mopeden i krypfart förbi det här märket. Räcker det?
-    correct: Nej, jag måste stanna helt
+    text: Du väntar på mopeden vid märket. Bilen före dig kör ut i en lucka som precis räcker, och nästa lucka är lika stor. Hur bedömer du den?
+    correct: Den kan vara för liten, för jag får upp farten långsammare
     wrong:
-      - Ja, om jag nuddar marken med ena foten
-      - Ja, om jag kör moped klass II
-      - Ja, om ingen annan är i närheten
-    explanation: Stopplikt betyder att fordonet ska stanna, vid stopplinjen om det finns en. En fot i marken hjälper inte om hjulen fortfarande rullar.
+      - Den räcker, eftersom mopeden är kortare än bilen
+      - Den räcker, om jag håller mig nära högerkanten
+      - Den räcker, eftersom de andra måste sakta in för en oskyddad
+    explanation: En moped accelererar sämre än en bil och blir upphunnen fortare. Tvingar du någon att bromsa har du inte följt väjningsplikten, hur liten plats du än tar.
   en:
-    text: The view is clear and you can balance your moped past this sign at a crawl. Is that enough?
-    correct: No, I must stop completely
+    text: You are waiting on your moped at this sign. The car ahead pulls into a gap that is only just enough, and the next gap is the same size. How do you judge it?
+    correct: It may be too small, as I gain speed more slowly
     wrong:
-      - Yes, as long as I touch the ground with one foot
-      - Yes, if I am on a class II moped
-      - Yes, if nobody else is nearby
-    explanation: A duty to stop means that the vehicle must stop, at the stop line if there is one. A foot on the ground does not help if the wheels are still rolling.
+      - It is enough, as the moped is shorter than the car
+      - It is enough, if I keep near the right edge
+      - It is enough, as others must slow for a vulnerable rider
+    explanation: A moped accelerates less well than a car and is caught up sooner. If you force someone to brake you have not given way, however little room you take.
 
-- key: moped-turn-raised-arm
+- key: moped-turn-one-hand-while-signalling
   learningPoint: signals
   categories: [moped]
   image: diagrams/moped-arm-raised
-  source: 1998:1276 3 kap. 65 §
+  source: 1998:1276 6 kap. 2 §; 1998:1276 3 kap. 65 §
   sv:
-    text: Föraren framför dig kör en gammal moped och gör så här. Vad betyder tecknet?
-    correct: Föraren ska stanna eller sakta in kraftigt
+    text: En förare på en gammal moped utan bromsljus ger tecken som på bilden. Är det tillåtet att släppa styret så under färd?
+    correct: Ja, så länge en hand är kvar på styret
     wrong:
-      - Föraren ska svänga till vänster
-      - Föraren vill att jag kör om
-      - Föraren ska fortsätta rakt fram
-    explanation: En höjd arm ersätter bromsljuset på fordon som saknar ett. Inför en sväng sträcks armen i stället rakt ut åt sidan.
+      - Nej, båda händerna måste vara på styret hela tiden
+      - Ja, men bara i gångfart
+      - Ja, men bara på en cykelbana
+    explanation: En mopedförare ska ha minst en hand på styret, oavsett fart och plats. Den andra behövs för att ge tecken när mopeden saknar bromsljus eller blinkers.
   en:
-    text: The rider ahead of you is on an old moped and does this. What does the signal mean?
-    correct: The rider is going to stop or slow sharply
+    text: A rider on an old moped with no brake light signals as in the picture. Is it allowed to let go of the handlebars like this while riding?
+    correct: Yes, as long as one hand stays on the bars
     wrong:
-      - The rider is going to turn left
-      - The rider wants me to overtake
-      - The rider is going straight on
-    explanation: A raised arm replaces the brake light on vehicles that have none. For a turn, the arm is held straight out to the side instead.
+      - No, both hands must stay on the bars all the time
+      - Yes, but only at walking speed
+      - Yes, but only on a cycle path
+    explanation: A moped rider must keep at least one hand on the handlebars, whatever the speed and place. The other is needed for signalling when the moped has no brake light or indicators.
 
 - key: moped-turn-no-indicators
   learningPoint: signals
@@ -130,48 +130,48 @@
       - That the brake light stops working
     explanation: A wrong signal can trick B into pulling out right in front of you, although B still has to give way. Cancel the indicator straight after every turn.
 
-- key: moped-turn-mirror-empty
-  learningPoint: look-behind
+- key: moped-turn-wheeling-at-lights
+  learningPoint: pedestrian-crossing
   categories: [moped]
-  source: 1998:1276 3 kap. 43 §; driving technique
+  source: 1998:1276 1 kap. 4 §; 2007:90 3 kap. 2 §
   sv:
-    text: Du ska flytta dig mot mitten före en vänstersväng. Spegeln är tom och blinkersen är på. Vad återstår innan du styr ut?
-    correct: En snabb blick över vänster axel
+    text: Du kliver av din EU-moped för att leda den över en stor korsning med trafiksignaler. Vilken signal följer du?
+    correct: Gångsignalen
     wrong:
-      - En kort signal med tutan
-      - En snabb blick över höger axel
-      - Inget, spegeln visar allt som finns bakom
-    explanation: En bil som redan kör om kan ligga i döda vinkeln, snett bakom dig till vänster. Den ser du bara genom att vrida på huvudet.
+      - Cykelsignalen
+      - Fordonssignalen
+      - Den som först blir grön
+    explanation: Den som leder en moped räknas som gående och följer gångsignalen. Fordonssignalen gäller dig igen när du kör vidare.
   en:
-    text: You are about to move towards the centre before a left turn. The mirror is empty and your indicator is on. What remains before you steer out?
-    correct: A quick look over my left shoulder
+    text: You get off your EU moped to wheel it across a large junction with traffic lights. Which signal do you follow?
+    correct: The pedestrian signal
     wrong:
-      - A short beep of the horn
-      - A quick look over my right shoulder
-      - Nothing, as the mirror shows everything behind
-    explanation: A car that is already overtaking can be in the blind spot, diagonally behind you on the left. You only see it by turning your head.
+      - The cycle signal
+      - The vehicle signal
+      - Whichever turns green first
+    explanation: Anyone wheeling a moped counts as a pedestrian and follows the pedestrian signal. The vehicle signal applies to you again when you ride on.
 
-- key: moped-turn-car-overtaking-before-left
-  learningPoint: look-behind
+- key: moped-turn-car-turns-across-shoulder
+  learningPoint: overlooked
   categories: [moped]
-  image: scenes/moped-left-car-behind
-  source: 1998:1276 3 kap. 26 §; 1998:1276 3 kap. 43 §
+  image: scenes/moped-shoulder-turning-car
+  source: traffic psychology; driving technique
   sv:
-    text: Du kör moped A och har börjat blinka vänster. Då ser du att bil B är på väg att köra om. Vad gör du?
-    correct: Väntar till höger på att B passerar
+    text: Du kör moped A rakt fram på vägrenen. Bil B har just kört om dig, bromsar och blinkar höger. Vad gör du?
+    correct: Saktar in och håller mig bakom B
     wrong:
-      - Styr mot mitten, eftersom jag gav tecken först
-      - Svänger snabbt, innan B hinner fram
-      - Styr ut lite, så att B måste bromsa
-    explanation: Du får flytta dig i sidled bara när det kan ske utan fara för dem som kör åt samma håll. Tecknet ger dig ingen rätt att styra ut framför B.
+      - Kör förbi på vägrenen innan B svänger
+      - Håller farten, eftersom B nyss såg mig
+      - Tutar och fortsätter bredvid B
+    explanation: Föraren kan tro att du är långt bakom och svänga rakt över din väg. Bredvid bilen hamnar du i döda vinkeln, även om föraren såg dig för en stund sedan.
   en:
-    text: You are riding moped A and have started to indicate left. You then see that car B is about to overtake. What do you do?
-    correct: Wait on the right for B to pass
+    text: You are riding moped A straight on along the hard shoulder. Car B has just overtaken you, and is braking and indicating right. What do you do?
+    correct: Slow down and stay behind B
     wrong:
-      - Steer towards the centre, as I signalled first
-      - Turn quickly before B gets there
-      - Edge out so that B has to brake
-    explanation: You may move sideways only when it can be done without danger to those going the same way. Your signal gives you no right to steer out in front of B.
+      - Pass on the shoulder before B turns
+      - Keep my speed, as B has just seen me
+      - Beep and carry on alongside B
+    explanation: The driver may think you are far behind and turn right across your path. Beside the car you are in its blind spot, even if the driver saw you a moment ago.
 
 - key: moped-turn-right-across-passage
   learningPoint: right-turn
@@ -216,159 +216,159 @@
       - By the centre line, for a wide turn
     explanation: Anyone on the hard shoulder must turn right as near the road's right-hand edge as possible. If you first swing left you may be hit from behind.
 
-- key: moped-turn-left-position
-  learningPoint: left-position
+- key: moped-turn-left-from-edge
+  learningPoint: look-behind
   categories: [moped]
   free: true
-  image: scenes/moped-left-positions
+  image: scenes/moped-left-from-edge
   source: 1998:1276 3 kap. 26 §
   sv:
-    text: Gatan har trafik i båda riktningarna. Vilken moped klass I är rätt placerad för att svänga vänster?
-    correct: Moped B
+    text: Föraren på A, en moped klass I, blinkar och tänker svänga vänster direkt från högerkanten. Vilken är den största faran?
+    correct: A korsar vägen för B, som kommer bakifrån
     wrong:
-      - Moped A
-      - Moped C
-      - Både A och B
-    explanation: Klass I ska ligga så nära körbanans mitt som möjligt, men på sin egen sida. Att svänga vänster från högerkanten är bara tillåtet för cykel och klass II.
+      - A får för lite plats att svänga på
+      - A skymmer sikten för B
+      - A kommer för nära gångbanan på den nya vägen
+    explanation: Från kanten skär mopeden tvärs över körfältet, där B kan vara på väg att köra om. Därför ska du se bakåt och flytta dig mot mitten i god tid före svängen.
   en:
-    text: The street has two-way traffic. Which class I moped is correctly positioned for turning left?
-    correct: Moped B
+    text: The rider of A, a class I moped, is indicating and intends to turn left straight from the right-hand edge. What is the greatest danger?
+    correct: A crosses the path of B, coming from behind
     wrong:
-      - Moped A
-      - Moped C
-      - Both A and B
-    explanation: Class I must be as near the centre of the carriageway as possible, but on its own side. Turning left from the right-hand edge is only allowed for bicycles and class II.
+      - A has too little room to turn
+      - A blocks the view for B
+      - A gets too close to the pavement in the new road
+    explanation: From the edge the moped cuts right across the lane, where B may be about to overtake. That is why you look behind and move towards the centre in good time before the turn.
 
-- key: moped-turn-left-from-one-way
-  learningPoint: left-position
-  categories: [moped]
-  image: signs/E16-straight
-  source: 1998:1276 3 kap. 26 §
-  sv:
-    text: Du kör EU-moped på en gata med det här märket och ska svänga vänster. Var ska du ligga före svängen?
-    correct: Nära körbanans vänstra kant
-    wrong:
-      - Strax till höger om körbanans mitt
-      - Nära körbanans högra kant
-      - Precis mitt på körbanan
-    explanation: Gatan är enkelriktad, så du möter ingen och ska ligga vid vänsterkanten. Placeringen vid mitten gäller på gator med trafik åt båda håll.
-  en:
-    text: You are riding an EU moped in a street with this sign and are going to turn left. Where should you be before the turn?
-    correct: Near the left edge of the carriageway
-    wrong:
-      - Just right of the centre of the carriageway
-      - Near the right edge of the carriageway
-      - In the very middle of the street
-    explanation: The street is one-way, so you meet nobody and must be at the left-hand edge. The position by the centre is for two-way streets.
-
-- key: moped-turn-left-two-lanes
-  learningPoint: left-position
-  categories: [moped]
-  source: 1998:1276 3 kap. 25 §
-  sv:
-    text: Före en korsning finns två körfält i din riktning. Du kör moped klass I och ska till vänster. Vilket körfält väljer du?
-    correct: Det vänstra, och jag byter i god tid
-    wrong:
-      - Det högra, eftersom mopeder ska hålla till höger
-      - Det vänstra, men först inne i korsningen
-      - Linjen mellan körfälten
-    explanation: Inför en vänstersväng ska du i god tid lägga dig i körfältet längst till vänster. Regeln om att hålla till höger gäller inte när du förbereder svängen.
-  en:
-    text: Before a junction there are two lanes in your direction. You are on a class I moped and want to go left. Which lane do you choose?
-    correct: The left one, and I change in good time
-    wrong:
-      - The right one, because mopeds must keep to the right
-      - The left one, but only once in the junction
-      - The line between the lanes
-    explanation: Before a left turn you must move into the leftmost lane in good time. The rule about keeping right does not apply while you prepare the turn.
-
-- key: moped-turn-cutting-corner
-  learningPoint: left-position
-  categories: [moped]
-  image: scenes/moped-cutting-corner
-  source: 1998:1276 3 kap. 26 §
-  sv:
-    text: Moped A tänker svänga vänster längs pilen. Vad är fel?
-    correct: A kommer in på fel sida av den nya vägen
-    wrong:
-      - A borde ha börjat svängen från högerkanten
-      - Inget, om A inte ser någon mötande
-      - A tar svängen för vitt
-    explanation: När du lämnar korsningen ska du vara på högra sidan av den nya vägen. Genar du kan du möta ett fordon som du inte hann se.
-  en:
-    text: Moped A intends to turn left along the arrow. What is wrong?
-    correct: A enters the new road on the wrong side
-    wrong:
-      - A should have begun the turn from the right-hand edge
-      - Nothing, if A sees nobody coming
-      - A takes the turn too wide
-    explanation: When you leave the junction you must be on the right-hand side of the new road. If you cut the corner you may meet a vehicle you had no time to see.
-
-- key: moped-turn-left-oncoming
-  learningPoint: left-give-way
-  categories: [moped]
-  image: scenes/moped-left-oncoming
-  source: 1998:1276 3 kap. 24 §
-  sv:
-    text: Du kör moped A och ska svänga vänster. Bil B kommer emot dig och ska rakt fram. Vad gör du?
-    correct: Väntar på min sida om mitten tills B har passerat
-    wrong:
-      - Rullar in i B:s körfält och väntar där
-      - Svänger först, eftersom jag är närmast
-      - Svänger först, eftersom jag blinkar
-    explanation: Den som svänger får inte hindra mötande trafik. En moped accelererar dessutom långsamt, så du behöver en större lucka än du tror.
-  en:
-    text: You are riding moped A and are going to turn left. Car B is coming towards you and going straight on. What do you do?
-    correct: Wait on my side of the centre until B has passed
-    wrong:
-      - Roll into B's lane and wait there
-      - Turn first, because I am nearest
-      - Turn first, because I am indicating
-    explanation: Whoever turns may not obstruct oncoming traffic. A moped also accelerates slowly, so you need a bigger gap than you think.
-
-- key: moped-turn-left-view-blocked
-  learningPoint: left-give-way
-  categories: [moped]
-  image: scenes/moped-left-view-blocked
-  source: 1998:1276 3 kap. 24 §; driving technique
-  sv:
-    text: Du kör moped A och ska svänga vänster. Den mötande lastbilen B väntar också på att svänga vänster. Vad är viktigast att tänka på?
-    correct: Ett fordon kan komma dolt bredvid lastbilen
-    wrong:
-      - Lastbilen stoppar all mötande trafik åt mig
-      - Jag bör svänga snabbt för att inte hindra lastbilen
-      - Det minsta fordonet svänger först
-    explanation: Lastbilen skymmer trafik som ska rakt fram, och den måste du släppa förbi. Vänta tills du ser att hela vägen är fri.
-  en:
-    text: You are riding moped A and are going to turn left. The oncoming truck B is also waiting to turn left. What is most important to consider?
-    correct: A vehicle may be coming, hidden beside the truck
-    wrong:
-      - The truck is stopping all the oncoming traffic for me
-      - I should turn quickly so as not to hold up the truck
-      - The smaller vehicle turns first
-    explanation: The truck hides traffic that is going straight on, which you must let pass. Wait until you can see that the whole road is clear.
-
-- key: moped-turn-who-may-two-stage
+- key: moped-turn-two-stage-at-ban
   learningPoint: two-stage-turn
   categories: [moped]
-  image: scenes/moped-two-stage-route
+  image: signs/C25
+  source: 2007:90 2 kap. 8 §; 1998:1276 3 kap. 28 §
+  sv:
+    text: Du kör moped klass II på körbanan och ser märket före en korsning. Får du köra in på gatan till vänster genom att göra stora svängen?
+    correct: Nej, också stora svängen är en vänstersväng
+    wrong:
+      - Ja, eftersom jag först kör rakt genom korsningen
+      - Ja, märket gäller inte klass II
+      - Ja, om jag stannar helt på andra sidan
+    explanation: Förbudet gäller alla fordon, hur svängen än görs. Välj en annan väg, eller kliv av och led mopeden som gående.
+  en:
+    text: You are riding a class II moped on the carriageway and see this sign before a junction. May you enter the street on the left by making a two-stage turn?
+    correct: No, a two-stage turn is still a left turn
+    wrong:
+      - Yes, because I first ride straight through the junction
+      - Yes, the sign does not cover class II
+      - Yes, if I stop fully on the far side
+    explanation: The ban applies to all vehicles, however the turn is made. Take another route, or get off and wheel the moped as a pedestrian.
+
+- key: moped-turn-hand-back-before-turn
+  learningPoint: signals
+  categories: [moped]
+  source: 1998:1276 3 kap. 65 §; driving technique
+  sv:
+    text: Din moped saknar blinkers, och du ska ge tecken med höger arm. När bör du göra det?
+    correct: I god tid, så att jag kan ta tillbaka handen före svängen
+    wrong:
+      - Mitt i svängen, när mopeden lutar
+      - Samtidigt som jag bromsar som hårdast
+      - Från korsningens början tills svängen är klar
+    explanation: Höger hand sköter gasen och frambromsen. Ger du tecknet tidigt hinner andra se det, och du har båda händerna på styret när du bromsar och svänger.
+  en:
+    text: Your moped has no indicators, and you need to signal with your right arm. When should you do it?
+    correct: In good time, so that my hand is back before the turn
+    wrong:
+      - In the middle of the turn, while leaning
+      - Just as I am braking hardest
+      - From the junction until the turn is complete
+    explanation: Your right hand works the throttle and front brake. If you signal early, others have time to see it, and you have both hands on the bars when you brake and turn.
+
+- key: moped-turn-straight-past-turn-lane
+  learningPoint: lane-choice
+  categories: [moped]
+  image: scenes/moped-right-turn-lane-ahead
+  source: 1998:1276 2 kap. 2 §; 1998:1276 3 kap. 25 §
+  sv:
+    text: Du kör A, en moped klass I, och ska rakt fram. Ditt körfält är till för högersväng. Hur gör du?
+    correct: Ser bakåt, ger tecken och byter till fältet för rakt fram
+    wrong:
+      - Kör rakt fram från högerkanten, eftersom mopeder ska hålla till höger
+      - Kör på linjen mellan de två fälten
+      - Ligger kvar och blinkar vänster i korsningen
+    explanation: Körfältspilarna gäller också mopeder. Kör du rakt fram från svängfältet hamnar du i vägen för bilar som svänger höger.
+  en:
+    text: You are riding A, a class I moped, and going straight on. Your lane is for turning right. What do you do?
+    correct: Look behind, signal and move to the straight-on lane
+    wrong:
+      - Go straight on from the right edge, as mopeds must keep right
+      - Ride on the line between the two lanes
+      - Stay in lane and indicate left in the junction
+    explanation: Lane arrows apply to mopeds too. If you go straight on from the turning lane, you end up in the path of cars turning right.
+
+- key: moped-turn-right-beside-cycle-lane
+  learningPoint: right-turn
+  categories: [moped]
+  image: scenes/moped-right-beside-cycle-lane
+  source: 1998:1276 3 kap. 10 §; 1998:1276 3 kap. 26 §
+  sv:
+    text: Du kör A, en moped klass I, och ska svänga höger längre fram. Cykelfältet är tomt. Var kör du fram till korsningen?
+    correct: Till höger i det vanliga körfältet
+    wrong:
+      - I cykelfältet, så nära kanten som möjligt
+      - I cykelfältet, så snart jag har börjat blinka
+      - Vid mittlinjen
+    explanation: Klass I får bara korsa ett cykelfält, och det gör du i själva svängen. Titta då efter cyklister bakom dig till höger.
+  en:
+    text: You are riding A, a class I moped, and will turn right further on. The cycle lane is empty. Where do you ride up to the junction?
+    correct: On the right of the ordinary lane
+    wrong:
+      - In the cycle lane, as near the kerb as possible
+      - In the cycle lane, once I have started indicating
+      - By the centre line
+    explanation: Class I may only cross a cycle lane, and you do that in the turn itself. Look for cyclists behind you on the right when you do.
+
+- key: moped-turn-class-two-busy-street
+  learningPoint: two-stage-turn
+  categories: [moped]
+  image: scenes/moped-busy-left-turn
   source: 1998:1276 3 kap. 28 §
   sv:
-    text: Föraren A håller till höger genom korsningen och svänger vänster först på andra sidan. Med vilken moped får man köra så?
-    correct: Bara klass II
+    text: Du kör A, en moped klass II, och ska till vänster. Trafiken bakom dig är tät och mycket snabbare än du. Vilket sätt är säkrast?
+    correct: Hålla till höger genom korsningen och svänga på andra sidan
     wrong:
-      - Bara klass I
-      - Båda klasserna
-      - Ingen av klasserna
-    explanation: Stora svängen är tillåten för cyklister och förare av moped klass II. Med klass I ska du svänga från körbanans mitt, eller kliva av och leda mopeden.
+      - Blinka och snedda över båda körfälten
+      - Svänga direkt från högerkanten
+      - Köra över på gångbanan till vänster
+    explanation: Med stora svängen slipper du byta körfält framför snabbare fordon. På andra sidan kan du stå still och vänta tills det är fritt.
   en:
-    text: Rider A keeps right through the junction and only turns left on the far side. On which moped may you ride like this?
-    correct: Class II only
+    text: You are riding A, a class II moped, and want to go left. The traffic behind you is heavy and much faster than you. Which way is safest?
+    correct: Keeping right through the junction and turning on the far side
     wrong:
-      - Class I only
-      - Both classes
-      - Neither class
-    explanation: The two-stage turn is allowed for cyclists and class II riders. On class I you must turn from the centre of the carriageway, or get off and wheel the moped.
+      - Indicating and cutting across both lanes
+      - Turning straight from the right-hand edge
+      - Riding over onto the pavement on the left
+    explanation: With the two-stage turn you avoid changing lanes in front of faster vehicles. On the far side you can stand still and wait until it is clear.
+
+- key: moped-turn-wheels-start-rolling
+  learningPoint: overlooked
+  categories: [moped]
+  image: scenes/moped-side-road-car
+  source: traffic psychology; driving technique
+  sv:
+    text: Du kör moped A, och bil B står vid väjningslinjen. Vad visar säkrast att B är på väg ut framför dig?
+    correct: Att bilens framhjul börjar rulla
+    wrong:
+      - Att föraren tittar åt mitt håll
+      - Att bilen blinkar
+      - Att bilen har halvljuset tänt och motorn i gång
+    explanation: Hjulens rörelse syns innan du märker att hela bilen flyttar sig. Blinkers och blickar visar vart föraren ska, men inte när bilen kör.
+  en:
+    text: You are riding moped A, and car B is standing at the give-way line. What shows most reliably that B is pulling out in front of you?
+    correct: The car's front wheels starting to roll
+    wrong:
+      - The driver looking my way
+      - The car indicating
+      - The car having its lights on and engine running
+    explanation: The wheels' movement shows before you notice the whole car moving. Indicators and glances show where the driver is going, but not when the car will move.
 
 - key: moped-turn-direct-turn-class-two
   learningPoint: two-stage-turn
@@ -489,7 +489,7 @@
       - B har väjningsplikt, eftersom rutorna finns
       - Högerregeln avgör vem som kör först
       - Den som är först får köra
-    explanation: Det här är en obevakad cykelpassage, och du som kommer från cykelbanan har väjningsplikt. B ska anpassa farten, men väjningsplikt har B bara vid en cykelöverfart.
+    explanation: Det här är en obevakad cykelpassage, och du som kommer från cykelbanan har väjningsplikt. B ska anpassa farten, men de vita rutorna ger inte B väjningsplikt.
   en:
     text: You are riding A, a class II moped, on the cycle path. The passage across the road has white squares but no sign or signal. What applies?
     correct: I must give way to B
@@ -497,7 +497,7 @@
       - B must give way, because of the squares
       - The right-hand rule decides who goes first
       - Whoever is first may go
-    explanation: This is an uncontrolled cycle passage, and you must give way as you come from the cycle path. B must adapt its speed, but has a duty to give way only at a cycle crossing.
+    explanation: This is an uncontrolled cycle passage, and you must give way as you come from the cycle path. B must adapt its speed, but the white squares do not oblige B to give way.
 
 - key: moped-turn-cycle-crossing
   learningPoint: from-cycle-path
@@ -609,93 +609,93 @@
       - When I have signalled
     explanation: The duty to give way at a pedestrian crossing is owed to pedestrians. You become one by wheeling the moped, not by riding it slowly.
 
-- key: moped-turn-roundabout-entry
-  learningPoint: roundabout
-  categories: [moped]
-  image: scenes/moped-roundabout
-  source: 1998:1276 3 kap. 22 §; traffic psychology
-  sv:
-    text: Du kör moped A inne i cirkulationsplatsen. Bil B närmar sig infarten utan att sakta in. Vad är rätt?
-    correct: B ska väja, men jag är bromsberedd
-    wrong:
-      - Jag har väjningsplikt, eftersom B kommer från höger
-      - B ska väja, så jag gasar för att visa det
-      - Jag har väjningsplikt mot alla större fordon
-    explanation: Den som kör in har väjningsplikt mot alla i cirkulationen. Att B inte saktar in tyder på att föraren har missat dig, och då hjälper det inte att ha rätt.
-  en:
-    text: You are riding moped A in the roundabout. Car B is approaching the entry without slowing. What is correct?
-    correct: B must give way, but I cover the brakes
-    wrong:
-      - I must give way, because B is coming from the right
-      - B must give way, so I speed up to show it
-      - I have a duty to give way to larger vehicles
-    explanation: Whoever enters must give way to everyone in the roundabout. That B is not slowing suggests the driver has missed you, and being in the right will not protect you.
-
-- key: moped-turn-roundabout-exit
+- key: moped-turn-beside-car-in-roundabout
   learningPoint: roundabout
   categories: [moped]
   image: signs/D3
-  source: 1998:1276 3 kap. 65 §
+  source: driving technique
   sv:
-    text: Du kör EU-moped och ska ta andra utfarten, rakt fram, efter det här märket. När ska du blinka höger?
-    correct: När jag har passerat första utfarten
+    text: Du kör moped efter det här märket och ska fortsätta förbi nästa utfart. En bil ligger jämsides till vänster om dig och blinkar inte. Vad är säkrast?
+    correct: Att sakta in och lägga mig bakom bilen
     wrong:
-      - Hela vägen, eftersom jag håller till höger
-      - Inte alls, eftersom jag ska rakt fram
-      - Bara när jag kör in
-    explanation: Att lämna cirkulationen är en högersväng, så du ska ge tecken inför din utfart. Blinkar du tidigare kan andra tro att du tar den första och köra ut framför dig.
+      - Att ligga kvar, eftersom bilen inte blinkar
+      - Att hålla ännu längre ut åt höger bredvid bilen
+      - Att blinka höger och fortsätta runt
+    explanation: Om bilen tar utfarten korsar den din väg, och föraren kan ha dig i döda vinkeln. Många glömmer att blinka, så ett uteblivet tecken är ingen garanti.
   en:
-    text: You are riding an EU moped and will take the second exit, straight on, after this sign. When should you indicate right?
-    correct: Once I have passed the first exit
+    text: You are riding a moped beyond this sign and will continue past the next exit. A car is alongside on your left and is not indicating. What is safest?
+    correct: Slowing down and dropping in behind the car
     wrong:
-      - All the way round, because I keep to the right
-      - Not at all, as I am going straight on
-      - Only as I enter
-    explanation: Leaving the roundabout is a right turn, so you signal before your exit. If you indicate earlier, others may think you are taking the first exit and pull out in front of you.
+      - Staying put, as the car is not indicating
+      - Keeping even further to the right beside the car
+      - Indicating right and continuing round
+    explanation: If the car takes the exit it crosses your path, and you may be in the driver's blind spot. Many forget to indicate, so the lack of a signal is no guarantee.
 
-- key: moped-turn-truck-at-red
+- key: moped-turn-red-cycle-signal
+  learningPoint: cycle-signals
+  categories: [moped]
+  image: signs/SIG1-bicycle
+  source: 2007:90 3 kap. 2 §; 1998:1276 2 kap. 2 §
+  sv:
+    text: Du kör moped klass II i ett cykelfält. Bilarna bredvid får grönt, men signalen vid ditt fält ser ut så här. Vad gör du?
+    correct: Stannar och väntar
+    wrong:
+      - Kör, eftersom mopeden är ett motorfordon
+      - Kör, om jag ska rakt fram
+      - Väljer själv vilken signal jag följer
+    explanation: För klass II går cykelsignalen före fordonssignalen. Den kan visa rött just för att bilarna ska svänga över cykelfältet.
+  en:
+    text: You are riding a class II moped in a cycle lane. The cars beside you get green, but the signal at your lane looks like this. What do you do?
+    correct: Stop and wait
+    wrong:
+      - Go, because a moped is a motor vehicle
+      - Go, if I am going straight on
+      - Choose which signal to follow
+    explanation: For class II the cycle signal takes precedence over the vehicle signal. It may be red precisely because the cars are to turn across the cycle lane.
+
+- key: moped-turn-truck-draws-alongside
   learningPoint: heavy-vehicles
   categories: [moped]
   free: true
   image: scenes/moped-truck-at-red
   source: driving technique
   sv:
-    text: Lastbil B väntar vid rött ljus. Du kör moped A, ska rakt fram och skulle få plats till höger om den. Var väntar du?
-    correct: Bakom lastbilen
+    text: Du väntar vid rött på moped A när lastbil B ställer sig tätt intill dig och blinkar höger. Vad är säkrast?
+    correct: Att kliva av och leda undan mopeden till gångbanan
     wrong:
-      - Till höger, i höjd med hytten
-      - Till höger, vid bakhjulen
-      - Tätt framför hytten
-    explanation: Både till höger om hytten och tätt framför den kan du vara osynlig för föraren. Bakom lastbilen är du utom fara om den svänger.
+      - Att stå kvar, eftersom föraren såg mig på väg fram
+      - Att rulla fram och ställa mig tätt framför hytten
+      - Att ge full gas vid grönt och hinna före lastbilen i korsningen
+    explanation: Föraren kan ha tappat bort dig, och bakhjulen genar över platsen där du står. Ta dig undan medan lastbilen står still. Tätt framför hytten syns du inte heller.
   en:
-    text: Truck B is waiting at a red light. You are on moped A, going straight on, and would fit on its right. Where do you wait?
-    correct: Behind the truck
+    text: You are waiting at red on moped A when truck B pulls up right beside you and indicates right. What is safest?
+    correct: Getting off and wheeling the moped onto the pavement
     wrong:
-      - On its right, level with the cab
-      - On its right, by the rear wheels
-      - Just in front of the cab
-    explanation: Both to the right of the cab and just in front of it you may be invisible to the driver. Behind the truck you are out of danger if it turns.
+      - Staying put, as the driver saw me when pulling up
+      - Rolling forward to stand just ahead of the cab
+      - Using full throttle at green to beat the truck into the junction
+    explanation: The driver may have lost track of you, and the rear wheels cut across the spot where you are. Get clear while the truck is stationary. Just ahead of the cab you cannot be seen either.
 
-- key: moped-turn-truck-swings-left
-  learningPoint: heavy-vehicles
+- key: moped-turn-where-to-wheel-across
+  learningPoint: country-left
   categories: [moped]
-  source: driving technique
+  source: 1998:1276 3 kap. 53 §; 1998:1276 7 kap. 4 §
   sv:
-    text: En lång lastbil framför dig saktar in före en korsning och drar sig åt vänster. Du ser inte om den blinkar. Vad bör du räkna med?
-    correct: Att den kan behöva plats för en högersväng
+    text: Du vill leda mopeden över en landsväg i stället för att svänga vänster. Avtagsvägen ligger strax efter ett backkrön. Var stannar du?
+    correct: Längre fram, där sikten är fri åt båda håll
     wrong:
-      - Att föraren lämnar plats så att jag kan köra förbi
-      - Att den säkert ska svänga vänster
-      - Att den ska parkera
-    explanation: Långa fordon tar ofta ut svängen åt vänster, eftersom bakhjulen genar. Luckan till höger stängs när lastbilen svänger, så stanna bakom.
+      - Mitt för avtagsvägen, så att sträckan blir kortast
+      - Uppe på krönet
+      - Vid mittlinjen strax före krönet
+    explanation: Nära krönet ser varken du eller bilförarna varandra i tid, och där är det förbjudet att stanna. En liten omväg är värd den fria sikten.
   en:
-    text: A long truck ahead of you slows before a junction and moves to the left. You cannot see whether it is indicating. What should you allow for?
-    correct: That it may need room for a right turn
+    text: You want to wheel your moped across a country road instead of turning left. The side road is just beyond a crest. Where do you stop?
+    correct: Further on, where the view is clear both ways
     wrong:
-      - That the driver is making room for me to pass
-      - That it is sure to turn left
-      - That it is going to park
-    explanation: Long vehicles often swing out to the left because their rear wheels cut the corner. The gap on the right closes when the truck turns, so stay behind.
+      - Opposite the side road, to keep the distance short
+      - On top of the crest
+      - By the centre line just before the crest
+    explanation: Near the crest you and the drivers cannot see each other in time, and stopping there is prohibited. A clear view is worth a small detour.
 
 - key: moped-turn-hidden-behind-bus
   learningPoint: overlooked
@@ -719,27 +719,27 @@
       - Overtake the bus on its right
     explanation: The bus hides you, and the driver may turn right behind it. With a bigger gap you see each other sooner.
 
-- key: moped-turn-gap-in-queue
-  learningPoint: overlooked
+- key: moped-turn-passing-before-crossing
+  learningPoint: pedestrian-crossing
   categories: [moped]
-  image: scenes/moped-gap-in-queue
-  source: driving technique
+  image: scenes/moped-passing-before-crossing
+  source: 1998:1276 3 kap. 40 §
   sv:
-    text: Du kör moped A till höger om en stillastående kö. Vid korsningen har bilarna lämnat en lucka. Vad ska du främst vara beredd på?
-    correct: Att en mötande bil svänger genom luckan
+    text: Skåpbil B saktar in före det obevakade övergångsstället. Får du köra om den på höger sida med moped A?
+    correct: Nej, förbudet gäller omkörning på båda sidor
     wrong:
-      - Att bilen framför luckan börjar backa
-      - Att luckan är lämnad åt mig
-      - Att bilarna bakom mig tutar
-    explanation: Luckan släpper fram korsande och svängande trafik, och kön döljer dig för de förarna. Sakta in så att du kan stanna före luckan.
+      - Ja, mopeder får köra om bilar till höger
+      - Ja, om jag inte ser någon gående
+      - Ja, om jag kör moped klass II
+    explanation: Strax före och på ett obevakat övergångsställe får du inte köra om, inte heller till höger. B kan sakta in för en gående som skåpbilen döljer för dig.
   en:
-    text: You are riding moped A on the right of a stationary queue. At the junction the cars have left a gap. What should you mainly be ready for?
-    correct: An oncoming car turning through the gap
+    text: Van B is slowing before the uncontrolled pedestrian crossing. May you overtake it on the right on moped A?
+    correct: No, the ban covers overtaking on either side
     wrong:
-      - The car beyond the gap reversing
-      - The gap having been left for me
-      - The cars behind me hooting
-    explanation: The gap lets crossing and turning traffic through, and the queue hides you from those drivers. Slow down so that you can stop before the gap.
+      - Yes, mopeds may overtake cars on the right
+      - Yes, if I can see no pedestrian
+      - Yes, if I am on a class II moped
+    explanation: You may not overtake just before or on an uncontrolled pedestrian crossing, not even on the right. B may be slowing for a pedestrian whom the van hides from you.
 
 - key: moped-turn-driver-looks-at-you
   learningPoint: overlooked
@@ -763,44 +763,44 @@
       - That I should stop and let B out
     explanation: A driver looking for cars can look straight at a narrow moped without noticing it. Watch whether the car's wheels start to roll, and cover the brakes.
 
-- key: moped-turn-looks-further-away
+- key: moped-turn-headlight-lost-in-glare
   learningPoint: overlooked
   categories: [moped]
   source: traffic psychology
   sv:
-    text: Hur brukar bilförare missbedöma en moped som kommer rakt emot dem?
-    correct: De tror att den är längre bort än den är
+    text: Du kör moped i mörker med en bil en bit bakom dig. Varför kan en förare som väntar på en sidoväg köra ut precis framför dig?
+    correct: Mitt ljus smälter ihop med bilens strålkastare
     wrong:
-      - De tror att den är närmare än den är
-      - De tror att den kör mycket fortare än den gör
-      - De tror att den är bredare än den är
-    explanation: Ett litet och smalt fordon ser ut att vara långt borta, och farten är svår att uppfatta. Därför svänger bilister ibland framför mopeder som de faktiskt har sett.
+      - Mitt ljus får mig att verka närmare än jag är
+      - Väjningsplikten gäller bara mot bilen
+      - Föraren tror att jag kör fortare än bilen bakom mig
+    explanation: Föraren kan se ljusen som ett enda fordon och bedöma luckan efter bilen, som är längre bort. Släpp gasen och var beredd att bromsa.
   en:
-    text: How do car drivers tend to misjudge a moped that is coming straight towards them?
-    correct: They think it is further away than it is
+    text: You are riding a moped in the dark with a car some way behind you. Why might a driver waiting in a side road pull out right in front of you?
+    correct: My light blends in with the car's headlights
     wrong:
-      - They think it is closer than it is
-      - They think it is going much faster than it is
-      - They think it is wider than it is
-    explanation: A small, narrow vehicle looks far away, and its speed is hard to judge. That is why drivers sometimes turn in front of mopeds they have actually seen.
+      - My light makes me seem closer than I am
+      - The duty to give way is owed only to the car
+      - The driver thinks I am faster than the car behind me
+    explanation: The driver may see the lights as a single vehicle and judge the gap by the car, which is further away. Ease off and be ready to brake.
 
-- key: moped-turn-leaving-school-yard
-  learningPoint: same-rules
+- key: moped-turn-crossing-over-cycle-path
+  learningPoint: pedestrian-crossing
   categories: [moped]
-  source: 1998:1276 3 kap. 21 §
+  source: 1998:1276 3 kap. 61 §
   sv:
-    text: Du kör ut från skolans mopedparkering. På gatan kommer en cyklist från vänster. Vem ska väja?
-    correct: Jag, enligt utfartsregeln
+    text: Du kör moped klass II på en cykelbana. Ett obevakat övergångsställe går över banan, och en gående ska just gå ut. Vad gäller?
+    correct: Jag har väjningsplikt
     wrong:
-      - Cyklisten, eftersom jag kommer från höger
-      - Cyklisten, eftersom motorfordon går före cyklar
-      - Den av oss som kommer fram sist
-    explanation: När du kör ut från en parkering har du väjningsplikt mot alla fordon på vägen, även cyklar. Högerregeln gäller inte vid en utfart.
+      - Den gående ska vänta, eftersom banan är min
+      - Jag får köra först om jag tutar
+      - Väjningsplikten gäller bara på körbanan
+    explanation: Alla förare har väjningsplikt mot gående vid ett obevakat övergångsställe. Det gäller lika mycket när övergångsstället korsar en cykelbana.
   en:
-    text: You ride out of the school's moped parking area. A cyclist is coming along the street from the left. Who must give way?
-    correct: I must, under the exit rule
+    text: You are riding a class II moped on a cycle path. An uncontrolled pedestrian crossing runs across the path, and a pedestrian is about to step out. What applies?
+    correct: I must give way
     wrong:
-      - The cyclist, because I am coming from the right
-      - The cyclist, because motor vehicles go before bicycles
-      - Whichever of us gets there last
-    explanation: When you leave a parking area you must give way to all vehicles on the road, including bicycles. The right-hand rule does not apply at an exit.
+      - The pedestrian must wait, as the path is mine
+      - I may go first if I beep
+      - The duty to give way applies only on the carriageway
+    explanation: All drivers must give way to pedestrians at an uncontrolled pedestrian crossing. That applies just as much where the crossing runs across a cycle path.

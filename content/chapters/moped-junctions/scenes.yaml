@@ -4,12 +4,6 @@ moped-car-from-right:
   roadUsers:
     A: { type: moped, from: south, lane: edge, exitLane: edge }
     B: { from: east }
-moped-truck-from-left:
-  layout: crossroads
-  view: { width: 38 }
-  roadUsers:
-    A: { type: moped, from: south, lane: edge, exitLane: edge }
-    B: { type: truck, from: west }
 moped-three-at-crossroads:
   layout: crossroads
   view: { width: 38 }
@@ -57,17 +51,6 @@ moped-direct-left:
       indicator: { 0: left, 12: 'off' }
       steps: [{ at: -18, lane: centre, over: 7 }, { stop: middle-1.5, until: 8.5 }]
     B: { from: east, at: outside, start: 3, route: false }
-moped-two-stage-route:
-  layout: crossroads
-  view: { width: 32 }
-  roadUsers:
-    A:
-      type: moped
-      at: [-9, 2.8]
-      heading: east
-      route: 22
-      indicator: 'off'
-      steps: [{ forward: 10.6 }, { turn: left, radius: 1.2, angle: 90 }, { forward: 12 }]
 moped-two-stage-turn-film:
   layout: crossroads
   view: { width: 34 }
@@ -99,12 +82,12 @@ moped-truck-right:
   annotations: [{ type: blindSpots, of: B }]
 moped-truck-at-red:
   layout: { type: crossroads, setting: city, laneWidth: 4.2 }
-  view: { width: 38, x: -7 }
+  view: { width: 30, x: -7 }
   routes: never
   signals: [{ for: west, light: red }]
   roadUsers:
-    A: { type: moped, from: west, lane: 3.4, at: line-13 }
-    B: { type: truck, from: west, lane: 1.6, at: line, speed: 0, brakeLights: 'on' }
+    A: { type: moped, from: west, lane: 3.6, at: line-3, speed: 0 }
+    B: { type: truck, from: west, lane: 1.5, at: line, speed: 0, brakeLights: 'on', indicator: right }
 moped-truck-turns-right-film:
   layout: { type: crossroads, laneWidth: 4.2, cornerRadius: 9 }
   view: { width: 58, x: -10, y: 4 }
@@ -135,52 +118,12 @@ moped-left-on-priority-road:
     A: { type: moped, from: west, to: north, lane: centre, exitLane: edge }
     B: { from: east }
     C: { from: north }
-moped-left-car-behind:
-  layout: { type: tJunction, without: south, setting: country }
-  view: { width: 42, x: -10, y: -2 }
-  roadUsers:
-    A: { type: moped, from: west, lane: edge, at: -16, indicator: left, route: false }
-    B: { from: west, lane: 0.2, at: -25, indicator: left, route: 14, steps: [{ lane: -1.2, over: 5 }] }
 moped-right-turn-cyclist:
   layout: { type: crossroads, cyclePath: true, south: { crossing: cyclePassage }, north: { crossing: cyclePassage } }
   view: { width: 34, x: -2, y: 3 }
   roadUsers:
     A: { type: moped, from: west, to: south, lane: edge, exitLane: edge, at: -9 }
     B: { type: cyclist, from: west, lane: cyclePath, at: -6.5, route: 12 }
-moped-left-positions:
-  layout: crossroads
-  view: { width: 30, x: -7 }
-  routes: never
-  roadUsers:
-    A: { type: moped, from: west, lane: 2.9, at: -17, indicator: left }
-    B: { type: moped, from: west, lane: centre, at: -13, indicator: left }
-    C: { type: moped, from: west, lane: -2.7, at: -9, indicator: left }
-moped-cutting-corner:
-  layout: crossroads
-  view: { width: 34, x: -2, y: -3 }
-  roadUsers:
-    A:
-      type: moped
-      at: [-12, 0.7]
-      heading: east
-      route: 18
-      indicator: left
-      steps: [{ forward: 2 }, { turn: left, radius: 8, angle: 90 }, { forward: 8 }]
-moped-left-oncoming:
-  layout: crossroads
-  view: { width: 36 }
-  roadUsers:
-    A: { type: moped, from: west, to: north, lane: centre, exitLane: edge }
-    B: { from: east, at: 12 }
-moped-left-view-blocked:
-  layout:
-    type: crossroads
-    west: { lanes: 2, arrows: [left, straightRight] }
-    east: { lanes: 2, arrows: [left, straightRight] }
-  view: { width: 40 }
-  roadUsers:
-    A: { type: moped, from: west, to: north, lane: left, exitLane: edge }
-    B: { type: truck, from: east, to: south, lane: left, route: false }
 moped-country-left:
   layout: { type: tJunction, without: south, setting: country, shoulder: true }
   view: { width: 52, x: -6, y: -2 }
@@ -198,12 +141,59 @@ moped-roundabout:
   roadUsers:
     A: { type: moped, from: west, to: east, at: line+8 }
     B: { from: south, to: north, route: 9 }
-moped-gap-in-queue:
-  layout: { type: crossroads, laneWidth: 4.2 }
-  view: { width: 42 }
+moped-passage-turning-car:
+  layout: { type: crossroads, cyclePath: true, south: { crossing: cyclePassage }, north: { crossing: cyclePassage } }
+  view: { width: 34, x: -4, y: 3 }
   roadUsers:
-    A: { type: moped, from: west, lane: 3.4, exitLane: 3.4, at: -15, route: 9 }
-    van: { type: van, from: west, lane: 1.4, at: -9, speed: 0, brakeLights: 'on' }
-    last: { from: west, lane: 1.4, at: -16, speed: 0, brakeLights: 'on' }
-    beyond: { at: [9, 1.4], heading: east, brakeLights: 'on' }
-    first: { at: [15.5, 1.4], heading: east, brakeLights: 'on' }
+    A: { type: moped, from: west, lane: cyclePath, exitLane: cyclePath, at: -11, route: 16 }
+    B: { from: west, to: south, at: -8 }
+moped-cycle-lane-junction:
+  layout: { type: crossroads, west: { cycleLane: true }, east: { cycleLane: true } }
+  view: { width: 38, x: -2, y: -2 }
+  roadUsers:
+    A: { type: moped, from: west, lane: cycleLane, exitLane: cycleLane, at: -11 }
+    B: { from: north }
+moped-shoulder-turning-car:
+  layout: { type: tJunction, setting: country, shoulder: true }
+  view: { width: 42, x: -9, y: 4 }
+  roadUsers:
+    A: { type: moped, from: west, lane: shoulder, at: -21, route: false }
+    B: { from: west, to: south, at: -14, indicator: right, brakeLights: 'on' }
+moped-left-from-edge:
+  layout: crossroads
+  view: { width: 34, x: -6, y: -1 }
+  roadUsers:
+    A: { type: moped, from: west, to: north, lane: edge, exitLane: edge, at: -7, indicator: left }
+    B: { from: west, lane: 1.2, at: -15, route: false }
+moped-right-turn-lane-ahead:
+  layout: { type: crossroads, west: { lanes: [2, 1], arrows: [straightLeft, right] } }
+  view: { width: 40, x: -13, y: 1 }
+  routes: never
+  roadUsers:
+    A: { type: moped, from: west, lane: edge, at: -27, indicator: 'off' }
+moped-right-beside-cycle-lane:
+  layout: { type: crossroads, west: { cycleLane: true }, east: { cycleLane: true } }
+  view: { width: 38, x: -11, y: 2 }
+  routes: never
+  roadUsers:
+    A: { type: moped, from: west, lane: 1.9, at: -25 }
+moped-busy-left-turn:
+  layout:
+    type: crossroads
+    west: { lanes: 2, arrows: [left, straightRight] }
+    east: { lanes: 2, arrows: [left, straightRight] }
+  view: { width: 48, x: -10 }
+  routes: never
+  roadUsers:
+    A: { type: moped, from: west, lane: edge, at: -15 }
+    passing: { from: west, lane: left, at: -19 }
+    following: { from: west, lane: left, at: -29 }
+    van: { type: van, from: west, lane: right, at: -26 }
+moped-passing-before-crossing:
+  layout: { type: street, laneWidth: 4.2, crossing: pedestrian }
+  view: { width: 30, x: -2 }
+  routes: never
+  signs: [{ sign: B3, for: west }]
+  roadUsers:
+    A: { type: moped, from: west, lane: 3.5, at: -9.5 }
+    B: { type: van, from: west, lane: 1.4, at: -3.5, brakeLights: 'on' }

@@ -15,9 +15,9 @@ learningPoints:
   voluntary-cover: Theft, fire and own damage need voluntary insurance (1975:1410 11 §).
   uninsured: An uninsured owner pays a daily charge; victims are still compensated (1975:1410 16 §; 1975:1410 34 §).
   recourse: Gross negligence or drink-driving can reduce compensation and lead to repayment (1975:1410 12 §; 1975:1410 20 §).
-  off-road: A moped declared off road may not be used (2019:370; 1975:1410 2 §).
-  buying: Check the identity and papers of a used moped, and report the change of owner (2019:383).
-  inspection: Mopeds have no periodic roadworthiness test but can be checked at the roadside (2009:211).
+  off-road: A moped declared off road may not be used (2019:370 10 §; 1975:1410 2 §).
+  buying: Check the identity and papers of a used moped, and report the change of owner (2019:383 5 kap. 1 §).
+  inspection: Mopeds have no periodic roadworthiness test but can be checked at the roadside (2009:211 6 kap. 3 §).
   noise: Needless noise and disturbing riding near homes are prohibited (1998:1276 4 kap. 7 §; 1998:1276 4 kap. 8 §).
   environment: Engine type, fuel and waste handling decide a moped's environmental impact (environmental science).
 blocks:
@@ -132,7 +132,7 @@ blocks:
     caption:
       sv: Numret på ramen ska vara detsamma som i mopedens papper.
       en: The number on the frame must be the same as in the moped's papers.
-    source: 2019:370; 2019:383; 2009:211; 1975:1410 2 §
+    source: 2019:370 10 §; 2019:383 4 kap. 2 §; 2019:383 5 kap. 1 §; 2009:211 2 kap. 2 §; 2009:211 6 kap. 3 §; 2009:211 6 kap. 26 §; 1975:1410 2 §
   - type: exerciseRef
     exercise: moped-back-on-road
   - type: text

@@ -35,7 +35,7 @@
 
 - key: moped-back-on-road
   kind: orderSteps
-  source: 2019:370; 1975:1410 2 §
+  source: 2019:370 10 §; 1975:1410 2 §
   prompt:
     sv: Din EU-moped ska stå still över vintern och köras igen i vår. Lägg stegen i rätt ordning.
     en: Your EU moped will stand unused over the winter and be ridden again in spring. Put the steps in order.
@@ -56,7 +56,7 @@
 
 - key: moped-who-does-what
   kind: matchPairs
-  source: 1998:488 3 kap. 4 §; 1975:1410 34 §; 2019:383; 2009:211
+  source: 1975:1410 34 §; 2019:383 4 kap. 2 §; 2019:383 5 kap. 1 §; 2009:211 6 kap. 1 §
   prompt:
     sv: Vem har hand om vad?
     en: Who handles what?

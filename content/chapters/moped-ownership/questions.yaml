@@ -25,7 +25,7 @@
   learningPoint: tuning-class
   categories: [moped]
   image: diagrams/moped-speedometer-40
-  source: 2001:559 2 §; 2019:370
+  source: 2001:559 2 §; 2019:370 5 §
   sv:
     text: Du har AM-körkort. Din moped klass II har trimmats och går nu så fort som bilden visar. Får du köra den?
     correct: Nej, den är inte godkänd och registrerad som klass I
@@ -149,27 +149,27 @@
       - Nothing, because it is his property
     explanation: A vehicle used in a traffic offence can be forfeited to prevent further offences. His earlier convictions weigh heavily in that assessment.
 
-- key: moped-owner-double-speed
-  learningPoint: tuning-risk
+- key: moped-owner-class-two-uninsured
+  learningPoint: uninsured
   categories: [moped]
-  image: diagrams/moped-double-speed
-  source: physics
+  image: diagrams/moped-data-slow
+  source: 1975:1410 36 §
   sv:
-    text: En moped klass II har 4 meters bromssträcka i 25 km/h. Den trimmas till 50 km/h. Hur lång blir bromssträckan på samma underlag?
-    correct: Ungefär 16 meter
+    text: Du äger mopeden på bilden, en klass II, och kör den utan trafikförsäkring. Vad kan följden bli i en poliskontroll?
+    correct: Böter
     wrong:
-      - Ungefär 8 meter
-      - Ungefär 12 meter
-      - Ungefär 32 meter
-    explanation: Bromssträckan växer med farten i kvadrat, så dubbel fart ger 4 × 4 = 16 meter. Det är reaktionssträckan som bara fördubblas.
+      - En avgift för varje dag sedan köpet
+      - Att mopeden ställs av i registret
+      - Ingen, så länge inget har hänt
+    explanation: Den som använder sin oregistrerade moped utan försäkring kan få böter. Den dagliga avgiften gäller registrerade fordon, som klass I.
   en:
-    text: A class II moped has a braking distance of 4 metres at 25 km/h. It is tuned to 50 km/h. What is its braking distance on the same surface?
-    correct: About 16 metres
+    text: You own the moped in the picture, a class II, and ride it without traffic insurance. What can the result be at a police check?
+    correct: A fine
     wrong:
-      - About 8 metres
-      - About 12 metres
-      - About 32 metres
-    explanation: Braking distance grows with the square of the speed, so twice the speed gives 4 × 4 = 16 metres. It is the reaction distance that merely doubles.
+      - A charge for each day since I bought it
+      - The moped being declared off road
+      - None, as long as nothing has happened
+    explanation: Anyone who uses their unregistered moped without insurance can be fined. The daily charge applies to registered vehicles, such as class I.
 
 - key: moped-owner-misjudged-speed
   learningPoint: tuning-risk
@@ -193,27 +193,27 @@
       - B has priority by the right-hand rule
     explanation: Drivers judge the gap by how fast a moped usually goes. B still has a duty to give way, but the moped arrives much sooner than B thinks.
 
-- key: moped-owner-time-saved
-  learningPoint: tuning-risk
+- key: moped-owner-bought-tuned
+  learningPoint: buying
   categories: [moped]
-  image: diagrams/moped-time-saved
-  source: physics
+  image: diagrams/moped-speedometer-70
+  source: 1951:649 3 §; 2001:559 2 §
   sv:
-    text: Du har tre kilometer till skolan. Hur mycket tid skulle du som mest vinna på att köra i 60 i stället för 45 km/h?
-    correct: En minut
+    text: Du har AM och har köpt en begagnad EU-moped. Efteråt berättar säljaren att han har trimmat den till farten på bilden. Vad gäller?
+    correct: Jag får inte köra den förrän den är återställd
     wrong:
-      - Tre minuter
-      - Fem minuter
-      - Åtta minuter
-    explanation: Sträckan tar fyra minuter i 45 km/h och tre i 60. För den minuten får du nästan 80 procent längre bromssträcka och riskerar körkortet.
+      - Jag får köra, eftersom säljaren ansvarar för trimningen
+      - Jag får köra, om kvittot anger att den är en moped
+      - Jag får köra den i en månad
+    explanation: Det är du som ansvarar när du kör, vem som än har trimmat. Nu vet du att fordonet är en motorcykel, och då är varje tur olovlig körning.
   en:
-    text: Your school is three kilometres away. At most, how much time would you save by doing 60 instead of 45 km/h?
-    correct: One minute
+    text: You hold AM and have bought a used EU moped. Afterwards the seller tells you that he tuned it to the speed in the picture. What applies?
+    correct: I may not ride it until it has been restored
     wrong:
-      - Three minutes
-      - Five minutes
-      - Eight minutes
-    explanation: The trip takes four minutes at 45 km/h and three at 60. For that minute you get an almost 80 per cent longer braking distance and risk your licence.
+      - I may ride, as the seller is responsible for the tuning
+      - I may ride, if the receipt says that it is a moped
+      - I may ride it for one month
+    explanation: You are responsible when you ride, whoever did the tuning. You now know that the vehicle is a motorcycle, so every trip is unlicensed driving.
 
 - key: moped-owner-parts-not-matched
   learningPoint: tuning-risk
@@ -284,7 +284,7 @@
   learningPoint: insurance-duty
   categories: [moped]
   free: true
-  source: 1975:1410 37 §; 1998:488 3 kap. 15 §
+  source: 1975:1410 37 §
   sv:
     text: Du har AM-körkort och kör en moped klass II. Vilken handling om mopeden måste du ha med dig?
     correct: Ett bevis på att den är trafikförsäkrad
@@ -475,7 +475,7 @@
 - key: moped-owner-off-road-test-ride
   learningPoint: off-road
   categories: [moped]
-  source: 2019:370
+  source: 2019:370 10 §; 1975:1410 2 §
   sv:
     text: Din EU-moped är avställd. Du har lagat den och vill provköra runt kvarteret. Vad krävs?
     correct: Att den är trafikförsäkrad och påställd
@@ -497,7 +497,7 @@
   learningPoint: buying
   categories: [moped]
   image: diagrams/moped-frame-number-mismatch
-  source: 2019:383
+  source: 2019:383 3 kap. 2 §; vehicle technology
   sv:
     text: Du tittar på en begagnad moped. Bilden visar numret på ramen och numret i registreringsbeviset. Vad bör du göra?
     correct: Avstå, eftersom papperen hör till en annan moped
@@ -518,7 +518,7 @@
 - key: moped-owner-class-two-papers
   learningPoint: buying
   categories: [moped]
-  source: 2009:211
+  source: 2009:211 2 kap. 2 §
   sv:
     text: Vilken handling visar att en ny moped är godkänd som klass II?
     correct: Intyget om överensstämmelse, CoC
@@ -539,7 +539,7 @@
 - key: moped-owner-report-sale
   learningPoint: buying
   categories: [moped]
-  source: 2019:383
+  source: 2019:383 5 kap. 1 §
   sv:
     text: Du säljer din EU-moped. Vart ska ägarbytet anmälas?
     correct: Till Transportstyrelsen
@@ -560,7 +560,7 @@
 - key: moped-owner-periodic-test
   learningPoint: inspection
   categories: [moped]
-  source: 2009:211
+  source: 2009:211 6 kap. 3 §; 2009:211 6 kap. 26 §
   sv:
     text: Hur kontrolleras det att en EU-moped i trafik är i lagligt skick?
     correct: Polisen kan kontrollera den på vägen
@@ -578,27 +578,27 @@
       - It is tested at each change of owner
     explanation: Unlike cars, mopeds have no regular roadworthiness test. You must keep it in order yourself, and the police can ban it from use if it is dangerous.
 
-- key: moped-owner-laps-around-block
-  learningPoint: noise
+- key: moped-owner-victim-of-uninsured
+  learningPoint: uninsured
   categories: [moped]
-  image: scenes/moped-residential-group
-  source: 1998:1276 4 kap. 8 §
+  image: scenes/moped-pedestrian-ahead
+  source: 1975:1410 16 §
   sv:
-    text: Ni kör varv efter varv mellan bostadshusen en eftermiddag, bara för nöjes skull, och grannarna störs. Ni håller fartgränsen. Är det tillåtet?
-    correct: Nej, onödig och störande körning vid bostäder är förbjuden
+    text: Moped A saknar trafikförsäkring och kör på den gående, som skadas. Kan den gående få trafikskadeersättning?
+    correct: Ja, ersättningen betalas ändå
     wrong:
-      - Ja, förbudet mot störande körning gäller mellan klockan 22 och 6
-      - Ja, om mopederna har hela ljuddämpare
-      - Ja, om inget vägmärke förbjuder moped
-    explanation: Förbudet gäller dygnet runt och behöver inget vägmärke. Att mopeden och farten är lagliga gör inte körningen tillåten.
+      - Nej, det finns ingen försäkring att ta den från
+      - Ja, men bara om föraren kan betala
+      - Ja, men bara om den gående har hemförsäkring
+    explanation: Försäkringsbolagen svarar tillsammans för skador som oförsäkrade fordon orsakar. Den skadade är alltså inte beroende av förarens pengar, men ägaren får avgift eller böter.
   en:
-    text: One afternoon you ride lap after lap between the houses just for fun, and the neighbours are disturbed. You keep to the speed limit. Is this allowed?
-    correct: No, needless and disturbing riding near homes is prohibited
+    text: Moped A has no traffic insurance and hits the pedestrian, who is injured. Can the pedestrian get traffic injury compensation?
+    correct: Yes, it is paid all the same
     wrong:
-      - Yes, the ban on disturbing riding applies between 22:00 and 06:00
-      - Yes, if the mopeds have intact silencers
-      - Yes, if no sign prohibits mopeds
-    explanation: The ban applies around the clock and needs no sign. A legal moped and a legal speed do not make the riding permissible.
+      - No, there is no policy to take it from
+      - Yes, but only if the rider can pay
+      - Yes, but only if the pedestrian has home insurance
+    explanation: The insurers are jointly liable for harm caused by uninsured vehicles. The victim therefore does not depend on the rider's money, but the owner faces a charge or a fine.
 
 - key: moped-owner-hole-in-silencer
   learningPoint: noise
@@ -663,23 +663,23 @@
       - Fuel consumption is halved
     explanation: Alkylate petrol contains far less of harmful substances such as benzene. It is still a fossil fuel and gives about as much carbon dioxide.
 
-- key: moped-owner-waste-oil
-  learningPoint: environment
+- key: moped-owner-sale-not-reported
+  learningPoint: buying
   categories: [moped]
-  source: environmental science
+  source: 2019:383 5 kap. 1 §; 1975:1410 34 §
   sv:
-    text: Du har bytt olja på mopeden hemma och har knappt en liter gammal olja. Vad gör du med den?
-    correct: Lämnar den som farligt avfall
+    text: Du har sålt din påställda EU-moped, men ingen anmälde ägarbytet. Nu står den oförsäkrad. Till vem skickas kravet på avgift?
+    correct: Till mig, eftersom jag står som ägare i registret
     wrong:
-      - Slänger den i soporna i en tät flaska
-      - Spolar ned den med diskmedel och varmt vatten
-      - Häller den i tanken så att den förbränns
-    explanation: Spillolja är farligt avfall även i små mängder och lämnas på en miljöstation eller återvinningscentral. I avloppet eller soporna förorenar den vatten och mark.
+      - Till köparen, eftersom vi skrev ett kvitto
+      - Till den som senast körde mopeden
+      - Till mitt gamla försäkringsbolag
+    explanation: Kravet går till den registrerade ägaren. Ett kvitto kan hjälpa dig att invända mot det, men ändrar inte registret. Se därför till att ägarbytet anmäls direkt.
   en:
-    text: You have changed your moped's oil at home and have just under a litre of old oil. What do you do with it?
-    correct: Hand it in as hazardous waste
+    text: You have sold your EU moped, which is declared on the road, but nobody reported the change of owner. It is now uninsured. Who is sent the demand for the charge?
+    correct: I am, because the register shows me as the owner
     wrong:
-      - Put it in the bin in a sealed bottle
-      - Flush it away with detergent and hot water
-      - Pour it into the tank so that it burns
-    explanation: Waste oil is hazardous even in small amounts and goes to a collection point or recycling centre. In drains or household waste it pollutes water and soil.
+      - The buyer, because we wrote a receipt
+      - Whoever last rode the moped
+      - My former insurer
+    explanation: The demand goes to the registered owner. A receipt can help you contest it, but does not change the register. So make sure the change of owner is reported at once.

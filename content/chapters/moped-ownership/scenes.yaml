@@ -3,13 +3,6 @@ moped-parked-car-ahead:
   view: { width: 22, y: 1 }
   roadUsers:
     A: { type: moped, from: west, lane: 2.6, at: 0, speed: 0, brakeLights: 'on' }
-moped-residential-group:
-  layout: street
-  view: { width: 44 }
-  roadUsers:
-    A: { type: moped, from: west, lane: edge, at: -10, route: 4 }
-    B: { type: moped, from: west, lane: edge, at: -1, route: 4 }
-    C: { type: moped, from: west, lane: edge, at: 8, route: 4 }
 moped-tuned-stopping-film:
   layout: yard
   view: { width: 48, x: -1 }

@@ -30,11 +30,13 @@ blocks:
       sv: |
         Sitt avslappnat med lätt böjda armar. Spända, raka armar för över varje stöt till styret. Lagen kräver minst en hand på styret och båda fötterna på fotstöden eller pedalerna.
         Mopeden går dit du tittar. Lyft blicken och se dit du vill komma, inte på det du vill undvika. Det hjälper också balansen i låg fart.
-        Håll in en broms och låt gasen vara stängd när du startar, för en automatväxlad moped rullar så fort motorn går upp i varv. Ge tecken och se över axeln innan du lämnar kanten.
+        Håll in en broms och låt gasen vara stängd när du startar, för en automatväxlad moped rullar så fort motorn går upp i varv. Ge tecken och se över axeln innan du lämnar kanten. Gasa försiktigt tills mopeden går rakt, särskilt på grus.
+        Ha inget i händerna när du kör. På en skoter behöver du vänster hand till bakbromsen.
       en: |
         Sit relaxed with your arms slightly bent. Tense, straight arms pass every jolt on to the handlebars. The law requires at least one hand on the handlebars and both feet on the footrests or pedals.
         The moped goes where you look. Lift your eyes and look where you want to go, not at what you want to avoid. This also helps your balance at low speed.
-        Hold a brake and keep the throttle closed when you start, because an automatic moped moves as soon as the engine speeds up. Signal and look over your shoulder before leaving the kerb.
+        Hold a brake and keep the throttle closed when you start, because an automatic moped moves as soon as the engine speeds up. Signal and look over your shoulder before leaving the kerb. Use little throttle until the moped is going straight, especially on grit.
+        Hold nothing in your hands as you ride. On a scooter you need your left hand for the rear brake.
     image: diagrams/moped-posture
     caption:
       sv: Rak rygg, lätt böjda armar och blicken långt fram.
@@ -48,12 +50,14 @@ blocks:
       sv: |
         Använd båda bromsarna och håll mopeden upprätt. Tyngden flyttas framåt, så framhjulet får mer grepp och bakhjulet mindre. Därför gör frambromsen det mesta av jobbet, medan bakhjulet lätt låser sig.
         Krama handtaget med ökande kraft i stället för att rycka. Låser sig framhjulet välter du snabbt, så lätta genast på bromsen och ta om. I en snäv sväng i krypfart använder du hellre bakbromsen.
+        På halt underlag bromsar du tidigare och mjukare. En automatväxlad skoter har svag motorbroms, så använd båda bromsarna i långa nedförsbackar.
         I 45 km/h rullar du 12,5 meter på den sekund det tar att reagera. Med fingrarna redo vid bromsarna börjar du bromsa tidigare. Håll minst tre sekunder till fordonet framför. En bil kan ofta stanna snabbare än du.
         Räcker inte sträckan bromsar du först, släpper sedan bromsarna och styr undan. Däcken klarar inte full bromsning och en tvär sväng samtidigt.
         Hård bromsning är en färdighet som måste övas. I en nödsituation gör du det du är van vid, och den som alltid bromsar bara bak gör så även då. Be utbildaren om extra träning på en avstängd yta. Börja i låg fart och öka lite i taget. Många mopeder saknar låsningsfria bromsar, ABS, så ta reda på vad din har.
       en: |
         Use both brakes and keep the moped upright. The load shifts forwards, so the front wheel gains grip and the rear loses it. The front brake therefore does most of the work, while the rear wheel locks easily.
         Squeeze the lever with increasing force rather than snatching it. If the front wheel locks you will soon fall, so ease off at once and reapply. In a tight turn at a crawl, use the rear brake instead.
+        On a slippery surface, brake earlier and more gently. An automatic scooter has weak engine braking, so use both brakes on long descents.
         At 45 km/h you travel 12.5 metres in the second it takes to react. With your fingers covering the brakes you start braking sooner. Keep at least three seconds from the vehicle ahead. A car can often stop faster than you can.
         If there is not enough room, brake first, then release the brakes and steer away. The tyres cannot cope with full braking and a sharp turn at the same time.
         Hard braking is a skill that has to be practised. In an emergency you do what you are used to, and a rider who always uses only the rear brake will do so then too. Ask your trainer for extra practice in a closed area. Start slowly and build up a little at a time. Many mopeds have no anti-lock brakes, ABS, so find out what yours has.
@@ -70,11 +74,11 @@ blocks:
       en: Bends
     body:
       sv: |
-        Bromsa färdigt före kurvan, medan mopeden är upprätt. Titta genom kurvan, luta med mopeden och håll jämn gas. Går det ändå för fort ska du behålla blicken mot utgången, minska farten mjukt och luta lite mer.
+        Bromsa färdigt före kurvan, medan mopeden är upprätt. Titta genom kurvan, luta med mopeden och håll jämn gas. Går det ändå för fort ska du behålla blicken mot utgången, minska farten mjukt och luta lite mer. Måste du stanna snabbt rätar du upp mopeden innan du bromsar fullt.
         Gena aldrig i en vänsterkurva. När du lutar kan huvudet hamna över mittlinjen fast hjulen är på rätt sida.
         Ser du inte slutet på kurvan ska du välja en fart som låter dig stanna för en traktor eller en gående bakom den. Ju fortare du kör, desto mer av greppet går åt till att svänga och desto mindre finns kvar om något händer.
       en: |
-        Finish braking before the bend, while the moped is upright. Look through the bend, lean with the moped and keep an even throttle. If you are still going too fast, keep your eyes on the exit, slow gently and lean a little more.
+        Finish braking before the bend, while the moped is upright. Look through the bend, lean with the moped and keep an even throttle. If you are still going too fast, keep your eyes on the exit, slow gently and lean a little more. If you must stop quickly, bring the moped upright before braking fully.
         Never cut a left-hand bend. When you lean, your head can be over the centre line even though your wheels are on the correct side.
         If you cannot see the end of the bend, choose a speed that lets you stop for a tractor or a pedestrian beyond it. The faster you go, the more grip is used for turning and the less is left if something happens.
     source: driving technique; physics

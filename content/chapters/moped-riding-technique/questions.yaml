@@ -41,26 +41,26 @@
       - With all my weight on the bars
     explanation: Bent arms act as springs and let the moped find its balance over the bumps. With locked arms every jolt becomes a tug on the handlebars.
 
-- key: moped-ride-target-fixation
+- key: moped-ride-gaze-in-tight-turn
   learningPoint: gaze
   categories: [moped]
   source: driving technique
   sv:
-    text: En sten ligger på vägen längre fram och det finns gott om plats bredvid. Var ska du ha blicken när du styr undan?
-    correct: På den fria vägen bredvid stenen
+    text: Du övar på att vända mopeden på en smal yta, men svängen blir för vid varje gång. Hur bör du använda blicken?
+    correct: Vrida huvudet och se dit svängen ska sluta
     wrong:
-      - På stenen, tills jag har passerat den
-      - På framhjulet
-      - På diket, så att jag undviker det
-    explanation: Du styr omedvetet mot det du tittar på. Stirrar du på stenen ökar risken att du träffar den.
+      - Titta på kanten som jag vill undvika att köra på
+      - Följa framhjulet med blicken
+      - Titta rakt fram över styret
+    explanation: Mopeden följer blicken, så svängen blir snävare när du ser mot dess slut. Tittar du på kanten styr du mot den.
   en:
-    text: A stone lies in the road ahead and there is plenty of room beside it. Where should you look as you steer round it?
-    correct: At the clear road beside the stone
+    text: You are practising turning the moped round in a narrow space, but the turn is too wide every time. How should you use your eyes?
+    correct: Turn my head and look to where the turn will end
     wrong:
-      - At the stone, until I have passed it
-      - At the front wheel
-      - At the ditch, so that I avoid it
-    explanation: You unconsciously steer towards what you look at. If you stare at the stone, you are more likely to hit it.
+      - Look at the edge that I want to avoid running into
+      - Follow the front wheel with my eyes
+      - Look straight ahead over the bars
+    explanation: The moped follows your gaze, so the turn tightens when you look towards its end. If you look at the edge, you steer towards it.
 
 - key: moped-ride-tight-u-turn
   learningPoint: braking
@@ -104,27 +104,27 @@
       - The engine then gets more fuel
     explanation: An automatic moped has no neutral and starts to drive when the engine speed rises. The brake holds it still if you twist the throttle by accident.
 
-- key: moped-ride-leave-kerb
+- key: moped-ride-moving-off-on-grit
   learningPoint: moving-off
   categories: [moped]
   image: scenes/moped-leaving-kerb
-  source: 1998:1276 3 kap. 43 §; 1998:1276 3 kap. 65 §
+  source: driving technique
   sv:
-    text: Du har stått vid kanten med moped A och ska köra iväg. Du blinkar och ser cyklisten B närma sig. Vad gäller?
-    correct: Jag väntar tills B är förbi
+    text: Cyklisten B ska få passera, och sedan kör du ut med moped A. Det ligger grus vid kanten och styret är vridet. Hur startar du?
+    correct: Med lite gas i början
     wrong:
-      - Jag kör, eftersom jag snart är snabbare än B
-      - Jag kör, eftersom B kommer bakifrån och ska anpassa sig
-      - Jag rullar ut sakta så att B kan väja
-    explanation: Du får starta från vägkanten bara när det kan ske utan fara eller onödigt hinder för andra. Det gäller även mot cyklister, och blinkersen ändrar inte det.
+      - Med full gas, så att jag snabbt kommer ur gruset
+      - Med mycket gas och frambromsen åtdragen
+      - Med mopeden kraftigt lutad
+    explanation: På grus räcker greppet inte till att både svänga och accelerera hårt. Med för mycket gas glider bakhjulet ut åt sidan.
   en:
-    text: You have been standing at the kerb on moped A and want to move off. You indicate and see cyclist B approaching. What applies?
-    correct: I wait until B has passed
+    text: You will let cyclist B pass and then pull out on moped A. There is grit by the kerb and the handlebars are turned. How do you move off?
+    correct: With little throttle at first
     wrong:
-      - I go, because I will soon be faster than B
-      - I go, because B is coming from behind and must adapt
-      - I roll out slowly so that B can swerve
-    explanation: You may move off from the edge only when it can be done without danger or needless obstruction to others. That includes cyclists, and your indicator does not change it.
+      - With full throttle, to get off the grit quickly
+      - With plenty of throttle and the front brake on
+      - With the moped leaning steeply
+    explanation: On grit there is not enough grip for both turning and hard acceleration. With too much throttle the rear wheel slides out sideways.
 
 - key: moped-ride-shortest-stop
   learningPoint: braking
@@ -191,27 +191,27 @@
       - Put both feet down
     explanation: A locked front wheel can neither steer nor keep you balanced. It must start rolling at once, and then you can brake again with slightly less force.
 
-- key: moped-ride-one-second
-  learningPoint: distances
+- key: moped-ride-scooter-downhill
+  learningPoint: braking
   categories: [moped]
-  image: diagrams/moped-reaction-45
-  source: physics
+  image: signs/A3
+  source: driving technique; vehicle technology
   sv:
-    text: Du kör i 45 km/h och reagerar på en sekund. Hur långt hinner mopeden innan du börjar bromsa?
-    correct: 12,5 meter
+    text: Du kör en automatväxlad skoter och kommer till det här märket. Hur håller du nere farten i backen?
+    correct: Stänger gasen och använder båda bromsarna
     wrong:
-      - 4,5 meter
-      - 7,5 meter
-      - 22,5 meter
-    explanation: 45 km/h är 45 000 meter på 3 600 sekunder, alltså 12,5 meter i sekunden. Bromssträckan kommer sedan utöver det.
+      - Litar på att motorbromsen räcker
+      - Håller bakbromsen åtdragen hela vägen ned
+      - Stänger av motorn och rullar
+    explanation: På en automat kan du inte växla ned, och motorbromsen är svag. Använder du båda bromsarna delar de på värmen, medan en ensam broms kan bli överhettad.
   en:
-    text: You are doing 45 km/h and take one second to react. How far does the moped travel before you start braking?
-    correct: 12.5 metres
+    text: You are riding an automatic scooter and come to this sign. How do you keep your speed down on the hill?
+    correct: Close the throttle and use both brakes
     wrong:
-      - 4.5 metres
-      - 7.5 metres
-      - 22.5 metres
-    explanation: 45 km/h is 45,000 metres in 3,600 seconds, or 12.5 metres a second. The braking distance comes on top of that.
+      - Rely on engine braking being enough
+      - Keep the rear brake applied all the way down
+      - Switch off the engine and coast
+    explanation: On an automatic you cannot change down, and engine braking is weak. If you use both brakes they share the heat, while a single brake can overheat.
 
 - key: moped-ride-close-behind-car
   learningPoint: distances
@@ -235,27 +235,27 @@
       - I should increase it to one second
     explanation: You travel just over eleven metres before you even start braking. Low weight does not shorten the braking distance, and the car can often brake harder than you.
 
-- key: moped-ride-covering-brakes
-  learningPoint: distances
+- key: moped-ride-braking-on-slippery-road
+  learningPoint: braking
   categories: [moped]
-  image: signs/A15
+  image: signs/A10
   source: driving technique
   sv:
-    text: Efter det här märket lägger du fingrarna på mopedens bromshandtag, utan att bromsa. Vad blir kortare om du måste stanna?
-    correct: Reaktionssträckan
+    text: Din moped saknar ABS, och vägen efter märket är lerig. Hur bromsar du där jämfört med på torr asfalt?
+    correct: Tidigare och mjukare, med båda bromsarna
     wrong:
-      - Bromssträckan
-      - Både reaktionssträckan och bromssträckan
-      - Ingen av sträckorna
-    explanation: Du sparar tiden det tar att flytta fingrarna och börjar därför bromsa tidigare. Själva bromssträckan blir kortare först när du också sänker farten.
+      - Lika sent, men med hårdare tag i frambromsen
+      - Med låst bakhjul, så att det gräver ned sig
+      - Med fötterna mot marken
+    explanation: På halt underlag låser sig hjulen redan vid liten bromskraft, och ett låst framhjul fäller dig. Fördela en mjuk bromsning på båda hjulen och ge den längre sträcka.
   en:
-    text: After this sign you rest your fingers on the moped's brake levers without braking. What becomes shorter if you have to stop?
-    correct: The reaction distance
+    text: Your moped has no ABS, and the road after this sign is muddy. How do you brake there compared with on dry asphalt?
+    correct: Earlier and more gently, with both brakes
     wrong:
-      - The braking distance
-      - Both the reaction distance and the braking distance
-      - Neither of the distances
-    explanation: You save the time it takes to move your fingers and so start braking sooner. The braking distance itself only shortens if you also slow down.
+      - Just as late, but gripping the front brake harder
+      - With the rear wheel locked, so that it digs in
+      - With my feet on the ground
+    explanation: On a slippery surface the wheels lock with little braking force, and a locked front wheel brings you down. Share gentle braking between both wheels and allow more distance.
 
 - key: moped-ride-brake-then-steer
   learningPoint: swerving
@@ -278,28 +278,28 @@
       - Deliberately lay the moped down before the box
     explanation: The tyres do not have enough grip for full braking and a sharp turn at once. Lose as much speed as you can, then release and steer.
 
-- key: moped-ride-where-to-brake
+- key: moped-ride-throttle-in-bend
   learningPoint: bends
   categories: [moped]
   free: true
   image: scenes/moped-bend-positions
   source: driving technique
   sv:
-    text: Bilden visar samma moped på tre ställen. Var bör föraren bromsa ned till rätt fart?
-    correct: Vid A
+    text: Bilden visar samma moped på tre ställen. Föraren fick ned farten lagom vid A. Hur bör gasen skötas vid B?
+    correct: Hållas jämn
     wrong:
-      - Vid B
-      - Vid C
-      - Lika mycket vid A och B
-    explanation: Före kurvan är mopeden upprätt och hela greppet kan användas till att bromsa. Inne i kurvan behövs greppet för att svänga.
+      - Vridas upp till fullt
+      - Stängas tvärt
+      - Öppnas och stängas i korta ryck
+    explanation: Jämn gas håller mopeden stabil medan den lutar. Tvära ändringar flyttar tyngden mellan hjulen, så öka farten först vid C, där vägen rätar ut sig.
   en:
-    text: The picture shows the same moped in three places. Where should the rider brake to the right speed?
-    correct: At A
+    text: The picture shows the same moped in three places. The rider slowed to the right speed at A. How should the throttle be used at B?
+    correct: Held steady
     wrong:
-      - At B
-      - At C
-      - Equally at A and B
-    explanation: Before the bend the moped is upright and all the grip can be used for braking. In the bend the grip is needed for turning.
+      - Opened fully
+      - Closed abruptly
+      - Opened and closed in short bursts
+    explanation: An even throttle keeps the moped stable while it leans. Abrupt changes shift the load between the wheels, so speed up only at C, where the road straightens.
 
 - key: moped-ride-bend-tightens
   learningPoint: bends
@@ -431,26 +431,26 @@
       - Pollen from the trees
     explanation: Winter grit stays until the streets are swept and collects where you turn. So dry weather does not mean good grip.
 
-- key: moped-ride-rainbow-patch
-  learningPoint: surfaces
+- key: moped-ride-rear-brake-habit
+  learningPoint: braking
   categories: [moped]
-  source: driving technique
+  source: driving technique; traffic psychology
   sv:
-    text: Du ser en regnbågsfärgad fläck på den våta vägen utanför en bensinstation. Vad betyder det för dig på moped?
-    correct: Det är ett mycket halt spill
+    text: En kompis bromsar bara bak till vardags och tänker spara frambromsen till nödlägen. Vad är problemet?
+    correct: I ett nödläge gör man det man är van vid
     wrong:
-      - Det är en ljusreflex som inte påverkar greppet
-      - Det är vägsalt som ger bättre fäste
-      - Det är asfalt som har börjat torka
-    explanation: Färgerna kommer från en tunn hinna av olja eller diesel. Kör runt fläcken om det går, annars rakt över utan att bromsa.
+      - Frambromsen tar för hårt om den används sällan
+      - Bromsljuset tänds bara av frambromsen
+      - Inget, om farten är högst 45 km/h
+    explanation: När det blir bråttom hinner du inte tänka, och vanan tar över. Den som aldrig övar med frambromsen glömmer den eller rycker till för hårt, och får ett långt stopp eller ett fall.
   en:
-    text: You see a rainbow-coloured patch on the wet road outside a petrol station. What does it mean for you on a moped?
-    correct: It is a very slippery spill
+    text: A friend uses only the rear brake day to day and plans to save the front brake for emergencies. What is the problem?
+    correct: In an emergency you do what you are used to
     wrong:
-      - It is a reflection that does not affect grip
-      - It is road salt, which improves grip
-      - It is asphalt that has begun to dry
-    explanation: The colours come from a thin film of oil or diesel. Go round the patch if you can, or else straight over without braking.
+      - The front brake gets too strong if it is rarely used
+      - Only the front brake works the brake light
+      - None, at up to 45 km/h
+    explanation: When it is urgent you have no time to think, and habit takes over. A rider who never practises with the front brake forgets it or snatches it, and stops late or falls.
 
 - key: moped-ride-pothole
   learningPoint: surfaces
@@ -517,70 +517,70 @@
       - Slam on the front brake first
     explanation: If the wheel meets the edge at a shallow angle, it follows the edge and you fall. Lose speed calmly and ride up when the road is clear.
 
-- key: moped-ride-door-zone
+- key: moped-ride-gap-between-parked-cars
   learningPoint: parked-cars
   categories: [moped]
   image: scenes/moped-parked-row
-  source: driving technique; 1998:1276 3 kap. 7 §
-  sv:
-    text: Du kör moped A och ska passera raden av parkerade bilar, där det finns en kort lucka. Hur placerar du dig?
-    correct: På en rak linje, en dörrbredd från bilarna
-    wrong:
-      - Så tätt intill bilarna som det går
-      - In mot kanten i luckan och sedan ut igen
-      - I det mötande körfältet tills hela raden är slut
-    explanation: Att hålla till höger betyder inte att du ska köra där en dörr kan träffa dig. En rak linje gör dig också synlig och lätt att förstå för dem bakom.
-  en:
-    text: You are riding moped A and are about to pass the row of parked cars, which has a short gap in it. How do you position yourself?
-    correct: In a straight line, a door's width from the cars
-    wrong:
-      - As close to the cars as I can get
-      - In towards the kerb at the gap and then out again
-      - In the oncoming lane until the whole row has ended
-    explanation: Keeping right does not mean riding where a door can hit you. A straight line also keeps you visible and predictable to those behind.
-
-- key: moped-ride-bus-at-stop
-  learningPoint: parked-cars
-  categories: [moped]
-  image: scenes/moped-bus-stopped
-  source: 1998:1276 3 kap. 15 §; driving technique
-  sv:
-    text: Du kör moped A och ska förbi bussen, som just har släppt av passagerare. Vad ska främst bestämma din fart?
-    correct: Att någon kan gå ut framför bussen
-    wrong:
-      - Att jag ska hinna förbi innan bussen börjar blinka
-      - Att jag inte ska sinka bilarna bakom
-      - Att jag ska vara kort tid bredvid bussen
-    explanation: Bussen döljer dem som ska över gatan, och de ser inte heller dig. Kör så sakta att du kan stanna direkt.
-  en:
-    text: You are riding moped A and are about to pass the bus, which has just let passengers off. What should mainly decide your speed?
-    correct: That someone may step out in front of the bus
-    wrong:
-      - That I should get past before the bus starts indicating
-      - That I should not delay the cars behind
-      - That I should spend little time beside the bus
-    explanation: The bus hides people who want to cross, and they cannot see you either. Ride slowly enough to stop at once.
-
-- key: moped-ride-first-rain
-  learningPoint: weather
-  categories: [moped]
   source: driving technique
   sv:
-    text: Det börjar regna efter två torra sommarveckor. När är asfalten som halast för din moped?
-    correct: Den första stunden
+    text: Du kör moped A längs de parkerade bilarna. Varför bör du inte svänga in mot kanten i den korta luckan?
+    correct: Jag döljs för dem bakom och dyker sedan upp oväntat
     wrong:
-      - Efter ett par timmars regn
-      - Precis när regnet har slutat
-      - När vägen nästan har torkat igen
-    explanation: De första dropparna blandas med damm, gummi och olja till en hal hinna. Efter en längre stunds regn har mycket av den sköljts bort.
+      - Det räknas som att jag parkerar
+      - Jag får då inte köra om nästa bil
+      - Mopeder ska köras mitt i körfältet inom tättbebyggt område
+    explanation: Inne i luckan syns du dåligt, och strax måste du ut framför trafiken igen. Håll till höger, men på en rak linje som andra kan förutse.
   en:
-    text: It starts to rain after two dry summer weeks. When is the asphalt most slippery for your moped?
-    correct: In the first few minutes
+    text: You are riding moped A past the parked cars. Why should you not swing in towards the kerb at the short gap?
+    correct: I am hidden from those behind and then reappear suddenly
     wrong:
-      - After a couple of hours of rain
-      - Just after the rain has stopped
-      - When the road has almost dried again
-    explanation: The first drops mix with dust, rubber and oil to form a slippery film. After longer rain, much of it has been washed away.
+      - It counts as parking
+      - I may then not pass the next car
+      - Mopeds must be ridden in the middle of the lane in built-up areas
+    explanation: In the gap you are hard to see, and you soon have to move out in front of the traffic again. Keep right, but on a straight line that others can predict.
+
+- key: moped-ride-plan-group-ride
+  learningPoint: group-riding
+  categories: [moped]
+  image: scenes/moped-residential-group
+  source: traffic psychology; driving technique
+  sv:
+    text: Ni ska köra mopederna A, B och C genom stan, och bara den främsta föraren hittar. Vad minskar risken för chansningar mest?
+    correct: Att bestämma i förväg var ni väntar in varandra
+    wrong:
+      - Att köra så tätt att ingen bil kan komma emellan er
+      - Att den främsta vinkar fram de andra i korsningar
+      - Att köra i bredd
+    explanation: Den som vet att de andra väntar behöver inte köra mot gult eller ta en för liten lucka. Att ligga tätt ger i stället risk för påkörning.
+  en:
+    text: You are riding mopeds A, B and C through town, and only the front rider knows the way. What does most to reduce the risk of someone taking chances?
+    correct: Agreeing beforehand where to wait for each other
+    wrong:
+      - Riding so close that no car can get in between you
+      - The front rider waving the others through junctions
+      - Riding side by side
+    explanation: A rider who knows that the others will wait need not run an amber light or take too small a gap. Riding close together instead risks a collision.
+
+- key: moped-ride-squeeze-front-brake
+  learningPoint: locked-wheel
+  categories: [moped]
+  source: driving technique; physics
+  sv:
+    text: Du måste nödbromsa en moped utan ABS. Hur tar du i frambromsen för att hjulet inte ska låsa sig?
+    correct: Kramar handtaget med snabbt ökande kraft
+    wrong:
+      - Rycker till med full kraft direkt
+      - Pumpar handtaget med korta, hårda tag hela vägen
+      - Väntar tills bakhjulet har låst sig
+    explanation: Framhjulet tål hård bromsning först när tyngden har flyttats dit. Ett ryck kan låsa hjulet innan det har fått sitt grepp.
+  en:
+    text: You must make an emergency stop on a moped without ABS. How do you apply the front brake so that the wheel does not lock?
+    correct: Squeeze the lever with quickly increasing force
+    wrong:
+      - Snatch it with full force at once
+      - Pump the lever in short, hard pulls all the way
+      - Wait until the rear wheel has locked
+    explanation: The front wheel can take hard braking only once the load has shifted onto it. A snatch can lock the wheel before it has gained its grip.
 
 - key: moped-ride-windy-bridge
   learningPoint: weather
@@ -626,27 +626,27 @@
       - The air only slowing me down
     explanation: Air is pushed aside ahead of the truck, and suction forms along its side and behind it. Keep right with both hands on the bars until the whole trailer has passed.
 
-- key: moped-ride-icy-morning
+- key: moped-ride-skid-on-two-wheels
   learningPoint: weather
   categories: [moped]
   image: scenes/moped-winter-road
-  source: driving technique
+  source: driving technique; physics
   sv:
-    text: Vägen till skolan ser ut så här och det är is under snön. Din tvåhjuliga moped har vanliga däck. Vad är klokast?
-    correct: Att ta bussen i stället
+    text: Bilen på bilden får ett kort släpp på isen men kör vidare. Varför är samma släpp farligare på en tvåhjulig moped?
+    correct: Jag behöver greppet för att hålla balansen
     wrong:
-      - Att köra med fötterna nere som stöd
-      - Att köra i bilarnas blanka hjulspår
-      - Att pumpa däcken extra hårt
-    explanation: På två hjul leder tappat grepp nästan alltid till ett fall, och bilarna bakom har också svårt att stanna. Ingen körteknik gör vanliga däck säkra på is.
+      - Mopedens däck blir varma och smälter isen under sig
+      - Mopeden är så lätt att den glider mycket längre
+      - Bromsarna fryser fortare
+    explanation: En bil står kvar på fyra hjul när den glider, men en tvåhjuling faller nästan direkt. Låt därför mopeden stå när det är snö och is.
   en:
-    text: The road to school looks like this and there is ice under the snow. Your two-wheeled moped has ordinary tyres. What is wisest?
-    correct: Taking the bus instead
+    text: The car in the picture slips briefly on the ice but drives on. Why is the same slip more dangerous on a two-wheeled moped?
+    correct: I need the grip to keep my balance
     wrong:
-      - Riding with my feet down for support
-      - Riding in the cars' shiny wheel tracks
-      - Pumping the tyres extra hard
-    explanation: On two wheels, losing grip nearly always leads to a fall, and the cars behind also find it hard to stop. No technique makes ordinary tyres safe on ice.
+      - The moped's tyres get warm and melt the ice
+      - The moped is so light that it slides much further
+      - The brakes freeze sooner
+    explanation: A car stays on four wheels when it slides, but a two-wheeler falls almost at once. So leave the moped at home in snow and ice.
 
 - key: moped-ride-numb-fingers
   learningPoint: weather
@@ -669,48 +669,48 @@
       - Only because it is uncomfortable
     explanation: Stiff fingers move slowly and cannot feel how hard they squeeze. Cold also steals your attention, so it is a risk and not just unpleasant.
 
-- key: moped-ride-short-headlight
+- key: moped-ride-time-within-headlight
   learningPoint: darkness
   categories: [moped]
   image: scenes/moped-night-road
-  source: 1998:1276 3 kap. 14 §
+  source: physics; 1998:1276 3 kap. 14 §
   sv:
-    text: Mopedens ljus räcker 20 meter på den mörka vägen. I 45 km/h är din stoppsträcka ungefär 26 meter. Vad gäller?
-    correct: Jag måste köra saktare än 45 km/h
+    text: Du kör moped A i 45 km/h, och ljuset räcker så långt som bilden visar. Ett hinder dyker upp där ljuset slutar. När är du framme vid det, om du inte bromsar?
+    correct: Efter ungefär 1,5 sekunder
     wrong:
-      - Jag får hålla 45 km/h om jag känner vägen väl
-      - Jag får hålla 45 km/h om jag har reflexväst
-      - Jag får hålla 45 km/h nära mittlinjen
-    explanation: Du ska kunna stanna på den sträcka du kan överblicka. Här skulle du vara framme vid ett hinder innan mopeden har stannat, hur väl du än känner vägen.
+      - Efter ungefär 3 sekunder
+      - Efter ungefär 4,5 sekunder
+      - Efter ungefär 6 sekunder
+    explanation: Du kör 12,5 meter i sekunden, så 20 meter tar 1,6 sekunder. En sekund går åt till att reagera, och då hinner du inte stanna. Sänk farten.
   en:
-    text: Your moped's light reaches 20 metres along the dark road. At 45 km/h your stopping distance is about 26 metres. What applies?
-    correct: I must ride slower than 45 km/h
+    text: You are riding moped A at 45 km/h, and the light reaches as far as the picture shows. An obstacle appears where the light ends. When do you reach it if you do not brake?
+    correct: After about 1.5 seconds
     wrong:
-      - I may do 45 km/h if I know the road well
-      - I may do 45 km/h if I wear a reflective vest
-      - I may do 45 km/h near the centre line
-    explanation: You must be able to stop within the distance you can see. Here you would reach an obstacle before the moped had stopped, however well you know the road.
+      - After about 3 seconds
+      - After about 4.5 seconds
+      - After about 6 seconds
+    explanation: You cover 12.5 metres a second, so 20 metres takes 1.6 seconds. One second goes on reacting, and you then cannot stop in time. Slow down.
 
-- key: moped-ride-dip-on-moped
-  learningPoint: darkness
+- key: moped-ride-practise-hard-braking
+  learningPoint: braking
   categories: [moped]
-  source: 1998:1276 3 kap. 70 §
+  source: driving technique
   sv:
-    text: Du kör EU-moped med helljus och får möte i mörkret. Måste du blända av?
-    correct: Ja, innan den mötande kan bländas
+    text: Du vill bli bättre på att bromsa hårt med mopeden. Hur övar du?
+    correct: På en avstängd yta, från låg fart som jag ökar lite i taget
     wrong:
-      - Nej, en ensam strålkastare är för svag för att blända
-      - Ja, men först när den mötande blinkar åt mig
-      - Nej, inte på vägrenen
-    explanation: Helljus får inte användas så att en mötande förare kan bländas, och det gäller även moped. En bländad förare har dessutom svårare att se var du är.
+      - På en avstängd yta, från toppfart redan första gången
+      - Vid rödljusen på väg till skolan
+      - På löst grus, där däcken slits mindre
+    explanation: I låg fart lär du dig känna när ett hjul är nära att låsa sig, utan att ett misstag blir allvarligt. I trafiken kan en oväntad inbromsning göra att du blir påkörd.
   en:
-    text: You are riding an EU moped on main beam and meet a vehicle in the dark. Must you dip your light?
-    correct: Yes, before the other driver can be dazzled
+    text: You want to get better at hard braking on your moped. How do you practise?
+    correct: In a closed area, from a low speed that I raise gradually
     wrong:
-      - No, a single headlight is too weak to dazzle anyone
-      - Yes, but only when the other driver flashes at me
-      - No, not on the hard shoulder
-    explanation: Main beam may not be used where an oncoming driver can be dazzled, and that includes mopeds. A dazzled driver also finds it harder to see where you are.
+      - In a closed area, from top speed the very first time
+      - At the traffic lights on my way to school
+      - On loose gravel, where the tyres wear less
+    explanation: At low speed you learn to feel when a wheel is about to lock, without a mistake being serious. In traffic, unexpected braking can get you hit from behind.
 
 - key: moped-ride-last-in-group
   learningPoint: group-riding
@@ -734,69 +734,69 @@
       - Go if my friends wave
     explanation: The duty to give way applies to each rider separately, and the gap that was enough for them has gone. Agree beforehand where to wait for each other, so you need not rush.
 
-- key: moped-ride-friends-too-fast
-  learningPoint: group-riding
+- key: moped-ride-small-wheels
+  learningPoint: surfaces
   categories: [moped]
-  source: traffic psychology
+  source: physics; driving technique
   sv:
-    text: Kompisarna tar kurvorna fortare än du känner att du klarar. Vad visar bäst omdöme?
-    correct: Att hålla min egen fart och komma fram lite senare
+    text: Du byter från en moped med stora hjul till en skoter med små. Vad behöver du vara mer försiktig med?
+    correct: Gropar och kanter
     wrong:
-      - Att följa deras spår, eftersom de klarar farten
-      - Att gena i kurvorna för att hänga med
-      - Att ligga tätt bakom och titta på baklyset
-    explanation: Att någon annan klarar kurvan säger inget om dina däck eller din vana. Den som försöker hänga med tittar dessutom på kompisen i stället för på vägen.
+      - Långa raksträckor
+      - Uppförsbackar
+      - Torr och nylagd asfalt
+    explanation: Ett litet hjul sjunker djupare i en grop och träffar kanten brantare. Stöten kan slå styret ur kurs, så läs vägen långt fram och sänk farten i tid.
   en:
-    text: Your friends take the bends faster than you feel you can manage. What shows the best judgement?
-    correct: Keeping to my own speed and arriving a little later
+    text: You change from a moped with large wheels to a scooter with small ones. What do you need to be more careful about?
+    correct: Potholes and edges
     wrong:
-      - Following their line, as they manage the speed
-      - Cutting the bends to keep up
-      - Staying close and watching the rear light ahead
-    explanation: That someone else manages the bend says nothing about your tyres or your experience. A rider trying to keep up also watches the friend instead of the road.
+      - Long straights
+      - Uphill slopes
+      - Dry, newly laid asphalt
+    explanation: A small wheel drops deeper into a pothole and meets the edge more steeply. The blow can knock the handlebars off course, so read the road far ahead and slow down in time.
 
-- key: moped-ride-phone-map
+- key: moped-ride-drink-in-left-hand
   learningPoint: distraction
   categories: [moped]
   free: true
-  source: 1998:1276 4 kap. 10 e §
+  source: driving technique; vehicle technology
   sv:
-    text: Du vill titta på kartan i mobilen, som ligger i fickan, medan du kör moped. Hur gör du?
-    correct: Stannar på en säker plats först
+    text: Du kör en automatväxlad skoter med en dricka i vänster hand. Vad kan du inte göra om något plötsligt händer?
+    correct: Använda bakbromsen
     wrong:
-      - Håller den i vänster hand, eftersom en hand på styret räcker
-      - Tar upp den på en tom raksträcka
-      - Saktar in till gångfart och tar upp den
-    explanation: Förbudet mot att använda handhållen mobil gäller alla motordrivna fordon, även mopeder i låg fart. Med en hand upptagen kan du inte heller bromsa ordentligt.
+      - Använda frambromsen
+      - Släppa gasen
+      - Sätta ned en fot
+    explanation: På en skoter sitter bakbromsen vid vänster hand, medan höger hand sköter gasen och frambromsen. Hård bromsning med en hand vrider dessutom lätt styret, så stanna när du ska dricka.
   en:
-    text: You want to check the map on your phone, which is in your pocket, while riding your moped. What do you do?
-    correct: Stop in a safe place first
+    text: You are riding an automatic scooter with a drink in your left hand. What are you unable to do if something suddenly happens?
+    correct: Use the rear brake
     wrong:
-      - Hold it in my left hand, as one hand on the bars is enough
-      - Take it out on an empty straight
-      - Slow to walking speed and take it out
-    explanation: The ban on using a hand-held phone applies to all power-driven vehicles, including mopeds at low speed. With one hand occupied you cannot brake properly either.
+      - Use the front brake
+      - Close the throttle
+      - Put a foot down
+    explanation: On a scooter the rear brake is at your left hand, while the right works the throttle and front brake. Hard braking with one hand also tends to twist the bars, so stop when you want a drink.
 
-- key: moped-ride-loud-music
-  learningPoint: distraction
+- key: moped-ride-upright-before-braking
+  learningPoint: bends
   categories: [moped]
-  source: traffic psychology
+  source: physics; driving technique
   sv:
-    text: Vilken är den största trafikrisken med hög musik i lurarna under hjälmen?
-    correct: Jag missar sirener och fordon som kommer bakifrån
+    text: Mitt i en kurva ser du att vägen är helt blockerad längre fram. Varför ska du räta upp mopeden innan du bromsar fullt?
+    correct: Då kan däckens hela grepp användas till att bromsa
     wrong:
-      - Jag hör inte när bensinen håller på att ta slut
-      - Jag kör omedvetet för sakta
-      - Jag får sämre mörkerseende
-    explanation: Hörseln varnar dig för sådant du inte ser, och hjälmen dämpar redan en del ljud. Musiken tar dessutom uppmärksamhet från trafiken.
+      - Då blir min reaktionstid kortare
+      - Bromsarna får inget tryck när mopeden lutar
+      - Då flyttas tyngden till bakhjulet
+    explanation: När mopeden lutar går en del av greppet åt till att svänga. Bromsarna fungerar som vanligt, men full bromsning i lutning får hjulen att glida undan.
   en:
-    text: What is the greatest traffic risk of loud music in earphones under your helmet?
-    correct: I miss sirens and vehicles coming from behind
+    text: In the middle of a bend you see that the road is completely blocked further on. Why should you bring the moped upright before braking fully?
+    correct: All the tyres' grip can then be used for braking
     wrong:
-      - I cannot hear when the petrol is running out
-      - I unknowingly ride too slowly
-      - My night vision gets worse
-    explanation: Hearing warns you of things you cannot see, and the helmet already muffles some sound. Music also takes attention away from the traffic.
+      - My reaction time is then shorter
+      - The brakes get no pressure while the moped is leaning
+      - The load then shifts to the rear wheel
+    explanation: While the moped leans, part of the grip is used for turning. The brakes work as usual, but full braking while leaning makes the wheels slide away.
 
 - key: moped-ride-wheelie
   learningPoint: distraction

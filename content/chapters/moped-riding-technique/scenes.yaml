@@ -60,13 +60,6 @@ moped-car-pulling-out:
   roadUsers:
     A: { type: moped, from: west, lane: 2.4, at: -11 }
     leaving: { at: [4, 4.6], heading: 78, indicator: left, color: grey }
-moped-bus-stopped:
-  layout: { type: street, busStop: {} }
-  view: { width: 34, y: 1 }
-  routes: never
-  roadUsers:
-    A: { type: moped, from: west, lane: 2.2, at: -10 }
-    bus: { type: bus, from: west, lane: busStop, at: busStop, speed: 0 }
 moped-truck-overtaking:
   layout: { type: countryRoad, shoulder: true }
   view: { width: 36 }
@@ -110,3 +103,10 @@ moped-group-at-junction:
     B: { from: west, at: -13 }
     first: { type: moped, at: [2.7, -10], heading: north, color: green }
     second: { type: moped, at: [2.7, -5.5], heading: north, color: red }
+moped-residential-group:
+  layout: street
+  view: { width: 44 }
+  roadUsers:
+    A: { type: moped, from: west, lane: edge, at: -10, route: 4 }
+    B: { type: moped, from: west, lane: edge, at: -1, route: 4 }
+    C: { type: moped, from: west, lane: edge, at: 8, route: 4 }

@@ -73,12 +73,12 @@ blocks:
         Både frambromsen och bakbromsen måste fungera. Prova en i taget medan du rullar mopeden. Handtaget ska ge ett fast motstånd långt innan det når styret.
         En skivbroms drivs av bromsvätska. Känns handtaget svampigt kan det finnas luft i systemet. Låg nivå tyder på slitna belägg eller läckage, och ett skrapande metalljud på att beläggen är slut.
         En trumbroms dras oftast av en vajer, som ska justeras när spelet ökar och bytas om den fransar sig. Efter tvätt eller djupa pölar torkar du bromsarna genom att bromsa lätt några gånger.
-        Olja och fett får aldrig hamna på skivor eller belägg, för då försvinner nästan all bromsverkan. Bromsar slits så långsamt att du lätt vänjer dig vid att de blir sämre. Titta därför på beläggen med jämna mellanrum, och lämna mopeden till en verkstad om du är osäker.
+        Olja och fett får aldrig hamna på skivor eller belägg, för då försvinner nästan all bromsverkan. Skivan måste då rengöras och beläggen bytas. Bromsar slits så långsamt att du lätt vänjer dig vid att de blir sämre. Titta därför på beläggen med jämna mellanrum, och lämna mopeden till en verkstad om du är osäker.
       en: |
         Both the front and rear brakes must work. Try one at a time while you roll the moped. The lever should give firm resistance well before it reaches the handlebar.
         A disc brake is operated by brake fluid. If the lever feels spongy there may be air in the system. A low level points to worn pads or a leak, and a metallic scraping sound to worn-out pads.
         A drum brake is usually pulled by a cable, which needs adjusting when the play increases and replacing if it frays. After washing or deep puddles, dry the brakes by braking lightly a few times.
-        Oil and grease must never get on discs or pads, because almost all braking effect is then lost. Brakes wear so slowly that you easily get used to them getting worse. So look at the pads regularly, and take the moped to a workshop if you are unsure.
+        Oil and grease must never get on discs or pads, because almost all braking effect is then lost. The disc must then be cleaned and the pads replaced. Brakes wear so slowly that you easily get used to them getting worse. So look at the pads regularly, and take the moped to a workshop if you are unsure.
     source: vehicle technology
   - type: text
     heading:

@@ -319,27 +319,27 @@
       - By spraying the whole rear wheel
     explanation: A chain driven by the engine can pull in both rag and fingers. Also make sure that no lubricant gets on the tyre or brake.
 
-- key: moped-tech-spongy-lever
-  learningPoint: disc-brake
+- key: moped-tech-side-stand-down
+  learningPoint: controls
   categories: [moped]
   free: true
   source: vehicle technology
   sv:
-    text: Handtaget till skivbromsen känns svampigt och går nästan in till styret. Vad är troligast?
-    correct: Det är luft i bromssystemet
+    text: Du kör iväg med sidostödet nedfällt på mopedens vänstra sida. När är risken att köra omkull störst?
+    correct: I första vänstersvängen
     wrong:
-      - Bromsbeläggen är nya och inte inkörda
-      - Bromsskivan är kall
-      - Framdäcket har för lite luft
-    explanation: Luft går att trycka ihop, så kraften från handen når inte fram till bromsen. Kör inte förrän felet är åtgärdat.
+      - I första högersvängen
+      - När jag bromsar rakt fram
+      - När jag kör uppför en backe
+    explanation: När mopeden lutar åt vänster tar stödet i marken och kan lyfta hjulet eller stoppa svängen. På rak väg märks ofta inget, så kontrollera stödet före start.
   en:
-    text: The lever for the disc brake feels spongy and comes almost to the handlebar. What is most likely?
-    correct: There is air in the brake system
+    text: You ride off with the side stand down on the moped's left side. When is the risk of falling greatest?
+    correct: In the first left turn
     wrong:
-      - The brake pads are new and not bedded in
-      - The brake disc is cold
-      - The front tyre has too little air
-    explanation: Air can be compressed, so the force from your hand does not reach the brake. Do not ride until the fault has been fixed.
+      - In the first right turn
+      - When braking in a straight line
+      - When riding uphill
+    explanation: When the moped leans left, the stand hits the ground and can lift the wheel or stop the turn. On a straight road you often notice nothing, so check the stand before setting off.
 
 - key: moped-tech-low-fluid
   learningPoint: disc-brake
@@ -363,26 +363,26 @@
       - A stretched brake cable
     explanation: Brake fluid is not used up. The level falls when the pads wear or the system leaks, so find the cause rather than just topping up.
 
-- key: moped-tech-scraping-brake
+- key: moped-tech-oil-on-disc
   learningPoint: disc-brake
   categories: [moped]
   source: vehicle technology
   sv:
-    text: Det skrapar som metall mot metall varje gång du använder frambromsen. Vad bör du göra?
-    correct: Kontrollera beläggen och byta dem om de är slut
+    text: Du råkar spreja kedjeolja på bromsskivan och beläggen. Vad gör du?
+    correct: Låter mopeden stå tills bromsen är åtgärdad
     wrong:
-      - Smörja bromsskivan med lite olja
-      - Bromsa hårt tills ljudet försvinner
-      - Använda bara bakbromsen i fortsättningen
-    explanation: Ljudet tyder på att beläggen är nedslitna till metallen. Olja på skivan skulle ta bort nästan all bromsverkan.
+      - Kör och bromsar hårt tills oljan har bränts bort
+      - Kör som vanligt, eftersom oljan skyddar mot rost
+      - Fyller på mer bromsvätska
+    explanation: Olja tar bort nästan all bromsverkan. Skivan måste rengöras, och belägg som har sugit åt sig olja behöver bytas, för den går inte att bromsa bort.
   en:
-    text: There is a metal-on-metal scraping every time you use the front brake. What should you do?
-    correct: Check the pads and replace them if they are worn out
+    text: You accidentally spray chain oil on the brake disc and pads. What do you do?
+    correct: Leave the moped until the brake is put right
     wrong:
-      - Lubricate the brake disc with a little oil
-      - Brake hard until the noise goes away
-      - Use only the rear brake from now on
-    explanation: The noise suggests that the pads are worn down to the metal. Oil on the disc would remove almost all braking effect.
+      - Ride and brake hard until the oil has burnt off
+      - Ride as usual, as the oil protects against rust
+      - Add more brake fluid
+    explanation: Oil removes almost all braking effect. The disc must be cleaned, and pads that have soaked up oil need replacing, because braking will not remove it.
 
 - key: moped-tech-frayed-cable
   learningPoint: drum-brake
@@ -406,26 +406,26 @@
       - Wait until the brake gets weaker
     explanation: A frayed cable is most likely to snap when you pull hardest, which is in an emergency stop. Tape does not make it stronger.
 
-- key: moped-tech-after-washing
-  learningPoint: drum-brake
+- key: moped-tech-wheeling-electric
+  learningPoint: electric
   categories: [moped]
   source: vehicle technology
   sv:
-    text: Du har just tvättat mopeden. Vad bör du göra de första metrarna?
-    correct: Bromsa lätt några gånger i låg fart
+    text: Du har stannat din elmoped och ska leda den in på gården. Den är helt tyst. Vad gör du först?
+    correct: Slår av den, så att gasen inte fungerar
     wrong:
-      - Undvika att bromsa tills allt har självtorkat
-      - Köra fort så att vattnet blåser bort
-      - Tvärbromsa med frambromsen
-    explanation: Våta bromsar kan ta sämre i början. Lätta inbromsningar torkar dem, så att de fungerar när du verkligen behöver dem.
+      - Ingenting, tystnaden visar att den är avstängd
+      - Vrider på gasen för att se om den är på
+      - Tänder helljuset
+    explanation: En elmoped kan vara körklar utan att låta. Råkar du vrida på gashandtaget när du leder den drar den iväg direkt.
   en:
-    text: You have just washed your moped. What should you do in the first few metres?
-    correct: Brake lightly a few times at low speed
+    text: You have stopped your electric moped and are going to wheel it into the yard. It is completely silent. What do you do first?
+    correct: Switch it off, so that the throttle is dead
     wrong:
-      - Avoid braking until everything has dried by itself
-      - Ride fast so that the water blows away
-      - Slam on the front brake
-    explanation: Wet brakes can be weaker at first. Light braking dries them so that they work when you really need them.
+      - Nothing, as the silence shows that it is switched off
+      - Twist the throttle to see if it is on
+      - Turn on main beam
+    explanation: An electric moped can be ready to go without a sound. If you twist the throttle by accident while wheeling it, it shoots off at once.
 
 - key: moped-tech-one-brake-only
   learningPoint: drum-brake
@@ -471,48 +471,48 @@
       - The tyre wears most in the middle
     explanation: The tyre has too little air and squirms in bends. It also rolls more heavily, heats up and wears faster.
 
-- key: moped-tech-right-pressure
+- key: moped-tech-wheel-rocks-sideways
+  learningPoint: bearings
+  categories: [moped]
+  source: vehicle technology
+  sv:
+    text: Mopeden står på mittstödet. Du tar tag i framhjulet och kan vicka det i sidled, fast axeln är åtdragen. Vad tyder det på?
+    correct: Ett slitet hjullager
+    wrong:
+      - För lågt lufttryck
+      - Slitna bromsbelägg
+      - Att fjädringen fungerar som den ska
+    explanation: Hjulet ska snurra lätt men inte glappa i sidled. Ett slitet lager gör mopeden ostadig och kan skära. Fjädringen rör sig bara upp och ned.
+  en:
+    text: The moped is on its centre stand. You grip the front wheel and can rock it sideways, although the axle is tight. What does this suggest?
+    correct: A worn wheel bearing
+    wrong:
+      - Low tyre pressure
+      - Worn brake pads
+      - The suspension working as it should
+    explanation: The wheel should spin easily but have no sideways play. A worn bearing makes the moped unsteady and can seize. The suspension only moves up and down.
+
+- key: moped-tech-overinflated-tyre
   learningPoint: tyre-pressure
   categories: [moped]
+  image: diagrams/moped-tyre-pressure
   source: vehicle technology
   sv:
-    text: Hur får du rätt lufttryck i mopedens däck?
-    correct: Mäter på kalla däck och följer instruktionsboken
+    text: Däck B har rätt lufttryck. Du har pumpat ditt så att det ser ut som C. Hur blir mopeden att köra?
+    correct: Studsig, med sämre grepp
     wrong:
-      - Mäter efter en lång tur, på varma däck
-      - Fyller till maxtrycket som står på däcket
-      - Fyller tills däcket känns hårt
-    explanation: Tillverkarens värden gäller kalla däck, eftersom trycket stiger med värmen. Siffran på däcket är en övre gräns och inte ett råd för din moped.
+      - Mjuk och trög i kurvorna
+      - Stadigare, med kortare bromssträcka
+      - Som vanligt, men med högre förbrukning
+    explanation: Ett för hårt pumpat däck fjädrar dåligt och har mindre yta mot vägen. Mjuk och trög blir mopeden av för lite luft, som i A.
   en:
-    text: How do you get the right pressure in your moped's tyres?
-    correct: Measure with cold tyres and follow the handbook
+    text: Tyre B has the right pressure. You have inflated yours so that it looks like C. What is the moped like to ride?
+    correct: Bouncy, with less grip
     wrong:
-      - Measure after a long ride, with warm tyres
-      - Fill to the maximum pressure shown on the tyre
-      - Fill until the tyre feels hard
-    explanation: The manufacturer's figures are for cold tyres, since pressure rises with heat. The figure on the tyre is an upper limit, not a recommendation for your moped.
-
-- key: moped-tech-worn-tread
-  learningPoint: tyre-condition
-  categories: [moped]
-  image: diagrams/moped-tyre-tread
-  source: vehicle technology
-  sv:
-    text: Ditt framdäck har slitits från A till B. När märks skillnaden mest?
-    correct: När jag bromsar på våt väg
-    wrong:
-      - När jag bromsar på torr och varm asfalt
-      - När jag startar i uppförsbacke
-      - När jag kör i sidvind
-    explanation: Spåren ska leda undan vatten så att gummit når asfalten. Ett slitet däck kan kännas bra i torrt väder och ändå släppa i regn.
-  en:
-    text: Your front tyre has worn from A to B. When is the difference most noticeable?
-    correct: When I brake on a wet road
-    wrong:
-      - When I brake on dry, warm asphalt
-      - When I move off uphill
-      - When I ride in a side wind
-    explanation: The grooves must clear water so that the rubber reaches the asphalt. A worn tyre can feel fine in the dry and still let go in the rain.
+      - Soft and sluggish in bends
+      - Steadier, with a shorter braking distance
+      - As usual, but with higher consumption
+    explanation: An overinflated tyre absorbs bumps poorly and has a smaller contact area. It is too little air, as in A, that makes the moped soft and sluggish.
 
 - key: moped-tech-visible-cord
   learningPoint: tyre-condition
@@ -604,7 +604,7 @@
   learningPoint: lights
   categories: [moped]
   image: diagrams/moped-main-beam-lamp
-  source: vehicle technology
+  source: 1998:1276 3 kap. 70 §; vehicle technology
   sv:
     text: Den här lampan lyser på mopedens instrument när du kör på en väl upplyst gata. Vad ska du göra?
     correct: Slå om till halvljus
@@ -709,7 +709,7 @@
 - key: moped-tech-borrowed-moped
   learningPoint: daily-check
   categories: [moped]
-  source: 1998:1276 3 kap. 68 §; 2009:211
+  source: 1998:1276 3 kap. 68 §; 2009:211 8 kap. 9 §
   sv:
     text: Du lånar en kompis moped och märker att strålkastaren inte fungerar. Kan du få böter om du kör ändå?
     correct: Ja, föraren har ett eget ansvar

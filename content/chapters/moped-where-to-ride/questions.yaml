@@ -63,27 +63,27 @@
       - On the cycle path beside the road
     explanation: You only have to use the hard shoulder when it is suitable for riding. Otherwise you keep right on the carriageway, since the cycle path is closed to class I.
 
-- key: moped-where-obstacle-on-shoulder
-  learningPoint: leave-shoulder
+- key: moped-where-motorway-by-mistake
+  learningPoint: motorway
   categories: [moped]
-  image: scenes/moped-shoulder-obstacle
-  source: 1998:1276 3 kap. 21 §
+  image: signs/E1
+  source: 1998:1276 9 kap. 1 §; driving technique
   sv:
-    text: Du kör moped A på vägrenen och ska förbi bilen som står där. Bil B närmar sig bakifrån. Vad gäller?
-    correct: Jag har väjningsplikt mot B
+    text: Du upptäcker för sent att du har passerat det här märket och är ute på vägen med din moped. Vad är säkrast?
+    correct: Stanna längst till höger, gå bakom räcket och ringa efter hjälp
     wrong:
-      - B har väjningsplikt, eftersom jag ligger först
-      - B ska släppa ut mig när jag blinkar
-      - Vi ska anpassa oss lika mycket
-    explanation: Den som kör ut på körbanan från vägrenen har väjningsplikt. Blinkersen visar vad du vill, men ger dig inget företräde.
+      - Vända och köra tillbaka på vägrenen
+      - Köra över mittremsan och tillbaka
+      - Fortsätta i höger körfält till mitt mål
+    explanation: Bilarna kör mer än dubbelt så fort som du och räknar inte med en moped. Ta dig bort från trafiken. Att vända och köra mot den gör faran ännu större.
   en:
-    text: You are riding moped A on the hard shoulder and need to pass the car standing there. Car B is approaching from behind. What applies?
-    correct: I must give way to B
+    text: You realise too late that you have passed this sign and are out on the road on your moped. What is safest?
+    correct: Stopping on the far right, getting behind the barrier and phoning for help
     wrong:
-      - B must give way, because I am ahead
-      - B must let me out when I indicate
-      - We must both adapt equally
-    explanation: Whoever enters the carriageway from the hard shoulder must give way. Your indicator shows what you want but gives you no priority.
+      - Turning round and riding back on the shoulder
+      - Crossing the central reservation and riding back
+      - Continuing in the right lane to my destination
+    explanation: The cars are going more than twice as fast as you and do not expect a moped. Get away from the traffic. Turning round and riding against it makes the danger even greater.
 
 - key: moped-where-shoulder-ends
   learningPoint: leave-shoulder
@@ -590,27 +590,27 @@
       - I may ride, but only at walking speed
     explanation: A cycle street is not a cycle path, so motor vehicles may use it. The limit is 30 km/h and your speed must be adapted to the cycle traffic.
 
-- key: moped-where-walking-speed-area
-  learningPoint: special-streets
+- key: moped-where-divided-path
+  learningPoint: cycle-path-two
   categories: [moped]
-  image: signs/E9
-  source: 1998:1276 8 kap. 1 §
+  image: signs/D7
+  source: 1998:1276 3 kap. 6 §; 2007:90 2 kap. 10 §
   sv:
-    text: Du ska hämta en kompis med din EU-moped inne i området med det här märket. Hur får du ta dig dit?
-    correct: Jag kör i gångfart och väjer för gående
+    text: Du kör moped klass II på en bana med det här märket. Cyklisterna framför dig kör sakta, och de gåendes del är tom. Får du köra om där?
+    correct: Nej, jag ska hålla mig på cyklisternas del
     wrong:
-      - Jag måste stänga av motorn och leda mopeden
-      - Jag kör i högst 25 km/h
-      - Jag kör sakta, och gående ska väja
-    explanation: I ett gångfartsområde får alla fordon köra, men bara i gångfart och med väjningsplikt mot gående. Du behöver alltså inte leda mopeden.
+      - Ja, så länge jag inte hindrar någon gående
+      - Ja, om jag håller gångfart
+      - Nej, klass II får inte köra på banan alls
+    explanation: Märket delar banan i en gångbana och en cykelbana. Klass II hör hemma på cykelbanan och får inte köras på gångbanan, även om den är tom.
   en:
-    text: You are collecting a friend on your EU moped inside the area with this sign. How may you get there?
-    correct: I ride at walking speed and give way to pedestrians
+    text: You are riding a class II moped on a path with this sign. The cyclists ahead are slow, and the pedestrians' part is empty. May you overtake there?
+    correct: No, I must stay on the cyclists' part
     wrong:
-      - I must switch off the engine and wheel the moped there
-      - I ride at up to 25 km/h
-      - I ride slowly, and pedestrians must give way
-    explanation: All vehicles may enter a walking-speed area, but only at walking speed and giving way to pedestrians. So you do not need to wheel the moped.
+      - Yes, as long as I obstruct no pedestrian
+      - Yes, if I keep to walking speed
+      - No, class II may not use the path at all
+    explanation: The sign divides the path into a footpath and a cycle path. Class II belongs on the cycle path and may not be ridden on the footpath, even if it is empty.
 
 - key: moped-where-meadow
   learningPoint: terrain
@@ -633,27 +633,27 @@
       - It is allowed on class II
     explanation: Riding power-driven vehicles for fun off road on bare ground is prohibited by law. Neither the landowner's consent nor the right of public access changes that.
 
-- key: moped-where-queue-behind
-  learningPoint: being-overtaken
+- key: moped-where-parking-fee
+  learningPoint: parking
   categories: [moped]
-  image: scenes/moped-queue-behind
-  source: 1998:1276 3 kap. 38 §
+  image: signposts/moped-parking-fee
+  source: 1998:1276 3 kap. 49 a §
   sv:
-    text: Du kör moped A på en smal och krokig väg. Bilarna har legat bakom dig länge. Vad ska du göra?
-    correct: Sakta in och köra åt sidan där det går säkert
+    text: Du ställer din EU-moped på gatan vid den här skyltningen. Behöver du betala?
+    correct: Ja, avgiften gäller också moped klass I
     wrong:
-      - Fortsätta, eftersom jag håller 45 km/h
-      - Vinka förbi dem före nästa kurva
-      - Köra över 45 km/h i nedförsbackarna
-    explanation: Den som kör sakta på en smal eller krokig väg ska underlätta omkörning genom att minska farten och vid behov köra åt sidan. Att vinka fram någon där sikten är skymd kan leda till en krock.
+      - Nej, avgiften gäller bara fordon med fyra hjul
+      - Nej, inte om jag delar ruta med en bil
+      - Ja, men först efter en timme
+    explanation: Klass I följer samma parkeringsregler som bilar och motorcyklar. Att mopeden tar liten plats ger inget undantag, om inte skyltningen säger det.
   en:
-    text: You are riding moped A on a narrow, winding road. The cars have been behind you for a long time. What must you do?
-    correct: Slow down and pull aside where it is safe
+    text: You leave your EU moped in the street at these signs. “Avgift” means fee. Do you have to pay?
+    correct: Yes, the fee also covers class I mopeds
     wrong:
-      - Carry on, because I am doing 45 km/h
-      - Wave them past before the next bend
-      - Exceed 45 km/h on the downhill stretches
-    explanation: Anyone travelling slowly on a narrow or winding road must ease overtaking by slowing and, if needed, pulling aside. Waving someone on where the view is blocked can cause a crash.
+      - No, the fee only covers four-wheeled vehicles
+      - No, not if I share a bay with a car
+      - Yes, but only after an hour
+    explanation: Class I follows the same parking rules as cars and motorcycles. Taking up little room is no exception, unless the signs say so.
 
 - key: moped-where-overtaken-despite-sign
   learningPoint: being-overtaken
@@ -699,27 +699,27 @@
       - Yes, on the right
     explanation: The sign forbids all drivers to overtake power-driven vehicles with more than two wheels. The exception applies when the moped is being overtaken, not when it overtakes.
 
-- key: moped-where-pass-queue-right
+- key: moped-where-risks-beside-queue
   learningPoint: overtaking
   categories: [moped]
   image: scenes/moped-slow-queue
   source: 1998:1276 3 kap. 31 §; 1998:1276 3 kap. 32 §
   sv:
-    text: Bilkön kryper fram. Får du köra om bilarna på höger sida med moped A?
-    correct: Ja, om det kan ske utan fara
+    text: Bilkön har nästan stannat, och du tänker köra förbi till höger med moped A. Vad ska främst bestämma din fart?
+    correct: Att en passagerare kan öppna en dörr
     wrong:
-      - Ja, och då måste bilarna lämna plats åt mig
-      - Nej, det är bara tillåtet för cyklister
-      - Nej, inte om mopeden hör till klass I
-    explanation: Mopedförare i båda klasserna får köra om bilar till höger. Du ansvarar för att det sker utan fara, så kör sakta och räkna med dörrar och högersvängar.
+      - Att jag ska hinna förbi innan kön börjar rulla
+      - Att vägens fartgräns tillåter 40 km/h
+      - Att mopeden går stadigare i högre fart
+    explanation: Få i kön räknar med trafik på höger sida, och mellan bilarna och kanten kan du inte väja. Du får köra om där bara om det kan ske utan fara, så håll en fart där du kan stanna direkt.
   en:
-    text: The queue of cars is crawling along. May you overtake the cars on the right on moped A?
-    correct: Yes, if it can be done without danger
+    text: The queue has almost stopped, and you intend to pass it on the right on moped A. What should mainly decide your speed?
+    correct: That a passenger may open a door
     wrong:
-      - Yes, and the cars must then make room for me
-      - No, that is only allowed for people on bicycles
-      - No, not if my moped belongs to class I
-    explanation: Riders of both moped classes may overtake cars on the right. You are responsible for doing it without danger, so go slowly and expect doors and right turns.
+      - That I should get past before the queue moves
+      - That the road's limit allows 40 km/h
+      - That the moped is steadier at a higher speed
+    explanation: Few people in the queue expect traffic on the right, and between the cars and the kerb you cannot swerve. You may overtake there only if it is safe, so keep a speed at which you can stop at once.
 
 - key: moped-where-pass-cyclist
   learningPoint: overtaking

@@ -71,15 +71,6 @@ moped-two-abreast:
   roadUsers:
     A: { type: moped, from: west, lane: 0.9, at: -3, route: 7 }
     B: { type: moped, from: west, lane: 2.9, at: -3, route: 7 }
-moped-queue-behind:
-  layout: { type: countryRoad, bend: right, setting: forest, laneWidth: 2.8, centreLine: warning }
-  view: { width: 44 }
-  routes: never
-  roadUsers:
-    A: { type: moped, from: west, lane: edge, at: 3 }
-    first: { from: west, at: -4 }
-    second: { type: van, from: west, at: -11.5 }
-    third: { from: west, at: -19 }
 moped-let-queue-pass-film:
   layout: { type: countryRoad, setting: forest, laneWidth: 2.8 }
   view: { width: 46 }

@@ -2,3 +2,5 @@
   items: [D4, { text: Ej moped }]
 - key: moped-parking-motorcycle
   items: [E19, { symbol: motorcycle }]
+- key: moped-parking-fee
+  items: [E19, { text: Avgift }]

@@ -53,12 +53,12 @@ blocks:
         Pedalen styr en ventil. Ju längre du trycker ner den, desto högre tryck släpps fram till bromscylindrarna. De pressar beläggen mot en skiva eller trumma vid varje hjul. Det tar ett ögonblick att bygga upp trycket, och under tiden rullar bilen vidare. Håll därför längre avstånd än med en personbil.
         Varje gång du släpper pedalen går den använda luften ut. Pumpar du på pedalen kan luften ta slut fortare än kompressorn fyller på.
         Bromskraften anpassas efter lasten, så att hjulen på en tom bil inte låser sig. Det sköts av en lastkännande ventil eller av EBS. Med EBS går signalen från pedalen elektriskt och bromsarna reagerar snabbare, men kraften kommer fortfarande från luften.
-        ABS hindrar hjulen från att låsa sig, så att du kan styra. I ett nödläge trampar du hårt och håller kvar. Lyser ABS-lampan under färd fungerar bromsarna normalt ändå, men hjulen kan låsa sig. Kör försiktigt och få felet lagat.
+        ABS hindrar hjulen från att låsa sig, så att du kan styra. I ett nödläge trampar du hårt och håller kvar. ABS gör av med mycket luft när det arbetar, så håll ett öga på trycket vid halka. Lyser ABS-lampan under färd fungerar bromsarna normalt ändå, men hjulen kan låsa sig. Kör försiktigt och få felet lagat.
       en: |
         The pedal controls a valve. The further you press it, the more pressure reaches the brake chambers. They press the linings against a disc or drum at each wheel. The pressure takes a moment to build, and meanwhile the truck rolls on. So keep a longer distance than in a car.
         Each time you release the pedal, the used air is let out. Pumping the pedal can use air faster than the compressor replaces it.
         Brake force is adapted to the load, so that an empty truck's wheels do not lock. A load-sensing valve or EBS does this. With EBS the pedal's signal travels electrically and the brakes respond faster, but the force still comes from air.
-        ABS stops the wheels locking, so that you can steer. In an emergency, press hard and hold. If the ABS lamp is on while driving, the brakes normally still work, but the wheels can lock. Drive carefully and have it repaired.
+        ABS stops the wheels locking, so that you can steer. In an emergency, press hard and hold. ABS uses a lot of air as it works, so watch the pressure on slippery roads. If the ABS lamp is on while driving, the brakes normally still work, but the wheels can lock. Drive carefully and have it repaired.
     source: vehicle technology
   - type: videoRef
     film: truck-brakes-following-distance

@@ -409,48 +409,48 @@
       - It disconnects the front axle's brake circuit
     explanation: With little weight on them, the rear wheels lock easily. The valve therefore reduces the pressure to their brake chambers. The tank pressure does not change.
 
-- key: truck-brakes-emergency-with-abs
+- key: truck-brakes-abs-uses-air
   learningPoint: abs
   categories: [truck]
-  source: driving technique
-  sv:
-    text: En bil kör ut framför din lastbil, som har tryckluftsbromsar med ABS. Hur nödbromsar du?
-    correct: Trampar ner pedalen helt och håller kvar
-    wrong:
-      - Pumpar snabbt så att luften hinner fram till alla hjul
-      - Drar åt parkeringsbromsen och styr undan
-      - Lägger i retardern först och bromsar sedan
-    explanation: Fullt pedaltryck ger kortast stopp, och ABS låter dig styra samtidigt. Att pumpa förlänger bromssträckan och gör av med luft.
-  en:
-    text: A car pulls out in front of your truck, which has air brakes with ABS. How do you brake in this emergency?
-    correct: Press the pedal right down and hold it
-    wrong:
-      - Pump quickly so that the air reaches every wheel
-      - Apply the parking brake and steer away
-      - Engage the retarder first and then brake
-    explanation: Full pedal pressure gives the shortest stop, and ABS lets you steer at the same time. Pumping lengthens the braking distance and uses up air.
-
-- key: truck-brakes-abs-lamp
-  learningPoint: abs
-  categories: [truck]
-  image: diagrams/truck-abs-warning
   source: vehicle technology
   sv:
-    text: Den här gula lampan fortsätter att lysa under färd. Lufttrycket är normalt. Vad ska du räkna med?
-    correct: Bilen bromsar, men hjulen kan låsa sig
+    text: ABS har arbetat gång på gång i en lång, isig nedförsbacke. Vilket instrument behöver du hålla extra uppsikt över?
+    correct: Mätarna för bromstryck
     wrong:
-      - Färdbromsen är ur funktion
-      - Fjäderbromsen slår snart till
-      - Systemet arbetar just nu eftersom vägen är hal
-    explanation: Lampan visar ett fel i ABS. Färdbromsen fungerar normalt ändå, men utan skydd mot låsning. Kör försiktigt och låt en verkstad laga felet.
+      - Mätaren för motorns oljetryck
+      - Bränslemätaren
+      - Mätaren för AdBlue
+    explanation: ABS lättar på bromsen genom att släppa ut luft och fyller sedan på igen. Det gör av med mycket luft, så trycket i tankarna kan sjunka. Motorns oljetryck påverkas inte.
   en:
-    text: This yellow lamp stays on while you are driving. The air pressure is normal. What should you expect?
-    correct: The truck brakes, but the wheels can lock
+    text: The ABS has been working again and again on a long, icy descent. Which instrument do you need to watch especially closely?
+    correct: The brake pressure gauges
     wrong:
-      - The service brake is out of action
-      - The spring brake will soon apply
-      - The system is working right now because the road is slippery
-    explanation: The lamp shows an ABS fault. The service brake normally still works, but without protection against locking. Drive carefully and have a workshop repair it.
+      - The engine oil pressure gauge
+      - The fuel gauge
+      - The AdBlue gauge
+    explanation: ABS eases the brake by letting air out and then refills it. That uses a lot of air, so the tank pressure can fall. The engine's oil pressure is not affected.
+
+- key: truck-brakes-spring-chamber-hose
+  learningPoint: spring-brake
+  categories: [truck]
+  image: diagrams/truck-chamber-released
+  source: vehicle technology
+  sv:
+    text: Så här ser bromscylindern ut under färd. Slangen till den blå, luftfyllda kammaren går av. Vad händer med hjulet?
+    correct: Det bromsas utan att jag rör pedalen
+    wrong:
+      - Det rullar fritt och går inte längre att bromsa
+      - Det bromsas först när jag drar åt parkeringsbromsen
+      - Inget, förrän motorn stängs av
+    explanation: Det är luften som håller fjädern hoptryckt. När den läcker ut trycker fjädern ut stången, så bromsen slår till av sig själv i stället för att försvinna.
+  en:
+    text: This is the brake chamber while driving. The hose to the blue, air-filled section breaks. What happens to the wheel?
+    correct: It is braked without my touching the pedal
+    wrong:
+      - It rolls freely and can no longer be braked at all
+      - It is braked only once I apply the parking brake
+      - Nothing until the engine is off
+    explanation: It is the air that keeps the spring compressed. When it leaks out, the spring pushes the rod out, so the brake applies by itself instead of being lost.
 
 - key: truck-brakes-ebs
   learningPoint: abs
@@ -537,26 +537,26 @@
       - The retarder has been used too much
     explanation: A brake that does not release gets hot and can start a fire, so the fault must be fixed before you drive on. A brake that does not apply at all is cooler than the others.
 
-- key: truck-brakes-pulls-left
-  learningPoint: fade
+- key: truck-brakes-hiss-on-release
+  learningPoint: air-consumption
   categories: [truck]
   source: vehicle technology
   sv:
-    text: Lastbilen går rakt när du rullar men drar kraftigt åt vänster när du provbromsar på torr asfalt. Vad tyder det på?
-    correct: Höger frambroms tar för dåligt
+    text: Det pyser kort varje gång du släpper bromspedalen. När du håller pedalen stilla är det tyst. Vad beror ljudet på?
+    correct: Bromscylindrarna töms som de ska
     wrong:
-      - Vänster frambroms tar för dåligt
-      - Kompressorn ger för lite luft
-      - Båda bakbromsarna tar för hårt
-    explanation: Bilen drar åt det håll där bromsen tar mest. Drar den åt vänster är alltså höger sida svagare. Felet ska lagas innan du kör ut i trafiken.
+      - En bromsslang läcker
+      - Kompressorn suger tillbaka den använda luften
+      - Trycket i tankarna är för högt
+    explanation: Bromsen släpper genom att luften i cylindrarna går ut i det fria. En läckande slang skulle pysa medan du håller pedalen nere.
   en:
-    text: The truck runs straight when rolling but pulls hard to the left when you test the brakes on dry asphalt. What does that suggest?
-    correct: The right front brake is too weak
+    text: There is a short hiss each time you release the brake pedal. When you hold the pedal still, it is quiet. What causes the sound?
+    correct: The brake chambers emptying as they should
     wrong:
-      - The left front brake is too weak
-      - The compressor supplies too little air
-      - Both rear brakes are too strong
-    explanation: The truck pulls towards the side that brakes harder. If it pulls left, the right side is weaker. The fault must be repaired before you go out in traffic.
+      - A leaking brake hose
+      - The compressor drawing the used air back in again
+      - Too much pressure in the tanks
+    explanation: The brake releases by venting the air in the chambers. A leaking hose would hiss while you hold the pedal down.
 
 - key: truck-brakes-exhaust-brake-revs
   learningPoint: auxiliary-brakes
@@ -644,28 +644,28 @@
       - With the hill-start aid
     explanation: Only the parking brake holds the truck safely when you leave the seat. Auxiliary brakes work when the truck is moving, and the hill-start aid may release after a moment.
 
-- key: truck-brakes-before-descent
+- key: truck-brakes-descent-when-loaded
   learningPoint: descents
   categories: [truck]
   free: true
   image: signs/A3
-  source: driving technique
+  source: physics; driving technique
   sv:
-    text: Du kör fullastad och ser det här märket före en lång backe. Hur förbereder du dig?
-    correct: Sänker farten, växlar ner och kopplar in hjälpbromsen
+    text: I morse körde du tom nedför backen efter märket. Nu väger lastbilen dubbelt så mycket. Hur mycket energi måste bromsas bort om du håller samma fart?
+    correct: Ungefär dubbelt så mycket
     wrong:
-      - Behåller växeln och håller färdbromsen lätt ansatt hela vägen
-      - Lägger i friläge och bromsar när farten blir för hög
-      - Väntar med att växla ner tills bilen börjar rusa
-    explanation: Med låg fart och låg växel från början kan hjälpbromsen hålla farten. Då är färdbromsen sval om du behöver stanna. Släpbromsning överhettar den.
+      - Ungefär fyra gånger så mycket
+      - Lika mycket, eftersom farten är densamma
+      - Mindre, eftersom däcken greppar bättre
+    explanation: Energin växer i takt med vikten, så växeln som räckte i morse kan vara för hög nu. Samma fart betyder inte samma värme i bromsarna.
   en:
-    text: You are fully loaded and see this sign before a long hill. How do you prepare?
-    correct: Slow down, change down and engage the auxiliary brake
+    text: This morning you drove empty down the hill after this sign. The truck now weighs twice as much. How much energy must be braked away if you keep the same speed?
+    correct: About twice as much
     wrong:
-      - Stay in gear and keep the service brake lightly on all the way
-      - Select neutral and brake when the speed gets too high
-      - Delay changing down until the truck starts to run away
-    explanation: With low speed and a low gear from the start, the auxiliary brake can hold the speed. The service brake is then cool if you need to stop. Riding it makes it overheat.
+      - About four times as much
+      - The same, since the speed is the same
+      - Less, since the tyres grip better
+    explanation: The energy grows in step with the weight, so the gear that was right this morning may now be too high. The same speed does not mean the same heat in the brakes.
 
 - key: truck-brakes-speed-creeps-up
   learningPoint: descents
@@ -773,23 +773,23 @@
       - A fault in the retarder
     explanation: If no air is leaking out, too little is coming in. A weak compressor may not keep up when you brake often, so the fault must be fixed.
 
-- key: truck-brakes-after-washing
-  learningPoint: brake-checks
+- key: truck-brakes-exhaust-brake-principle
+  learningPoint: auxiliary-brakes
   categories: [truck]
   source: vehicle technology
   sv:
-    text: Du har tvättat lastbilen och ska parkera den ute i tio minusgrader. Hur minskar du risken att bromsarna fryser fast?
-    correct: Jag kör en bit och bromsar lätt några gånger
+    text: Hur kan avgasbromsen hålla nere farten utan att hjulbromsarna blir varma?
+    correct: Den stryper avgasflödet så att motorn gör motstånd
     wrong:
-      - Jag parkerar direkt och drar åt parkeringsbromsen
-      - Jag kör en bit och bromsar enbart med retardern
-      - Jag låter motorn gå på tomgång en stund
-    explanation: Lätta inbromsningar värmer och torkar beläggen. Retardern använder inte hjulbromsarna och torkar dem därför inte.
+      - Den kyler bromsskivorna med luft
+      - Den pressar an beläggen med avgastryck
+      - Den låter kopplingen slira
+    explanation: Motorn får arbeta mot ett mottryck och bromsar drivhjulen genom kraftöverföringen. Beläggen används inte alls, så färdbromsen är sval när du behöver den.
   en:
-    text: You have washed the truck and will park it outside at minus ten. How do you reduce the risk of the brakes freezing on?
-    correct: I drive a short way and brake lightly a few times
+    text: How can the exhaust brake hold the speed down without the wheel brakes getting hot?
+    correct: It restricts the exhaust flow so that the engine resists
     wrong:
-      - I park straight away and apply the parking brake
-      - I drive a short way and brake only with the retarder
-      - I let the engine idle for a while
-    explanation: Light braking warms and dries the linings. The retarder does not use the wheel brakes and so does not dry them.
+      - It cools the brake discs with air
+      - It applies the linings with exhaust pressure
+      - It lets the clutch slip
+    explanation: The engine works against back pressure and brakes the driven wheels through the drivetrain. The linings are not used at all, so the service brake is cool when you need it.

@@ -145,11 +145,11 @@ blocks:
     heading: { sv: På landsvägen, en: On country roads }
     body:
       sv: |
-        En lastad bil är lång och accelererar sakta. Du behöver en mycket större lucka när du kör ut på en väg. Kör inte in i en plankorsning förrän hela bilen får plats på andra sidan.
+        En lastad bil är lång och accelererar sakta. Du behöver en mycket större lucka när du kör ut på en väg och längre tid för att komma över ett spår. Kör inte in i en plankorsning förrän hela bilen får plats på andra sidan.
         Vägkanten kan ge vika under en tung bil. Sakta in eller stanna hellre än att köra längst ut vid ett möte. Har hjulen hamnat utanför asfaltkanten släpper du gasen, håller rak kurs och styr upp först när farten är låg.
         Ett högt och tomt skåp är känsligast för sidvind, särskilt på broar och öppna fält. Din egen fartvind kan först knuffa bort en cyklist och sedan suga den mot bilen. Sänk farten och håll stort avstånd i sidled.
       en: |
-        A loaded truck is long and accelerates slowly. You need a much larger gap when joining a road. Do not enter a level crossing until the whole truck fits on the other side.
+        A loaded truck is long and accelerates slowly. You need a much larger gap when joining a road and more time to get across a railway. Do not enter a level crossing until the whole truck fits on the other side.
         The road edge can give way under a heavy truck. When meeting traffic, slow down or stop rather than drive at the very edge. If the wheels drop off the asphalt, ease off, hold a straight course and steer back only at low speed.
         A tall, empty box body is most sensitive to side wind, especially on bridges and open fields. Your own slipstream can first push a cyclist away and then pull them towards the truck. Slow down and leave plenty of room.
     source: 1998:1276 2 kap. 7 §; driving technique

@@ -215,47 +215,47 @@
       - Looking far ahead along the street
     explanation: A child or wheelchair user can be completely hidden below the windscreen. Check the front and close-proximity mirrors and lean forward. The horn does not tell you whether it is clear.
 
-- key: truck-size-car-vanished
-  learningPoint: blind-spots
+- key: truck-size-indivisible-load
+  learningPoint: width
   categories: [truck]
-  source: 1998:1276 3 kap. 43 §; driving technique
+  source: 1998:1276 4 kap. 15 §
   sv:
-    text: Du ska byta till höger körfält. En bil som nyss närmade sig i högerspegeln syns inte längre, varken där eller framför dig. Vad gör du?
-    correct: Ligger kvar tills jag vet var bilen är
+    text: Du ska köra en 3 meter bred byggbod, som inte går att dela, på allmän väg. Vad krävs?
+    correct: Att jag följer föreskrifterna för bred last eller har dispens
     wrong:
-      - Blinkar och glider sakta över, så att den hinner undan
-      - Byter fält, eftersom spegeln visar att det är fritt
-      - Ökar farten lite och byter sedan fält
-    explanation: Bilen kan ligga i döda vinkeln vid hyttens högra hörn. Du får byta körfält bara om det kan ske utan fara, och blinkern ger dig ingen rätt att tränga dig in.
+      - Bara att lastens ytterkanter är utmärkta
+      - Att jag har behörighet CE
+      - Att jag kör nattetid i högst 50 km/h
+    explanation: Boden är bredare än de 2,60 meter som normalt är tillåtna. Odelbar last får vara bredare bara på de villkor som står i särskilda föreskrifter eller i en dispens, och där är utmärkningen bara en del.
   en:
-    text: You want to move into the right-hand lane. A car that was just approaching in the right mirror is no longer visible, either there or ahead of you. What do you do?
-    correct: Stay in lane until I know where the car is
+    text: You are to carry a 3-metre-wide site cabin, which cannot be divided, on a public road. What is required?
+    correct: Following the wide load regulations or holding an exemption
     wrong:
-      - Indicate and drift over slowly so that it can get clear
-      - Change lanes, since the mirror shows it is clear
-      - Speed up a little and then change lanes
-    explanation: The car may be in the blind spot by the cab's right corner. You may change lanes only if it is safe, and indicating gives you no right to push in.
+      - Only marking the load's outer edges
+      - Holding licence CE
+      - Driving at night at up to 50 km/h
+    explanation: The cabin is wider than the 2.60 metres normally allowed. An indivisible load may be wider only on the conditions set in special regulations or an exemption, and marking is only one of them.
 
-- key: truck-size-mirror-housing
-  learningPoint: blind-spots
+- key: truck-size-maximum-length
+  learningPoint: length
   categories: [truck]
-  source: driving technique
+  source: 1998:1276 4 kap. 17 §
   sv:
-    text: Du närmar dig en cirkulationsplats. Hur minskar du risken att en motorcykel döljs bakom lastbilens stora spegelhus?
-    correct: Jag flyttar överkroppen så att jag ser runt det
+    text: Hur lång får en lastbil med släp och last högst vara på allmän väg i Sverige, om ekipaget inte uppfyller några särskilda villkor?
+    correct: 24 meter
     wrong:
-      - Jag tittar en längre stund i huvudspegeln
-      - Jag håller huvudet stilla och litar på sidoseendet
-      - Jag håller jämn fart ända fram till infarten
-    explanation: Spegelhuset och stolpen kan dölja ett fordon under flera sekunder. När du flyttar huvudet flyttas också det skymda området. Själva spegeln visar bara det som finns bakåt.
+      - 18,75 meter
+      - 25,25 meter
+      - 34,5 meter
+    explanation: Huvudregeln är 24 meter med lasten inräknad. 25,25 meter kräver att fordonen uppfyller särskilda villkor, och 34,5 meter dessutom att vägen är utpekad för det.
   en:
-    text: You are approaching a roundabout. How do you reduce the risk of a motorcycle being hidden behind the truck's large mirror housing?
-    correct: I move my upper body so that I can see around it
+    text: How long may a truck with its trailer and load be on a public road in Sweden, if the combination meets no special conditions?
+    correct: 24 metres
     wrong:
-      - I look in the main mirror for longer
-      - I keep my head still and rely on side vision
-      - I keep a steady speed right up to the entry
-    explanation: The housing and pillar can hide a vehicle for several seconds. When you move your head, the hidden area moves too. The mirror itself shows only what is behind.
+      - 18.75 metres
+      - 25.25 metres
+      - 34.5 metres
+    explanation: The main rule is 24 metres including the load. 25.25 metres requires the vehicles to meet special conditions, and 34.5 metres also requires a designated road.
 
 - key: truck-size-close-proximity-mirror
   learningPoint: mirrors
@@ -278,47 +278,47 @@
       - The left main mirror
     explanation: The close-proximity mirror sits above the right-hand door and points down at the ground. The main mirror shows traffic further back and misses someone next to the cab.
 
-- key: truck-size-wide-angle-distance
-  learningPoint: mirrors
-  categories: [truck]
-  source: physics
-  sv:
-    text: Du ser en bil i vidvinkelspegeln. Vad ska du tänka på när du bedömer avståndet?
-    correct: Bilen är närmare än den ser ut
-    wrong:
-      - Bilen är längre bort än den ser ut
-      - Avståndet stämmer bättre än i huvudspegeln
-      - Avståndet stämmer så länge spegeln är ren
-    explanation: Den starkt buktiga spegeln visar ett stort område genom att förminska allt. Fordon verkar därför vara längre bort än de är.
-  en:
-    text: You see a car in the wide-angle mirror. What should you bear in mind when judging the distance?
-    correct: The car is closer than it looks
-    wrong:
-      - The car is further away than it looks
-      - The distance is truer than in the main mirror
-      - The distance is true as long as the mirror is clean
-    explanation: The strongly curved mirror shows a large area by making everything smaller. Vehicles therefore seem further away than they are.
-
-- key: truck-size-side-sensor-silent
-  learningPoint: mirrors
+- key: truck-size-unsigned-canopy
+  learningPoint: height
   categories: [truck]
   source: driving technique
   sv:
-    text: Lastbilen har ett system som varnar för cyklister på höger sida. Det är tyst när du ska svänga. Vad betyder det för din kontroll?
-    correct: Jag måste söka av speglarna lika noga som annars
+    text: Du ska in under ett skärmtak på en kunds gård med en 3,9 meter hög lastbil. Det finns inget höjdmärke. Hur gör du?
+    correct: Stannar och tar reda på den fria höjden
     wrong:
-      - Jag kan lägga all uppmärksamhet på mötande trafik
-      - Jag behöver titta i speglarna bara om det är mörkt
-      - Jag kan nöja mig med en blick i huvudspegeln
-    explanation: Sensorer kan vara smutsiga eller missa en trafikant. Systemet är ett extra skydd, och tystnad bevisar inte att det är fritt.
+      - Kör in, eftersom höjden då är minst 4,5 meter
+      - Kör in, om hytten går fri
+      - Kör in, om kundens skåpbil brukar stå där
+    explanation: Tak och portar på en gård kan vara låga utan att vara utmärkta. Att hytten eller en annan bil går fri säger inget om ditt skåp.
   en:
-    text: The truck has a system that warns of cyclists on the right. It is silent as you are about to turn. What does that mean for your checks?
-    correct: I must scan the mirrors as carefully as ever
+    text: You need to drive under a canopy in a customer's yard in a truck 3.9 metres tall. There is no height sign. What do you do?
+    correct: Stop and find out the clearance
     wrong:
-      - I can give all my attention to oncoming traffic
-      - I need to check the mirrors only if it is dark
-      - One glance in the main mirror is enough
-    explanation: Sensors can be dirty or miss a road user. The system is an extra safeguard, and silence does not prove that it is clear.
+      - Drive in, since it must then be at least 4.5 metres
+      - Drive in, if the cab clears it
+      - Drive in, if the customer's van usually stands there
+    explanation: Canopies and gateways in a yard can be low without being signed. That the cab or another vehicle clears says nothing about your truck's body.
+
+- key: truck-size-front-swing-reversing
+  learningPoint: reversing
+  categories: [truck]
+  source: physics; driving technique
+  sv:
+    text: Du backar och styr så att lastbilens bakände går åt vänster. Vilken del riskerar att slå i något medan du tittar i vänsterspegeln?
+    correct: Hyttens högra hörn
+    wrong:
+      - Hyttens vänstra hörn
+      - Vänster backspegel
+      - Vänster dörr
+    explanation: När bakänden går åt vänster sveper fronten ut åt höger, bort från det håll du tittar åt. Flytta därför blicken mellan båda sidorna och fronten.
+  en:
+    text: You are reversing and steer so that the truck's tail moves left. Which part risks hitting something while you watch the left mirror?
+    correct: The cab's right corner
+    wrong:
+      - The cab's left corner
+      - The left mirror
+      - The left door
+    explanation: As the tail moves left, the front swings out to the right, away from where you are looking. So keep checking both sides and the front.
 
 - key: truck-size-taking-over-truck
   learningPoint: mirrors
@@ -427,28 +427,28 @@
       - Pull out quickly so that the tail has no time to swing
     explanation: When you steer left, the overhang swings right, towards the wall. A small steering angle gives a small swing. Speed does not change the tail's path.
 
-- key: truck-size-cyclist-alongside
+- key: truck-size-cyclist-waves-on
   learningPoint: right-turn
   categories: [truck]
   free: true
   image: scenes/truck-cyclist-on-right
   source: 1998:1276 3 kap. 26 §
   sv:
-    text: Du kör lastbil A och blinkar för högersväng. Cyklist B ska rakt fram. Hur gör du?
-    correct: Väntar tills jag ser att B har passerat
+    text: Du ska svänga höger med lastbil A. Cyklist B stannar tätt intill lastbilens sida och vinkar att du kan köra. Vad gör du?
+    correct: Väntar tills B är borta från lastbilens sida
     wrong:
-      - Svänger före B, eftersom jag ligger först och blinkar
-      - Börjar svänga sakta så att B förstår och bromsar
-      - Styr mot kanten så att B måste stanna
-    explanation: Du får svänga bara om det kan ske utan fara för dem som färdas i samma riktning. Börjar du svänga genar bakhjulen rakt in i cyklistens väg.
+      - Svänger, eftersom B har avstått från att köra först
+      - Svänger, om framhjulet går fritt från B
+      - Svänger snabbt så att B slipper vänta
+    explanation: Bakhjulen genar och kan gå över platsen där B står, även om B står helt stilla. En vinkning ändrar inte att du får svänga bara när det kan ske utan fara.
   en:
-    text: You are driving truck A and indicating right. Cyclist B is going straight on. What do you do?
-    correct: Wait until I can see that B has passed
+    text: You are turning right in truck A. Cyclist B stops right beside the truck and waves you on. What do you do?
+    correct: Wait until B is clear of the truck's side
     wrong:
-      - Turn ahead of B, since I am in front and indicating
-      - Start turning slowly so that B understands and brakes
-      - Steer towards the kerb so that B has to stop
-    explanation: You may turn only if it does not endanger those travelling in the same direction. If you start turning, the rear wheels cut straight into the cyclist's path.
+      - Turn, since B has chosen not to go first after all
+      - Turn, if the front wheel clears B
+      - Turn quickly so that B need not wait
+    explanation: The rear wheels cut in and can cross the spot where B is, even if B stands quite still. A wave does not change the fact that you may turn only when it is safe.
 
 - key: truck-size-gap-on-right
   learningPoint: right-turn
@@ -662,27 +662,27 @@
       - I choose whichever gives the shortest carry
     explanation: When you reverse in, you can survey the area first, and on the way out the traffic is in front of you. If you reverse out, the tail reaches the cycle path long before you see anything.
 
-- key: truck-size-room-beyond-tracks
+- key: truck-size-time-across-tracks
   learningPoint: clearing-crossings
   categories: [truck]
-  image: scenes/truck-queue-at-level-crossing
-  source: 1998:1276 2 kap. 7 §
+  image: signs/A39
+  source: 1998:1276 2 kap. 7 §; physics
   sv:
-    text: Lastbil A är 10 meter lång. Bakom kön på andra sidan plankorsningen finns bara plats för en personbil. Inget tåg syns. Vad gör du?
-    correct: Väntar före korsningen tills hela lastbilen får plats
+    text: Du har stannat en lång, fullastad lastbil vid det här märket. Bommar och signaler saknas. Varför måste spåret vara fritt längre bort än när du kör personbil?
+    correct: Det tar längre tid innan bakänden är över
     wrong:
-      - Kör över, eftersom hytten kommer förbi spåret
-      - Rullar sakta in och räknar med att kön hinner röra sig
-      - Kör fram till närmaste räl och väntar där
-    explanation: Du får inte köra in i en plankorsning om du riskerar att bli stående i den. Det är bakänden som måste komma fri, inte bara hytten.
+      - Tunga fordon måste stanna en gång till på spåret
+      - Lokföraren har svårare att upptäcka ett högt fordon
+      - Tåget ser ut att gå fortare från hytten
+    explanation: Lastbilen kommer i gång långsamt och har en längre sträcka att köra innan hela bilen är fri. Under den tiden hinner ett tåg långt. På spåret får du aldrig stanna.
   en:
-    text: Truck A is 10 metres long. Behind the queue beyond the level crossing there is only room for a car. No train is in sight. What do you do?
-    correct: Wait before the crossing until the whole truck fits
+    text: You have stopped a long, fully loaded truck at this sign. There are no barriers or signals. Why must the track be clear for a greater distance than when you drive a car?
+    correct: It takes longer for the tail to get across
     wrong:
-      - Cross, since the cab will clear the track
-      - Roll in slowly and count on the queue moving in time
-      - Drive up to the nearest rail and wait there
-    explanation: You may not enter a level crossing if you risk having to stop on it. It is the tail that must get clear, not just the cab.
+      - Heavy vehicles must stop once more on the track
+      - The train driver finds a tall vehicle harder to see
+      - The train seems faster from the cab
+    explanation: The truck moves off slowly and has further to go before all of it is clear. A train covers a long way in that time. You must never stop on the track.
 
 - key: truck-size-weak-edge
   learningPoint: country-roads
@@ -706,26 +706,26 @@
       - Speed up so that the edge is loaded for less time
     explanation: The sign warns of a weak or high road edge. The edge can give way under a heavy truck even at low speed, and the truck may then overturn.
 
-- key: truck-size-wheels-off-asphalt
-  learningPoint: country-roads
+- key: truck-size-responsible-when-reversing
+  learningPoint: reversing
   categories: [truck]
-  source: driving technique
+  source: 1998:1276 3 kap. 46 §
   sv:
-    text: I 70 km/h hamnar lastbilens högerhjul på gruset utanför en hög asfaltkant. Vad gör du?
-    correct: Släpper gasen, kör rakt och styr upp när farten är låg
+    text: En av kundens anställda vinkar dig bakåt över en gångbana. Vem ansvarar enligt trafikreglerna för att backningen sker utan fara?
+    correct: Jag som kör
     wrong:
-      - Styr snabbt upp på asfalten innan hjulen hinner sjunka
-      - Bromsar fullt och styr samtidigt åt vänster
-      - Gasar så att drivhjulen klättrar upp på kanten
-    explanation: En häftig rattrörelse kan kasta bilen över vägen eller välta den när hjulen tar i kanten. Låt farten sjunka först och styr sedan upp mjukt.
+      - Den som vinkar
+      - Kunden som har beställt leveransen
+      - De gående, om backvarnaren ljuder
+    explanation: Regeln om backning riktar sig till föraren. Medhjälparen ser det du inte ser men tar inte över ansvaret, så stanna om du är osäker.
   en:
-    text: At 70 km/h the truck's right wheels drop onto the gravel beyond a high asphalt edge. What do you do?
-    correct: Ease off, keep straight and steer back at low speed
+    text: One of the customer's staff waves you back across a pavement. Under the traffic rules, who is responsible for the reversing being safe?
+    correct: I am, as the driver
     wrong:
-      - Steer quickly onto the asphalt before the wheels sink in
-      - Brake fully and steer left at the same time
-      - Accelerate so that the driven wheels climb the edge
-    explanation: A sharp steering movement can throw the truck across the road or overturn it when the wheels catch the edge. Let the speed drop first and then steer back gently.
+      - The person waving me back
+      - The customer who ordered the delivery
+      - The pedestrians, if the reversing alarm sounds
+    explanation: The rule on reversing is addressed to the driver. A signaller sees what you cannot but does not take over the responsibility, so stop if you are unsure.
 
 - key: truck-size-side-wind
   learningPoint: country-roads

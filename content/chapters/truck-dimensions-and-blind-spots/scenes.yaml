@@ -74,20 +74,13 @@ truck-tail-swing-in-yard:
     worker: { type: roadWorker, at: [-5, 2.1], heading: north }
     walker: { type: pedestrian, at: [-6, -3.8], heading: west }
     car: { at: [-8, 6], heading: east, color: blue }
-truck-queue-at-level-crossing:
+truck-level-crossing-film:
   layout: { type: countryRoad, railway: { x: 0 } }
   roadUsers:
-    A: { type: truck, from: west, at: line-2, route: false }
-    last: { from: west, at: 13, speed: 0, color: blue, brakeLights: 'on' }
-    middle: { from: west, at: 19, speed: 0, color: white, brakeLights: 'on' }
-    first: { from: west, at: 25, speed: 0, color: red, brakeLights: 'on' }
-truck-level-crossing-film:
-  extends: truck-queue-at-level-crossing
-  roadUsers:
-    A: { at: line-10, steps: [{ stop: line-1, until: 13 }] }
-    last: { speed: 4, start: 9, brakeLights: auto }
-    middle: { speed: 4, start: 8.3, brakeLights: auto }
-    first: { speed: 4, start: 7.6, brakeLights: auto }
+    A: { type: truck, from: west, at: line-10, route: false, steps: [{ stop: line-1, until: 13 }] }
+    last: { from: west, at: 13, speed: 4, start: 9, color: blue }
+    middle: { from: west, at: 19, speed: 4, start: 8.3, color: white }
+    first: { from: west, at: 25, speed: 4, start: 7.6, color: red }
   annotations:
     - { type: zone, from: [5, 0.2], to: [10.4, 3.3], color: red, show: [3.5, 9] }
     - { type: zone, from: [5, 0.2], to: [17, 3.3], color: green, show: [12, 16] }

@@ -690,12 +690,12 @@
 - key: truck-hours-dispatcher-pressure
   learningPoint: responsibility
   categories: [truck]
-  source: EU 561/2006 art. 7; EU 561/2006 art. 10
+  source: EU 561/2006 art. 10; 2004:865 9 kap. 5 §
   sv:
     text: Trafikledaren ber dig hoppa över rasten för att hinna till en kund och lovar att företaget tar ansvaret. Vad gäller?
     correct: Jag ska ta rasten, annars kan både jag och företaget straffas
     wrong:
-      - Jag får köra vidare om jag får beskedet skriftligt
+      - Jag får köra vidare om företaget först ger mig beskedet skriftligt
       - Jag får köra vidare om jag tar dubbel rast efteråt
       - Jag ska ta rasten, men bara företaget kan straffas
     explanation: Företaget ska planera så att reglerna kan följas, men det kan inte ta över ditt ansvar. En snäv leveranstid är inget skäl att avvika.
@@ -703,29 +703,29 @@
     text: The dispatcher asks you to skip your break to reach a customer in time and promises that the company will take responsibility. What applies?
     correct: I must take the break, or both the company and I can be penalised
     wrong:
-      - I may drive on if I get the instruction in writing
+      - I may drive on if the company gives me the instruction in writing first
       - I may drive on if I take a double break afterwards
       - I must take the break, but only the company can be penalised
     explanation: The company must plan so that the rules can be followed, but it cannot take over your responsibility. A tight delivery time is no reason to depart from them.
 
-- key: truck-hours-tired-with-time-left
-  learningPoint: responsibility
+- key: truck-hours-crawling-in-queue
+  learningPoint: breaks
   categories: [truck]
   free: true
-  source: 1998:1276 3 kap. 1 §
+  source: EU 561/2006 art. 4; EU 561/2006 art. 7
   sv:
-    text: Klockan är fyra på morgonen och du har svårt att hålla ögonen öppna. Färdskrivaren visar två timmar kvar till rast. Vad gäller?
-    correct: Jag måste avbryta körningen och vila
+    text: Du har kört i 4 timmar utan rast och rullar sedan i gångfart i en kö i 20 minuter. Hur räknas tiden i kön?
+    correct: Som körtid, så jag har 10 minuter kvar
     wrong:
-      - Jag får fortsätta, eftersom jag följer körtidsreglerna
-      - Jag får fortsätta om jag sänker farten
-      - Jag måste fortsätta, eftersom rasten inte får tas för tidigt
-    explanation: Det är förbjudet att köra när du är för trött för att göra det säkert. Körtiderna är övre gränser, och du får alltid ta rast tidigare.
+      - Som annat arbete, så jag har 30 minuter kvar
+      - Som första delen av rasten
+      - Som tillgänglighet, eftersom jag väntar
+    explanation: Färdskrivaren registrerar körning när bilen rullar, även i låg fart. Planera därför rasten med marginal till 4,5 timmar.
   en:
-    text: It is four in the morning and you can hardly keep your eyes open. The tachograph shows two hours left until your break. What applies?
-    correct: I must stop driving and rest
+    text: You have driven for 4 hours without a break and then roll at walking speed in a queue for 20 minutes. How does the time in the queue count?
+    correct: As driving time, so I have 10 minutes left
     wrong:
-      - I may continue, since I am within the driving time rules
-      - I may continue if I slow down
-      - I must continue, since the break may not be taken early
-    explanation: It is prohibited to drive when you are too tired to do so safely. The driving times are upper limits, and you may always take a break earlier.
+      - As other work, so I have 30 minutes left
+      - As the first part of a break that is split in two
+      - As availability, since I am waiting
+    explanation: The tachograph records driving whenever the truck is moving, even slowly. So plan your break with time to spare before 4.5 hours.

@@ -14,10 +14,10 @@ learningPoints:
   being-overtaken: A large or slow vehicle slows down and moves aside on a narrow road (1998:1276 3 kap. 38 §).
   overtaking-ban: Signs C29 and C30 (2007:90 2 kap. 8 §).
   truck-ban: Sign C7 and its plates for total weight and time (2007:90 2 kap. 8, 30 §§).
-  other-signs: Signs C6, C19 and F31, and symbol plates (2007:90 2 kap.).
-  deliveries: Loading is not parking; pedestrian streets and bus lanes (1998:1276 8 kap. 1, 2 §§).
+  other-signs: Signs C6, C19, F31 and F31a, and symbol plates (2007:90 2 kap.).
+  deliveries: Loading is not parking; loading bays, pedestrian streets and bus lanes (1998:1276 8 kap. 1, 2 §§).
   environmental-zones: Heavy trucks in zones of class 1 and 3 (1998:1276 4 kap. 22-23 §§).
-  dangerous-goods: Orange plates, the ADR certificate, and signs C9 and F32.
+  dangerous-goods: Orange plates, the ADR certificate, signs C9, D12 and F32, and tunnel categories.
 blocks:
   - type: text
     heading: { sv: Vad får du köra?, en: What may you drive? }
@@ -95,14 +95,14 @@ blocks:
     heading: { sv: Omkörning, en: Overtaking }
     body:
       sv: |
-        Det bildas lätt kö bakom en lastbil. Är vägen smal eller krokig, eller har den mycket mötande trafik, ska du minska farten när någon vill köra om. Behövs det ska du också köra åt sidan så snart det går.
+        Det bildas lätt kö bakom en lastbil. Är vägen smal eller krokig, eller har den mycket mötande trafik, ska du minska farten när någon vill köra om. Behövs det ska du också köra åt sidan så snart det går. Blinka inte som klartecken för omkörning, för blinkers visar vad du själv tänker göra.
         Märket med en röd lastbil förbjuder dig att köra om andra motordrivna fordon, även traktorer. Tvåhjuliga mopeder och tvåhjuliga motorcyklar utan sidvagn får du köra om. Förbudet gäller fram till slutmärket.
       en: |
-        Queues easily form behind a truck. If the road is narrow or winding, or has a lot of oncoming traffic, you must slow down when someone wants to overtake. If necessary, you must also move aside as soon as you can.
+        Queues easily form behind a truck. If the road is narrow or winding, or has a lot of oncoming traffic, you must slow down when someone wants to overtake. If necessary, you must also move aside as soon as you can. Do not indicate as an all-clear to overtake, because indicators show what you yourself intend.
         The sign with a red truck prohibits you from overtaking other power-driven vehicles, including tractors. You may overtake two-wheeled mopeds and two-wheeled motorcycles without a sidecar. The ban applies until the end sign.
     image: signs/C29
     caption: { sv: Förbud mot omkörning med tung lastbil., en: No overtaking by heavy trucks. }
-    source: 1998:1276 3 kap. 38 §; 2007:90 2 kap. 8 §
+    source: 1998:1276 3 kap. 38 §; 1998:1276 3 kap. 65 §; 2007:90 2 kap. 8 §
   - type: videoRef
     film: truck-rules-being-overtaken
   - type: text
@@ -114,6 +114,7 @@ blocks:
         - Förbud mot släpvagn gäller inte påhängsvagn eller släpkärra, om ingen tilläggstavla säger det.
         - Minsta avstånd anger hur nära du får ligga det motordrivna fordonet framför, även i kö.
         - En vägvisare med en lastbil visar en lämplig väg. Den är ett råd.
+        - Färdväg för långa fordonståg visar var ekipage på upp till 34,5 meter får köras. Andra fordon får också köra där.
         - En symboltavla under ett parkeringsmärke visar vilket fordonsslag platsen är till för.
       en: |
         The sign prohibiting heavy trucks applies to all trucks above 3.5 tonnes total weight. An additional plate with a weight moves the limit to that total weight. What the truck weighs right now does not matter.
@@ -121,26 +122,27 @@ blocks:
         - The trailer ban does not cover semi-trailers or centre-axle trailers, unless an additional plate says so.
         - Minimum distance shows how close you may be to the power-driven vehicle ahead, even in a queue.
         - A direction sign with a truck shows a suitable route. It is advice.
+        - The route for long combinations shows where up to 34.5 metres is allowed. Other vehicles may use it too.
         - A symbol plate under a parking sign shows which type of vehicle the space is for.
     image: signposts/truck-ban-above-weight
     caption:
       sv: Här gäller förbudet lastbilar med en totalvikt över 12 ton.
       en: Here the ban applies to trucks with a total weight above 12 tonnes.
-    source: 2007:90 2 kap. 8 §; 2007:90 2 kap. 30 §
+    source: 2007:90 2 kap. 8 §; 2007:90 2 kap. 17 §; 2007:90 2 kap. 30 §
   - type: exerciseRef
     exercise: truck-rules-match-signs
   - type: text
     heading: { sv: Leveranser och miljözoner, en: Deliveries and environmental zones }
     body:
       sv: |
-        Att stå still för att lasta eller lossa gods räknas inte som parkering. Du får därför göra det där det är förbjudet att parkera, men inte där det är förbjudet att stanna.
+        Att stå still för att lasta eller lossa gods räknas inte som parkering. Du får därför göra det där det är förbjudet att parkera, men inte där det är förbjudet att stanna. En lastplats är till för att lasta och lossa tungt eller skrymmande gods.
         Du får köra på en gågata för att leverera varor till en butik vid gatan. Håll gångfart och väj för gående. Ett kollektivkörfält får du använda bara om en tilläggstavla tillåter det.
         Miljözon klass 1 gäller tunga lastbilar och tunga bussar. En lastbil som uppfyller Euro 6 får köra där oavsett ålder. Klass 2 gäller personbilar, lätta lastbilar och lätta bussar. I klass 3 måste din lastbil drivas med el eller bränsleceller, eller vara en gasbil eller laddhybrid som uppfyller Euro 6.
       en: |
-        Standing still to load or unload goods does not count as parking. You may therefore do it where parking is prohibited, but not where stopping is prohibited.
+        Standing still to load or unload goods does not count as parking. You may therefore do it where parking is prohibited, but not where stopping is prohibited. A loading bay is for loading and unloading heavy or bulky goods.
         You may drive on a pedestrian street to deliver goods to a shop on that street. Keep to walking speed and give way to pedestrians. You may use a bus lane only if an additional plate allows it.
         Environmental zone class 1 applies to heavy trucks and heavy buses. A truck that meets Euro 6 may enter whatever its age. Class 2 applies to cars, light trucks and light buses. In class 3 your truck must run on electricity or fuel cells, or be a gas vehicle or plug-in hybrid that meets Euro 6.
-    source: 2001:651 2 §; 1998:1276 8 kap. 1 §; 1998:1276 8 kap. 2 §; 1998:1276 4 kap. 22 §; 1998:1276 4 kap. 22 c §; 1998:1276 4 kap. 23 §
+    source: 2001:651 2 §; 2007:90 2 kap. 8 §; 1998:1276 8 kap. 1 §; 1998:1276 8 kap. 2 §; 1998:1276 4 kap. 22 §; 1998:1276 4 kap. 22 c §; 1998:1276 4 kap. 23 §
   - type: text
     style: tip
     body:
@@ -154,15 +156,17 @@ blocks:
     body:
       sv: |
         Bensin, gas och frätande ämnen är exempel på farligt gods. Över vissa mängder ska fordonet ha orangefärgade skyltar, och då behöver föraren ett ADR-intyg. Varken körkortet eller YKB ersätter det.
-        Förbudsmärket för farligt gods gäller last som kräver orangefärgade skyltar. Följ i stället vägvisarna för farligt gods, som visar den rekommenderade vägen.
+        Förbudsmärket för farligt gods gäller last som kräver orangefärgade skyltar. Följ i stället vägvisarna för farligt gods, som visar den rekommenderade vägen. Står symbolen för farligt gods tillsammans med en pil i en blå cirkel är riktningen ett påbud.
+        En bokstav under förbudsmärket anger en tunnels kategori. Den avgör vilket farligt gods som är förbjudet där. A saknar förbud och E har de strängaste.
       en: |
         Petrol, gas and corrosive substances are examples of dangerous goods. Above certain quantities the vehicle must carry orange plates, and the driver then needs an ADR certificate. Neither the licence nor YKB replaces it.
-        The sign prohibiting dangerous goods applies to loads that require orange plates. Follow the direction signs for dangerous goods instead, which show the recommended route.
+        The sign prohibiting dangerous goods applies to loads that require orange plates. Follow the direction signs for dangerous goods instead, which show the recommended route. If the dangerous goods symbol appears with an arrow in a blue circle, the direction is mandatory.
+        A letter below the prohibitory sign gives a tunnel's category. It decides which dangerous goods are banned there. A has no bans and E has the strictest.
     image: signs/C9
     caption:
       sv: Förbud mot trafik med fordon lastat med farligt gods.
       en: No vehicles carrying dangerous goods.
-    source: 2007:90 2 kap. 8 §; ADR 8.2.1
+    source: 2007:90 2 kap. 8 §; 2007:90 2 kap. 10 §; 2007:90 2 kap. 30 §; 1998:1276 3 kap. 83 a §; ADR 8.2.1
   - type: text
     style: summary
     body:

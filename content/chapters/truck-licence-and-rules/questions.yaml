@@ -340,27 +340,27 @@
       - 50 km/h
     explanation: For ordinary towing with a rope or bar the limit is 30 km/h. Higher speeds are allowed only for special recovery vehicles that lift one end of the vehicle.
 
-- key: truck-rules-queue-behind
+- key: truck-rules-indicating-others-past
   learningPoint: being-overtaken
   categories: [truck]
   image: scenes/truck-queue-behind
-  source: 1998:1276 3 kap. 38 §
+  source: 1998:1276 3 kap. 65 §; 1998:1276 3 kap. 38 §
   sv:
-    text: Du kör lastbil A sakta på en smal och krokig väg. Bilarna bakom vill köra om. Vad är du skyldig att göra?
-    correct: Minska farten och vid behov köra åt sidan så snart det går
+    text: Du kör lastbil A och tycker att det ser fritt ut framåt. Varför ska du inte blinka höger som klartecken åt bilarna bakom?
+    correct: Tecknet betyder att jag ska svänga eller köra åt sidan
     wrong:
-      - Öka farten så att kön bakom mig löses upp
-      - Blinka höger varje gång jag bedömer att det är fritt att köra om
-      - Hålla mig nära mitten tills vägen blir rak
-    explanation: Den som kör sakta eller tar stor plats på en smal eller krokig väg ska underlätta omkörning genom att sakta in och vid behov köra åt sidan. Att blinka fram andra är ingen skyldighet och kan missförstås.
+      - Klartecken ska ges med vänster blinkers
+      - Klartecken ska ges med varningsblinkers
+      - Tecknet får ges bara på motortrafikled
+    explanation: Blinkers ska visa vad du själv tänker göra, och något klartecken för omkörning finns inte. Det kan lura någon att köra om utan egen sikt. Underlätta i stället genom att sakta in och köra åt sidan.
   en:
-    text: You are driving truck A slowly on a narrow, winding road. The cars behind want to overtake. What are you obliged to do?
-    correct: Slow down and, if necessary, move aside as soon as I can
+    text: You are driving truck A and think the road ahead looks clear. Why should you not indicate right as an all-clear to the cars behind?
+    correct: The signal means that I am turning or moving aside
     wrong:
-      - Speed up so that the queue behind me clears
-      - Indicate right each time I judge that it is clear to overtake
-      - Keep near the centre until the road straightens
-    explanation: A driver who is slow or takes up a lot of room on a narrow or winding road must help others overtake by slowing down and moving aside if necessary. Signalling others past is no duty and can be misunderstood.
+      - An all-clear is given with the left indicator
+      - An all-clear is given with the hazard lights
+      - The signal is allowed only on expressways
+    explanation: Indicators show what you yourself intend, and there is no all-clear signal for overtaking. It can lure someone into overtaking blind. Help instead by slowing down and moving aside.
 
 - key: truck-rules-ban-may-overtake
   learningPoint: overtaking-ban
@@ -486,7 +486,7 @@
       - Jag får inte köra vidare ens utan kärran
     explanation: Märket förbjuder fordon med släpvagn, men inte med påhängsvagn eller släpkärra. Ska de också omfattas måste det stå på en tilläggstavla.
   en:
-    text: You are towing a single-axle trailer with a rigid drawbar behind your truck and reach this sign. It has no additional plate. What applies?
+    text: You are towing a small centre-axle trailer behind your truck and reach this sign. It has no additional plate. What applies?
     correct: I may continue, as centre-axle trailers are not covered
     wrong:
       - I may not continue, as trailers of every kind are covered
@@ -494,27 +494,27 @@
       - I may not continue even without the trailer
     explanation: The sign prohibits vehicles with a trailer, but not with a semi-trailer or centre-axle trailer. If they are to be covered too, an additional plate must say so.
 
-- key: truck-rules-distance-on-bridge
+- key: truck-rules-long-combination-route
   learningPoint: other-signs
   categories: [truck]
-  image: signs/C19
-  source: 2007:90 2 kap. 8 §
+  image: signs/F31a
+  source: 2007:90 2 kap. 17 §; 1998:1276 4 kap. 17 f §
   sv:
-    text: Märket står före en bro. Lastbilen framför dig saktar ner till 20 km/h ute på bron. Vad gäller för dig?
-    correct: Jag ska fortfarande hålla minst 50 meter till den
+    text: Du kör en 10 meter lång lastbil utan släp. Vägen du tänkt ta visas med det här märket. Vad innebär det?
+    correct: Jag får köra där, men kan möta mycket långa fordonståg
     wrong:
-      - Jag får minska avståndet eftersom farten är så låg
-      - Jag ska hålla 50 meter bara om jag har last
-      - Jag ska stanna 50 meter före bron
-    explanation: Märket anger minsta avstånd till det motordrivna fordonet framför. Det gäller oavsett fart och last, och på en bro sprider det belastningen.
+      - Jag får inte köra där, eftersom vägen är reserverad för fordonståg
+      - Jag får köra där bara med släp
+      - Jag måste ha dispens för att köra där
+    explanation: Märket visar en färdväg där fordonståg på upp till 34,5 meter är tillåtna. Det är en vägvisning och stänger inte ute andra fordon.
   en:
-    text: This sign stands before a bridge. The truck ahead of you slows to 20 km/h on the bridge. What applies to you?
-    correct: I must still keep at least 50 metres behind it
+    text: You are driving a 10-metre truck without a trailer. The road you plan to take is shown with this sign. What does it mean?
+    correct: I may use it, but may meet very long combinations
     wrong:
-      - I may close the gap because the speed is so low
-      - I must keep 50 metres only if I am loaded
-      - I must stop 50 metres before the bridge
-    explanation: The sign gives the minimum distance to the power-driven vehicle ahead. It applies whatever the speed and load, and on a bridge it spreads the weight.
+      - I may not use it, as it is reserved for combinations
+      - I may use it only with a trailer
+      - I need an exemption to use it
+    explanation: The sign shows a route where combinations of up to 34.5 metres are allowed. It gives directions and does not exclude other vehicles.
 
 - key: truck-rules-suitable-route
   learningPoint: other-signs
@@ -560,28 +560,28 @@
       - Yes, if the driving time rules require the break
     explanation: The symbol plate shows that the parking is for cars. A break is parking even if you stay in the cab, so you must find a place where trucks are allowed.
 
-- key: truck-rules-unload-no-parking
+- key: truck-rules-loading-bay
   learningPoint: deliveries
   categories: [truck]
   free: true
-  image: signs/C35
-  source: 2001:651 2 §; 2007:90 2 kap. 8 §
+  image: signs/C40
+  source: 2007:90 2 kap. 8 §; 1998:1276 3 kap. 54 §
   sv:
-    text: Du ska lossa fyra pallar till en butik på en sträcka där märket gäller. Får du stå där medan du lossar?
-    correct: Ja, att stå still för att lossa gods räknas inte som parkering
+    text: Du kör distribution och hittar en ledig plats med det här märket. Vad får du använda den till?
+    correct: Att lossa två tunga pallar
     wrong:
-      - Ja, men bara om varningsblinkern är på hela tiden
-      - Nej, inte om jag lämnar förarplatsen
-      - Nej, märket förbjuder också lossning
-    explanation: Märket förbjuder parkering, och att stå still för att lasta eller lossa gods är inte parkering. Du får ändå inte stå så att du orsakar fara eller onödigt hinder.
+      - Att gå in med ett kuvert till en kund
+      - Att vänta tills butiken öppnar
+      - Att ta min lagstadgade rast
+    explanation: En lastplats är till för att lasta eller lossa tungt eller skrymmande gods. Att du kör lastbil i yrket ger dig inte rätt att stå där för småärenden, väntan eller rast.
   en:
-    text: You are to unload four pallets for a shop on a stretch where this sign applies. May you stand there while unloading?
-    correct: Yes, unloading goods does not count as parking
+    text: You are on a delivery round and find a free space with this sign. “Lastplats” means loading bay. What may you use it for?
+    correct: Unloading two heavy pallets
     wrong:
-      - Yes, but only if the hazard lights are on throughout
-      - No, not if I leave the driver's seat
-      - No, the sign also prohibits unloading
-    explanation: The sign prohibits parking, and standing still to load or unload goods is not parking. You still may not stand where you cause danger or needless obstruction.
+      - Taking an envelope in to a customer
+      - Waiting for the shop to open
+      - Taking my statutory break
+    explanation: A loading bay is for loading or unloading heavy or bulky goods. Driving a truck for work gives you no right to stand there for small errands, waiting or breaks.
 
 - key: truck-rules-unload-no-stopping
   learningPoint: deliveries
@@ -605,49 +605,49 @@
       - Unload with two wheels on the pavement
     explanation: The sign prohibits stopping, and that includes brief unloading. Hazard lights give no exemption.
 
-- key: truck-rules-pedestrian-street
-  learningPoint: deliveries
+- key: truck-rules-tunnel-category
+  learningPoint: dangerous-goods
   categories: [truck]
-  image: signs/E7
-  source: 1998:1276 8 kap. 1 §
+  image: signposts/truck-tunnel-category
+  source: 2007:90 2 kap. 30 §; 1998:1276 3 kap. 83 a §
   sv:
-    text: I vilket fall får du köra din lastbil längs gatan bakom märket?
-    correct: När jag ska leverera varor till en butik vid gatan
+    text: Din last kräver orangefärgade skyltar, och du ser den här skyltningen före en tunnel. Vad anger bokstaven?
+    correct: Tunnelns kategori, som avgör vilket gods som är förbjudet
     wrong:
-      - När gatan är närmaste vägen till en kund på nästa gata
-      - När butikerna har stängt och gatan är tom
-      - När jag ska ta rast på ett kafé vid gatan
-    explanation: På en gågata får du köra för att leverera varor till eller från butiker vid gatan, i gångfart och med väjningsplikt mot gående. Du får inte använda den som genväg.
+      - Den körkortsbehörighet som krävs i tunneln
+      - Det körfält som farligt gods ska använda
+      - Den utsläppsklass som bilen måste ha
+    explanation: Tunnlar delas in i kategorierna A till E, där E har de strängaste förbuden mot farligt gods. Bokstaven handlar om lasten och har inget med körkortet att göra.
   en:
-    text: In which case may you drive your truck along the street beyond this sign?
-    correct: When I am delivering goods to a shop on the street
+    text: Your load requires orange plates, and you see these signs before a tunnel. What does the letter show?
+    correct: The tunnel's category, which decides what goods are banned
     wrong:
-      - When it is the shortest way to a customer on the next street
-      - When the shops have closed and the street is empty
-      - When I am taking a break at a café on the street
-    explanation: You may drive on a pedestrian street to deliver goods to or from shops on it, at walking speed and giving way to pedestrians. You may not use it as a short cut.
+      - The licence category required in the tunnel
+      - The lane that dangerous goods must use
+      - The emission class that the truck must have
+    explanation: Tunnels are divided into categories A to E, and E has the strictest bans on dangerous goods. The letter concerns the load and has nothing to do with your licence.
 
-- key: truck-rules-bus-lane
-  learningPoint: deliveries
+- key: truck-rules-dangerous-goods-direction
+  learningPoint: dangerous-goods
   categories: [truck]
-  image: signs/D10
-  source: 1998:1276 8 kap. 2 §; 2007:90 2 kap. 10 §
+  image: signs/D12
+  source: 2007:90 2 kap. 10 §
   sv:
-    text: Du kör samma distributionsrunda varje dag och har fastnat i kö. Körfältet bredvid har det här märket utan tilläggstavla. Får du köra i det?
-    correct: Nej, min lastbil är inte ett fordon i linjetrafik
+    text: Din last kräver orangefärgade skyltar och får inte köras genom tunneln längre fram. Vad innebär det här märket för dig?
+    correct: Jag måste följa pilen
     wrong:
-      - Ja, en fast distributionsrunda räknas som linjetrafik
-      - Ja, körfältet är till för alla tunga fordon
-      - Ja, om jag inte hindrar någon buss
-    explanation: Kollektivkörfältet är till för fordon i linjetrafik, som bussar. En distributionsbil får köra där bara om en tilläggstavla tillåter det.
+      - Pilen är ett råd som jag får avstå från
+      - Jag får inte köra åt pilens håll
+      - Jag måste följa pilen bara om jag kör tankbil
+    explanation: Märket är ett påbud om körriktning för last som kräver orangefärgade skyltar. Det är vägvisaren för farligt gods, utan rund blå skylt, som bara rekommenderar en väg.
   en:
-    text: You drive the same delivery round every day and are stuck in a queue. The next lane has this sign with no additional plate. May you drive in it?
-    correct: No, my truck is not a scheduled service vehicle
+    text: Your load requires orange plates and may not go through the tunnel ahead. What does this sign mean for you?
+    correct: I must follow the arrow
     wrong:
-      - Yes, a fixed delivery round counts as a scheduled service
-      - Yes, the lane is for all heavy vehicles
-      - Yes, if I do not obstruct any bus
-    explanation: The bus lane is for scheduled service vehicles, such as buses. A delivery truck may use it only if an additional plate allows it.
+      - The arrow is advice that I may ignore
+      - I may not go the way the arrow points
+      - I must follow the arrow only in a tanker
+    explanation: The sign is a mandatory direction for loads that require orange plates. It is the direction sign for dangerous goods, without a round blue sign, that only recommends a route.
 
 - key: truck-rules-zone-one
   learningPoint: environmental-zones

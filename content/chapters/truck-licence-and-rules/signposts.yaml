@@ -4,3 +4,5 @@
   items: [C7, { text: 22-06 }]
 - key: truck-parking-for-cars
   items: [E19, { symbol: car }]
+- key: truck-tunnel-category
+  items: [C9, T23]

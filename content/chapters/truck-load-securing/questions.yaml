@@ -554,27 +554,27 @@
       - The load's weight holds the truck in the bend
     explanation: On dry asphalt the tyres often have more grip than a high-loaded truck can withstand. It then rolls over with no clear warning, so the speed must be down before the bend.
 
-- key: truck-load-halved-speed
-  learningPoint: rollover
+- key: truck-load-hanging-load
+  learningPoint: moving-loads
   categories: [truck]
   image: signs/A1-right
   source: physics
   sv:
-    text: Du tar kurvan efter märket i 30 km/h i stället för 60 km/h. Hur stor blir sidkraften på lasten?
-    correct: En fjärdedel så stor
+    text: Du kör kött som hänger i krokar från skåpets tak och närmar dig det här märket. Vad gör lasten i kurvan?
+    correct: Svänger ut åt vänster och ökar vältrisken
     wrong:
-      - Hälften så stor
-      - En tredjedel så stor
-      - Lika stor, eftersom vikten är densamma
-    explanation: Sidkraften beror på farten i kvadrat. Halva farten ger därför bara en fjärdedel av kraften, både på surrningarna och på bilen.
+      - Svänger ut åt höger och håller emot krängningen
+      - Hänger stilla, eftersom krokarna sitter fast
+      - Svänger framåt och avlastar bakaxeln
+    explanation: I en högerkurva pendlar lasten utåt, åt vänster, och drar högt upp i skåpet åt samma håll som bilen kränger. Kör därför saktare än med samma vikt på golvet.
   en:
-    text: You take the bend after this sign at 30 km/h instead of 60 km/h. How large is the side force on the load?
-    correct: A quarter as large
+    text: You are carrying meat hanging from hooks in the roof and approach this sign. What does the load do in the bend?
+    correct: Swings left and increases the rollover risk
     wrong:
-      - Half as large
-      - A third as large
-      - The same, since the weight is the same
-    explanation: The side force depends on the square of the speed. Half the speed therefore gives only a quarter of the force, on both the lashings and the truck.
+      - Swings right and counteracts the body roll
+      - Hangs still, since the hooks are firmly fixed in place
+      - Swings forwards and unloads the rear axle
+    explanation: In a right-hand bend the load swings outwards, to the left, and pulls high up in the body the same way as the truck leans. So drive more slowly than with the same weight on the floor.
 
 - key: truck-load-load-on-one-side
   learningPoint: rollover

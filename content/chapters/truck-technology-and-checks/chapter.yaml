@@ -82,7 +82,7 @@ blocks:
         Test the power steering by pulling lightly on the wheel as you start. It should become easier to turn. If the truck leans on level ground, an air bellows or spring may be broken, or the load may have shifted.
         Check the underrun guard, which stops cars going under the body. Doors, drop sides and the tail lift must be locked. Clear snow and ice from the roof, using a gantry or other safe place.
         Make sure that lamps, reflectors and plates are intact and clean. Find out where the warning triangle, high-visibility vest and any fire extinguisher are, so that you need not search after an accident.
-    source: 2009:211 6 kap.; vehicle technology
+    source: 2009:211 6 kap. 6 §; vehicle technology
   - type: imageSeries
     key: truck-tech-walk-around
     title: { sv: Ett varv runt bilen, en: A walk around the truck }

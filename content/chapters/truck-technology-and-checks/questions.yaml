@@ -40,27 +40,27 @@
       - The coolant's freezing point
     explanation: Dust clogs the air filter. The engine then gets too little air and the fuel burns incompletely. The air dryer does not affect combustion.
 
-- key: truck-tech-adblue-purpose
-  learningPoint: exhaust-treatment
+- key: truck-tech-summer-diesel
+  learningPoint: engine
   categories: [truck]
   free: true
   source: vehicle technology
   sv:
-    text: Varför använder lastbilen AdBlue?
-    correct: För att minska utsläppen av kväveoxider
+    text: Lastbilen tankades senast i augusti. En morgon med sträng kyla startar motorn, men tappar snart kraft och stannar. Vad är troligast?
+    correct: Dieseln har satt igen bränslefiltret
     wrong:
-      - För att minska utsläppen av koldioxid
-      - För att dieseln ska tåla sträng kyla
-      - För att smörja insprutningssystemet
-    explanation: AdBlue sprutas in i avgaserna, där kväveoxider omvandlas till kväve och vatten i en katalysator. Koldioxiden påverkas inte av reningen.
+      - Batterierna är urladdade
+      - Lufttorken i bromssystemet har frusit
+      - Motorn får för kall luft
+    explanation: Sommardiesel kan fälla ut paraffin i sträng kyla, så att bränslet inte kommer genom filtret. Med urladdade batterier hade motorn inte startat.
   en:
-    text: Why does the truck use AdBlue?
-    correct: To reduce emissions of nitrogen oxides
+    text: The truck was last refuelled in August. On a bitterly cold morning the engine starts, but soon loses power and stops. What is most likely?
+    correct: The diesel has blocked the fuel filter
     wrong:
-      - To reduce emissions of carbon dioxide
-      - To help the diesel resist severe cold
-      - To lubricate the injection system
-    explanation: AdBlue is injected into the exhaust, where a catalyst turns nitrogen oxides into nitrogen and water. The treatment does not reduce carbon dioxide.
+      - The batteries are flat
+      - The brake system's air dryer has frozen up
+      - The engine's air is too cold
+    explanation: Summer diesel can form wax in severe cold, so that the fuel cannot pass the filter. With flat batteries the engine would not have started.
 
 - key: truck-tech-adblue-in-diesel
   learningPoint: exhaust-treatment
@@ -365,26 +365,26 @@
       - The compressor refills the tyres while driving
     explanation: The truck rests on the sound tyre, so the flat one looks almost normal. The sound tyre is then overloaded. So check each tyre separately.
 
-- key: truck-tech-front-blowout
-  learningPoint: tyres
+- key: truck-tech-winter-marking
+  learningPoint: winter-tyres
   categories: [truck]
-  source: driving technique
+  source: TSFS 2009:19
   sv:
-    text: Vänster framdäck exploderar när du kör lastbilen i 80 km/h. Vad gör du först?
-    correct: Håller hårt i ratten och behåller kursen
+    text: Du ska köra tung lastbil i januari med odubbade däck. Vilken märkning visar att däcken på drivaxeln räknas som vinterdäck?
+    correct: En alptopp med en snöflinga
     wrong:
-      - Trampar bromspedalen i botten
-      - Drar åt parkeringsbromsen
-      - Styr snabbt ut på vägrenen med ett stort rattutslag
-    explanation: Bilen drar kraftigt mot det trasiga däckets sida. Få först kontroll över kursen och sakta sedan in mjukt. En tvärbromsning lägger ännu mer tyngd på det trasiga hjulet.
+      - Enbart bokstäverna M+S
+      - Ett E i en ring
+      - Ordet Regroovable
+    explanation: På fram- och drivaxlar ska odubbade vinterdäck vara märkta med alptopp och snöflinga eller med POR. Enbart M+S räcker inte på de axlarna.
   en:
-    text: The left front tyre bursts while you are driving the truck at 80 km/h. What do you do first?
-    correct: Grip the wheel firmly and hold my course
+    text: You are to drive a heavy truck in January on studless tyres. Which marking shows that the tyres on the driven axle count as winter tyres?
+    correct: A mountain with a snowflake
     wrong:
-      - Press the brake pedal to the floor
-      - Apply the parking brake
-      - Swerve quickly onto the hard shoulder
-    explanation: The truck pulls hard towards the burst tyre. Get control of your course first and then slow down gently. Hard braking puts even more weight on the damaged wheel.
+      - The letters M+S alone
+      - An E in a circle
+      - The word Regroovable
+    explanation: On front and driven axles, studless winter tyres must be marked with the mountain and snowflake or with POR. M+S alone is not enough on those axles.
 
 - key: truck-tech-nut-indicator
   learningPoint: wheel-nuts
@@ -409,26 +409,26 @@
       - The brake linings are nearly worn out
     explanation: The indicator moves when the nut turns. The wheel must be inspected and the nuts tightened to the correct torque before you drive, or it may come off.
 
-- key: truck-tech-after-wheel-change
-  learningPoint: wheel-nuts
+- key: truck-tech-leaving-cab
+  learningPoint: safe-work
   categories: [truck]
-  source: vehicle technology
+  source: driving technique
   sv:
-    text: Verkstaden har just bytt två hjul på din lastbil. Vad ska göras när du har kört en kortare sträcka?
-    correct: Hjulmuttrarna ska efterdras
+    text: Du går i och ur hytten många gånger om dagen. Hur tar du dig ner säkrast?
+    correct: Vänd mot hytten, med tre stödpunkter
     wrong:
-      - Lufttrycket ska sänkas i de nya däcken
-      - Hjulen ska byta plats med varandra
-      - Bromssystemet ska luftas
-    explanation: Fälgen sätter sig mot navet under de första milen, och då kan muttrarna tappa sin klämkraft. Det gäller även om verkstaden drog dem rätt.
+      - Vänd från hytten, så att jag ser marken framför mig
+      - Med ett hopp från det nedersta steget
+      - Med ena handen i dörren och godset i den andra
+    explanation: Med två händer och en fot, eller två fötter och en hand, på bilen klarar du att halka på ett steg. Går du framlänges får du dåligt tag, och hopp sliter på knän och fotleder.
   en:
-    text: The workshop has just changed two wheels on your truck. What must be done after you have driven a short distance?
-    correct: The wheel nuts must be retightened
+    text: You get in and out of the cab many times a day. What is the safest way down?
+    correct: Facing the cab, with three points of contact
     wrong:
-      - The pressure in the new tyres must be lowered
-      - The two wheels must be swapped over
-      - The brake system must be bled
-    explanation: The rim settles against the hub during the first part of the journey, and the nuts can then lose their clamping force. This happens even if the workshop tightened them correctly.
+      - Facing away from the cab, so that I can see the ground
+      - With a jump from the lowest step
+      - With one hand on the door and the goods in the other
+    explanation: With two hands and a foot, or two feet and a hand, on the truck you can recover from a slip. Facing outwards gives you a poor hold, and jumping strains knees and ankles.
 
 - key: truck-tech-winter-period
   learningPoint: winter-tyres
@@ -564,7 +564,7 @@
 - key: truck-tech-inspection-interval
   learningPoint: inspection
   categories: [truck]
-  source: 2009:211 6 kap.
+  source: 2009:211 6 kap. 6 §
   sv:
     text: Din tunga lastbil godkändes vid kontrollbesiktningen i mars i år. När ska den senast besiktas nästa gång?
     correct: I mars nästa år
@@ -648,26 +648,26 @@
       - The service brake runs on diesel from the tank
     explanation: All the speed you brake away has to be rebuilt with fuel, and the energy grows with the weight. Idling at the lights costs far less than moving off.
 
-- key: truck-tech-before-crest
+- key: truck-tech-heat-during-break
   learningPoint: economical-driving
   categories: [truck]
   source: driving technique
   sv:
-    text: Du närmar dig ett backkrön med tung last. Efter krönet kommer en lång nedförsbacke. Vad är mest ekonomiskt?
-    correct: Att släppa gasen strax före krönet
+    text: Du tar 45 minuters rast i hytten en kall dag. Hur håller du värmen med minst bränsle?
+    correct: Stänger av motorn och använder hyttvärmaren
     wrong:
-      - Att gasa över krönet upp till högsta tillåtna fart
-      - Att hålla exakt samma fart och bromsa utför
-      - Att växla ner och accelerera på krönet
-    explanation: Tyngden för bilen över krönet, och i nedförsbacken får du tillbaka farten gratis. Gasar du över krönet måste du strax bromsa bort samma energi.
+      - Låter motorn gå på tomgång
+      - Höjer tomgångsvarvtalet så att motorn värmer bättre
+      - Startar och rusar motorn då och då
+    explanation: Hyttvärmaren är byggd för att bara ge värme och drar mycket mindre än den stora motorn. Tomgång ger dessutom onödiga avgaser och buller.
   en:
-    text: You are approaching a crest with a heavy load. A long descent follows. What is most economical?
-    correct: Easing off just before the crest
+    text: You take a 45-minute break in the cab on a cold day. How do you keep warm with the least fuel?
+    correct: Switch off the engine and use the cab heater
     wrong:
-      - Accelerating over the crest up to the speed limit
-      - Holding exactly the same speed and braking downhill
-      - Changing down and accelerating at the crest
-    explanation: Momentum carries the truck over the crest, and downhill you regain the speed for free. If you accelerate over the crest, you soon have to brake the same energy away.
+      - Leave the engine idling
+      - Raise the idle speed so that the engine gives more heat
+      - Start and rev the engine now and then
+    explanation: The cab heater is built only to give heat and uses far less than the large engine. Idling also causes needless exhaust and noise.
 
 - key: truck-tech-roof-deflector
   learningPoint: economical-driving

@@ -80,14 +80,14 @@ blocks:
     heading: { sv: Hur mycket får du lasta?, en: How much may you load? }
     body:
       sv: |
-        Varje bärighetsklass har en bruttoviktstabell. Du läser den med avståndet mellan bilens första och sista axel. Ett längre avstånd sprider vikten och ger ett högre värde. En rad gäller från och med det första måttet och upp till, men inte med, det andra.
-        På BK1 finns dessutom ett tak för bilen: 18 ton med två axlar, 25 ton med tre och 31 ton med fyra eller fler. Dubbelmonterade hjul och luftfjädring på drivaxeln höjer taket för bilar med minst tre axlar. Alternativa bränslen kan också ge ett tillägg.
+        Varje bärighetsklass har en bruttoviktstabell. Du läser den med avståndet mellan bilens första och sista axel. Ett längre avstånd sprider vikten och ger ett högre värde. Avrunda aldrig avståndet uppåt, för då kan du hamna på fel rad.
+        På BK1 finns dessutom ett tak för bilen: 18 ton med två axlar, 25 ton med tre och 31 ton med fyra eller fler. Dubbelmonterade hjul och luftfjädring på drivaxeln höjer taket för bilar med minst tre axlar. Alternativa bränslen kan också ge ett tillägg. Taket på 18 ton för två axlar gäller även på BK2.
         Jämför tabellens värde, taket, bilens totalvikt och summan av tillåtna axel- och boggitryck. Ta det lägsta värdet och dra bort tjänstevikten.
         Ett exempel: en treaxlad bil har totalvikten 26 ton, tjänstevikten 11 ton och 6,1 meter mellan första och sista axeln. På BK3 ger tabellen 17,5 ton, vilket är lägst. Du får lasta 6,5 ton.
         Ska du lasta pallar delar du den tillåtna lasten med vikten av en pall och avrundar nedåt. Väger varje pall 700 kg får bilen i exemplet ta nio pallar, som väger 6,3 ton tillsammans.
       en: |
-        Each class has a gross weight table. You read it using the distance between the truck's first and last axle. A longer distance spreads the weight and gives a higher value. A row applies from its first figure up to, but not including, its second.
-        BK1 also caps the truck itself: 18 tonnes with two axles, 25 with three and 31 with four or more. Twin wheels and air suspension on the driven axle raise the cap for trucks with at least three axles. Alternative fuels can also give an allowance.
+        Each class has a gross weight table. You read it using the distance between the truck's first and last axle. A longer distance spreads the weight and gives a higher value. Never round the distance up, or you may end up on the wrong row.
+        BK1 also caps the truck itself: 18 tonnes with two axles, 25 with three and 31 with four or more. Twin wheels and air suspension on the driven axle raise the cap for trucks with at least three axles. Alternative fuels can also give an allowance. The 18-tonne cap for two axles also applies on BK2.
         Compare the table's value, the cap, the truck's total weight and the sum of the permitted axle and bogie loads. Take the lowest and subtract the kerb weight.
         For example, a three-axle truck has a total weight of 26 tonnes, a kerb weight of 11 tonnes and 6.1 metres between its first and last axle. On BK3 the table gives 17.5 tonnes, which is the lowest. You may load 6.5 tonnes.
         For pallets, divide the permitted load by the weight of one pallet and round down. If each weighs 700 kg, the truck in the example may take nine, weighing 6.3 tonnes in all.

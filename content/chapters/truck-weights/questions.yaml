@@ -358,7 +358,7 @@
     correct: Twin wheels and air suspension on the driven axle
     wrong:
       - Disc brakes and ABS on both axles
-      - A differential lock and winter tyres
+      - A differential lock and winter tyres on the driven axle
       - An engine that meets Euro 6
     explanation: Twin wheels and air suspension are gentler on the road, so one more tonne is allowed. The brakes and engine do not affect the load on the road.
 
@@ -396,7 +396,7 @@
       - 23,86 ton
       - 17,50 ton
       - 31,00 ton
-    explanation: En rad gäller från och med sitt första mått. Exakt 6,0 meter hör därför till raden som börjar på 6,0, och där står 24,2 ton för BK2.
+    explanation: Exakt 6,0 meter hör till raden som börjar på 6,00, och där står 24,20 ton för BK2. 23,86 ton gäller när avståndet är strax under 6 meter.
   en:
     text: Your three-axle truck has exactly 6.0 metres between its first and last axle. What gross weight does the table give for BK2?
     correct: 24.20 tonnes
@@ -404,7 +404,7 @@
       - 23.86 tonnes
       - 17.50 tonnes
       - 31.00 tonnes
-    explanation: A row applies from and including its first figure. Exactly 6.0 metres therefore belongs to the row starting at 6.0, which gives 24.2 tonnes for BK2.
+    explanation: Exactly 6.0 metres belongs to the row starting at 6.00, which gives 24.20 tonnes for BK2. 23.86 tonnes applies when the distance is just under 6 metres.
 
 - key: truck-weights-load-on-bk3
   learningPoint: permitted-load
@@ -739,7 +739,7 @@
       - Åkeriet får betala överlastavgift, men jag har inget ansvar
       - Jag får betala överlastavgift och åkeriet går fritt
       - Den som lastade bilen får hela ansvaret
-    explanation: Överlastavgiften tas ut av fordonets ägare. Du som förare ansvarar ändå för att viktreglerna följs och kan få böter.
+    explanation: Överlastavgiften tas ut av fordonets ägare. Du som förare kan dessutom få böter, om du kände till eller borde ha känt till överlasten.
   en:
     text: You are employed and drive the firm's truck even though you know it is heavily overloaded. The police weigh it. What can the result be?
     correct: I am fined and the firm pays an overload charge
@@ -747,4 +747,4 @@
       - The firm pays an overload charge, but I bear no responsibility
       - I pay an overload charge and the firm goes free
       - Whoever loaded the truck takes all the blame
-    explanation: The overload charge is levied on the vehicle's owner. As the driver you are still responsible for following the weight rules and can be fined.
+    explanation: The overload charge is levied on the vehicle's owner. As the driver you can also be fined, if you knew or should have known about the overload.
