@@ -1,4 +1,6 @@
-export const games = {
+import type * as en from '../en';
+
+export const games: typeof en.games = {
   levels: 'Nivåer',
   level: 'Nivå {{level}}',
   play: 'Spela nivå {{level}}',
