@@ -16,7 +16,7 @@ learningPoints:
   truck-ban: Sign C7 and its plates for total weight and time (2007:90 2 kap. 8, 30 §§).
   other-signs: Signs C6, C19, F31 and F31a, and symbol plates (2007:90 2 kap.).
   deliveries: Loading is not parking; loading bays, pedestrian streets and bus lanes (1998:1276 8 kap. 1, 2 §§).
-  environmental-zones: Heavy trucks in zones of class 1 and 3 (1998:1276 4 kap. 22-23 §§).
+  low-emission-zones: Heavy trucks in zones of class 1 and 3 (1998:1276 4 kap. 22-23 §§).
   dangerous-goods: Orange plates, the ADR certificate, signs C9, D12 and F32, and tunnel categories.
 blocks:
   - type: text
@@ -132,7 +132,7 @@ blocks:
   - type: exerciseRef
     exercise: truck-rules-match-signs
   - type: text
-    heading: { sv: Leveranser och miljözoner, en: Deliveries and environmental zones }
+    heading: { sv: Leveranser och miljözoner, en: Deliveries and low emission zones }
     body:
       sv: |
         Att stå still för att lasta eller lossa gods räknas inte som parkering. Du får därför göra det där det är förbjudet att parkera, men inte där det är förbjudet att stanna. En lastplats är till för att lasta och lossa tungt eller skrymmande gods.
@@ -141,7 +141,7 @@ blocks:
       en: |
         Standing still to load or unload goods does not count as parking. You may therefore do it where parking is prohibited, but not where stopping is prohibited. A loading bay is for loading and unloading heavy or bulky goods.
         You may drive on a pedestrian street to deliver goods to a shop on that street. Keep to walking speed and give way to pedestrians. You may use a bus lane only if an additional plate allows it.
-        Environmental zone class 1 applies to heavy trucks and heavy buses. A truck that meets Euro 6 may enter whatever its age. Class 2 applies to cars, light trucks and light buses. In class 3 your truck must run on electricity or fuel cells, or be a gas vehicle or plug-in hybrid that meets Euro 6.
+        Low emission zone class 1 applies to heavy trucks and heavy buses. A truck that meets Euro 6 may enter whatever its age. Class 2 applies to cars, light trucks and light buses. In class 3 your truck must run on electricity or fuel cells, or be a gas vehicle or plug-in hybrid that meets Euro 6.
     source: 2001:651 2 §; 2007:90 2 kap. 8 §; 1998:1276 8 kap. 1 §; 1998:1276 8 kap. 2 §; 1998:1276 4 kap. 22 §; 1998:1276 4 kap. 22 c §; 1998:1276 4 kap. 23 §
   - type: text
     style: tip

@@ -650,7 +650,7 @@
     explanation: The sign is a mandatory direction for loads that require orange plates. It is the direction sign for dangerous goods, without a round blue sign, that only recommends a route.
 
 - key: truck-rules-zone-one
-  learningPoint: environmental-zones
+  learningPoint: low-emission-zones
   categories: [truck]
   source: 1998:1276 4 kap. 22 a §; 1998:1276 4 kap. 23 §
   sv:
@@ -662,16 +662,16 @@
       - Ja, men bara om jag tankar HVO
     explanation: Huvudregeln i klass 1 är en åldersgräns på sex år, men fordon som uppfyller Euro 6 är undantagna från den. Vilket dieselbränsle du tankar spelar ingen roll.
   en:
-    text: Your heavy diesel truck is nine years old and meets Euro 6. May you drive in a class 1 environmental zone?
+    text: Your heavy diesel truck is nine years old and meets Euro 6. May you drive in a class 1 low emission zone?
     correct: Yes, Euro 6 is allowed whatever the truck's age
     wrong:
       - No, the truck is more than six years old
-      - No, diesel trucks are banned in environmental zones
+      - No, diesel trucks are banned in low emission zones
       - Yes, but only if I fill up with HVO
     explanation: The main rule in class 1 is an age limit of six years, but vehicles that meet Euro 6 are exempt from it. Which diesel fuel you use makes no difference.
 
 - key: truck-rules-zone-three
-  learningPoint: environmental-zones
+  learningPoint: low-emission-zones
   categories: [truck]
   source: 1998:1276 4 kap. 22 c §
   sv:
@@ -683,7 +683,7 @@
       - En ny dieseldriven som tankas med HVO
     explanation: I klass 3 tillåts tunga lastbilar med el- eller bränslecellsdrift samt gasbilar och laddhybrider som uppfyller Euro 6. En vanlig diesellastbil är inte tillåten, oavsett bränsle.
   en:
-    text: The haulage firm has a delivery in a class 3 environmental zone. Which of its heavy trucks may be used?
+    text: The haulage firm has a delivery in a class 3 low emission zone. Which of its heavy trucks may be used?
     correct: A gas-powered one that meets Euro 6
     wrong:
       - A diesel one that meets Euro 6
