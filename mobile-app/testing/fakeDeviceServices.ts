@@ -14,7 +14,7 @@ export function createInMemoryKeyValueStorage(): KeyValueStorage {
 }
 
 /** A downloaded file contains the URI of its source. */
-export function createInMemoryFileStorage(): FileStorage {
+function createInMemoryFileStorage(): FileStorage {
   const files = new Map<string, string>();
   const listPaths = (directoryPath: string) =>
     [...files.keys()].filter((path) => path.startsWith(directoryPath));
