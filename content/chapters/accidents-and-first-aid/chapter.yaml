@@ -47,9 +47,9 @@ blocks:
     categories: [car, truck]
     body:
       sv: |
-        Har bilen blivit stående på körbanan eller vägrenen där den är till fara eller hinder, till exempel vid ett krön, i en skymd kurva, i en tunnel eller på motorväg, ska du sätta ut varningstriangel om hastighetsgränsen är över 50 km/h. Ställ den så att andra varnas i god tid, gärna 50 till 100 meter bort och före krönet eller kurvan. Varningsblinkers ersätter inte triangeln.
+        Har bilen blivit stående på körbanan eller vägrenen där den är till fara eller hinder, till exempel vid ett krön, i en skymd kurva, i en tunnel eller på motorväg, ska du sätta ut varningstriangel om hastighetsgränsen är över 50 km/h. Ställ den så att andra varnas i god tid, gärna 50 till 100 meter bort och före krönet eller kurvan. Varningsblinkers ersätter inte triangeln. Den krävs också, oavsett hastighetsgräns, när bilen står parkerad på körbanan och är svår att se i tid.
       en: |
-        If your vehicle is stranded on the carriageway or hard shoulder where it is a danger or an obstruction, such as at a crest, in a blind bend, in a tunnel or on a motorway, you must put out a warning triangle if the speed limit is above 50 km/h. Place it so that others are warned in good time, preferably 50 to 100 metres away and before the crest or bend. Hazard lights do not replace the triangle.
+        If your vehicle is stranded on the carriageway or hard shoulder where it is a danger or an obstruction, such as at a crest, in a blind bend, in a tunnel or on a motorway, you must put out a warning triangle if the speed limit is above 50 km/h. Place it so that others are warned in good time, preferably 50 to 100 metres away and before the crest or bend. Hazard lights do not replace the triangle. It is also required, whatever the speed limit, when the vehicle is parked on the carriageway and is hard to see in time.
     source: 1998:1276 3 kap. 57 §
     image: diagrams/accident-triangle
     caption:
@@ -61,10 +61,10 @@ blocks:
     heading: { sv: Det viktigaste först, en: First things first }
     body:
       sv: |
-        Minnesregeln L-ABC ger ordningen: livsfarligt läge, andning, blödning och cirkulationssvikt, som också kallas chock. Gå först till den som är tyst. Den som ropar andas.
+        Minnesregeln L-ABC ger ordningen: livsfarligt läge, andning, blödning och cirkulationssvikt, som också kallas chock. Gå först till den som är tyst. Den som ropar andas. En blödning som sprutar eller forsar kan döda på några minuter, så den stoppar du genast.
         Flytta en skadad bara om läget är livsfarligt, som vid brand, eller om det behövs för andningen. Annars kan du förvärra en skada i nacke eller rygg. Be en vaken person med ont i nacken att vara stilla, och stöd huvudet. Låt en hjälm sitta kvar om personen är vaken och andas. Ta av den försiktigt om det krävs för att få fri luftväg eller ge hjärt-lungräddning.
       en: |
-        The Swedish memory aid L-ABC gives the order: life-threatening position, airway and breathing, bleeding, and circulatory shock. Go first to anyone who is quiet. Someone who is shouting is breathing.
+        The Swedish memory aid L-ABC gives the order: life-threatening position, airway and breathing, bleeding, and circulatory shock. Go first to anyone who is quiet. Someone who is shouting is breathing. Bleeding that spurts or gushes can kill within minutes, so stop it at once.
         Move a casualty only if their position is life-threatening, as in a fire, or if their breathing requires it. Otherwise you may worsen a neck or back injury. Ask a conscious person with neck pain to keep still, and support the head. Leave a helmet on if the person is conscious and breathing. Remove it carefully if that is needed to open the airway or give resuscitation.
     source: first aid
   - type: exerciseRef
@@ -90,9 +90,9 @@ blocks:
   - type: text
     body:
       sv: |
-        För stabilt sidoläge lägger du personens närmaste arm rakt ut och den andra handen mot kinden. Böj det bortre knät och rulla personen mot dig. Böj huvudet lätt bakåt, med munnen snett nedåt.
+        För stabilt sidoläge lägger du personens närmaste arm rakt ut och den andra handen mot kinden. Böj det bortre knät och rulla personen mot dig utan att vrida nacken. Böj huvudet lätt bakåt, med munnen snett nedåt.
       en: |
-        For the recovery position, place the person's nearer arm straight out and their other hand against their cheek. Bend the far knee and roll the person towards you. Tilt the head back slightly, with the mouth angled downwards.
+        For the recovery position, place the person's nearer arm straight out and their other hand against their cheek. Bend the far knee and roll the person towards you without twisting the neck. Tilt the head back slightly, with the mouth angled downwards.
     source: first aid
     image: diagrams/accident-recovery
     caption:

@@ -22,8 +22,8 @@
     - { sv: Stoppa blödningar, en: Stop any bleeding }
     - { sv: Motverka cirkulationssvikt, en: Counteract circulatory shock }
   explanation:
-    sv: Ta det som dödar snabbast först. Är ni flera kan en trycka på blödningen medan en annan ser till andningen.
-    en: Deal first with what kills fastest. If there are several of you, one can press on the wound while another sees to the breathing.
+    sv: Ta det som dödar snabbast först. En blödning som sprutar eller forsar är därför ett undantag och stoppas genast.
+    en: Deal first with what kills fastest. Bleeding that spurts or gushes is therefore an exception and is stopped at once.
 
 - key: accident-match-aid
   kind: matchPairs

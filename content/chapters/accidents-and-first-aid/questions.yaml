@@ -195,7 +195,7 @@
   image: diagrams/accident-fire
   source: first aid
   sv:
-    text: Föraren sitter kvar i bilen, har ont i nacken och kan inte ta sig ut själv. Du kan nå dörren utan att skadas. Vad gör du?
+    text: Bilen har börjat brinna. Föraren sitter kvar, har ont i nacken och kan inte ta sig ut själv. Du kan nå dörren utan att skadas. Vad gör du?
     correct: Hjälper ut föraren direkt
     wrong:
       - Stöder nacken och väntar på ambulans
@@ -203,7 +203,7 @@
       - Lägger en filt om föraren
     explanation: Brand är ett livsfarligt läge och går före risken för nackskada. Utan branden hade det varit rätt att låta föraren sitta kvar.
   en:
-    text: The driver is still in the car, has neck pain and cannot get out alone. You can reach the door without being hurt. What do you do?
+    text: The car has caught fire. The driver is still inside, has neck pain and cannot get out alone. You can reach the door without being hurt. What do you do?
     correct: Help the driver out of the car straight away
     wrong:
       - Support the neck and wait for the ambulance
@@ -335,7 +335,7 @@
     text: The person is unconscious but breathing normally. 112 has been called. What do you do?
     correct: Put them in the recovery position
     wrong:
-      - Start chest compressions
+      - Start CPR
       - Try to give them some water
       - Leave them on their back with a pillow
     explanation: The recovery position keeps the airway clear of the tongue, blood and vomit. CPR is given when breathing is absent or not normal.
@@ -375,7 +375,7 @@
     explanation: Enstaka suckar är inte normal andning utan ett tecken på hjärtstopp. Sidoläge räcker bara när andningen är normal.
   en:
     text: An unconscious adult gives occasional gasps with long pauses. You have called for help. What do you do?
-    correct: Start chest compressions at once
+    correct: Start CPR at once
     wrong:
       - Use the recovery position
       - Wait until the breathing stops
@@ -876,7 +876,7 @@
   source: 1998:1276 2 kap. 8 §
   sv:
     text: Du har del i en olycka med en svårt skadad. Trafiken är stoppad. Någon vill sopa undan splitter och spår. Vad gör du?
-    correct: Ber personen låta allt ligga kvar precis där det är
+    correct: Ber personen låta allt ligga kvar
     wrong:
       - Hjälper till så att vägen kan öppnas
       - Låter det ske, för det är inte mitt ansvar
@@ -884,7 +884,7 @@
     explanation: Spår kan vara viktiga för utredningen och får inte tas bort. Du ska också försöka se till att ingen annan ändrar något.
   en:
     text: You are involved in an accident with a serious injury. Traffic has been stopped. Someone wants to sweep away debris and traces. What do you do?
-    correct: Ask them to leave everything
+    correct: Ask them to leave everything where it is
     wrong:
       - Help, so that the road can reopen
       - Let it happen, as it is not my responsibility
@@ -955,27 +955,27 @@
       - That traffic produces no emissions
     explanation: Vision Zero assumes that mistakes and accidents will happen. It is the serious consequences that must go.
 
-- key: accident-roundabout-benefit
+- key: accident-forgiving-road
   learningPoint: vision-zero
   categories: [car, truck, motorcycle, moped]
-  image: scenes/accident-roundabout
-  source: physics
+  image: scenes/accident-barrier
+  source: traffic psychology
   sv:
-    text: Varför byggs korsningar om till cirkulationsplatser i Nollvisionens anda?
-    correct: Krockarna blir lindrigare
+    text: Vilken tanke i Nollvisionen ligger bakom mitträcket på bilden?
+    correct: Ett misstag ska inte behöva kosta liv
     wrong:
-      - Det kan inte ske några krockar där
-      - Trafiken kan hålla högre fart
-      - Ingen behöver väja där
-    explanation: Låg fart och sneda vinklar ger mindre krockvåld. Plåtskador sker fortfarande, men färre människor skadas svårt.
+      - Förare ska fostras till att sluta göra fel
+      - Trafiken ska komma fram fortare
+      - Antalet plåtskador ska bli så litet som möjligt
+    explanation: Vägen utformas för att människor ibland gör fel. Räcket kan ge fler plåtskador, men det hindrar frontalkrockar som kroppen inte tål.
   en:
-    text: Why are junctions rebuilt as roundabouts in the spirit of Vision Zero?
-    correct: Crashes are less severe
+    text: Which idea in Vision Zero lies behind the central barrier in the picture?
+    correct: A mistake should not have to cost a life
     wrong:
-      - No crashes can happen there
-      - Traffic can go faster
-      - Nobody has to give way there
-    explanation: Low speeds and glancing angles mean less crash force. Vehicles still get damaged, but fewer people are seriously hurt.
+      - Drivers should be trained to stop making errors
+      - Traffic should get there faster
+      - Damage to vehicles should be kept to a minimum
+    explanation: The road is designed for people who sometimes make mistakes. The barrier may cause more damage to vehicles, but it prevents head-on crashes that the body cannot withstand.
 
 - key: accident-shared-responsibility
   learningPoint: vision-zero

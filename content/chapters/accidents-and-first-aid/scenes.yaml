@@ -132,10 +132,3 @@ accident-junction-crash:
     A: { at: [-1.6, 1.75], heading: east, indicator: hazard }
     B: { at: [1.75, 2], heading: north, indicator: hazard }
     waiting: { from: west, at: -13, speed: 0, brakeLights: on }
-
-accident-roundabout:
-  layout: roundabout
-  roadUsers:
-    first: { from: south, to: north, color: yellow }
-    second: { from: west, to: east, at: line+8, color: blue }
-  signs: [{ sign: [B1, D3], for: south }]

@@ -128,7 +128,7 @@ blocks:
         A red and orange triangle at the rear marks a slow-moving vehicle, such as a tractor or an A-tractor. An A-tractor looks like a car but may do 30 km/h at most. You catch up quickly, so slow down early.
         Tractors may turn into a field where you see no road. Implements can stick out, swing sideways and hide the indicators. Road maintenance vehicles often have an amber beacon and may stop or drive where others may not.
         A 2+1 road has a central barrier and alternates between one and two lanes. Do not start overtaking just before two become one, and help others in. Where there is one lane, there is hardly any room to avoid a stationary vehicle or a cyclist.
-    source: 1998:1276 12 kap. 1 §; 1998:1276 3 kap. 44 §; driving technique
+    source: 1998:1276 4 kap. 20 §; 1998:1276 12 kap. 1 §; 1998:1276 3 kap. 44 §; driving technique
     image: diagrams/country-slow-plate
     caption:
       sv: Triangeln visar att fordonet går sakta, även om det ser ut som en vanlig bil.

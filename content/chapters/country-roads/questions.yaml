@@ -126,27 +126,27 @@
       - Move across the centre line
     explanation: A shorter view calls for a shorter stopping distance, and the bend may be tightening too. Just steering more does not solve the problem of sight.
 
-- key: country-walker-in-bend
-  learningPoint: bends
+- key: country-crash-type
+  learningPoint: country-risks
   categories: [car, truck, motorcycle, moped]
-  image: scenes/country-right-bend
-  source: 1998:1276 7 kap. 1 §; 1998:1276 3 kap. 15 §
+  image: scenes/country-off-edge
+  source: driving technique
   sv:
-    text: Du kör A på en väg utan gångbana. Var kan du plötsligt möta en gående som följer reglerna?
-    correct: På min sida, på väg mot mig
+    text: Bil A kommer utanför vägkanten och kör ner i diket med tre personer i. Inget annat fordon finns i närheten. Vad kallas olyckan?
+    correct: Singelolycka
     wrong:
-      - På andra sidan, på väg mot mig
-      - På mittlinjen
-      - Enbart utanför vägbanan
-    explanation: Gående ska om möjligt gå längst till vänster i sin färdriktning. Den som kommer emot dig går alltså i kanten av ditt körfält, dold av kurvan.
+      - Avsvängningsolycka
+      - Upphinnandeolycka
+      - Mötesolycka
+    explanation: En singelolycka är en olycka med ett enda fordon, oavsett hur många som åker i det. På landsväg blir den ofta svår, eftersom farten är hög och träd står nära.
   en:
-    text: You are driving A on a road with no pavement. Where might you suddenly meet a pedestrian who is following the rules?
-    correct: On my side, coming towards me
+    text: Car A drops off the edge and runs into the ditch with three people in it. No other vehicle is nearby. What is this type of crash called?
+    correct: A single-vehicle crash
     wrong:
-      - On the other side, coming towards me
-      - On the centre line
-      - Only off the road surface
-    explanation: Pedestrians must if possible keep to the far left in their direction. So someone coming towards you walks at the edge of your lane, hidden by the bend.
+      - A turning crash
+      - A rear-end crash
+      - A head-on crash
+    explanation: A single-vehicle crash involves one vehicle, however many people are in it. On a country road it is often severe, since speeds are high and trees stand close by.
 
 - key: country-crest-position
   learningPoint: crests
@@ -180,7 +180,7 @@
     text: Vägen är rak och ser tom ut ända till horisonten. Vilken risk finns ändå här?
     correct: Ett fordon kan vara dolt i svackan
     wrong:
-      - Bromsarna tar sämre på raksträckor
+      - Däcken lättar från vägen i svackans botten
       - Sidvinden är starkast i svackan
       - Mötande ser större ut än de är
     explanation: Blicken går över svackan till vägen på andra sidan, så sträckan verkar hel. Räkna bara med den vägyta som du verkligen ser.
@@ -188,32 +188,32 @@
     text: The road is straight and looks empty all the way to the horizon. What risk is there even so?
     correct: A vehicle may be hidden in the dip
     wrong:
-      - Brakes work less well on straights
+      - The tyres go light at the bottom of the dip
       - Side winds are strongest in the dip
       - Oncoming vehicles look too large
     explanation: Your gaze passes over the dip to the road beyond, so the stretch seems unbroken. Count only on the road surface that you really see.
 
-- key: country-passing-place
-  learningPoint: narrow-roads
+- key: country-elk-in-winter
+  learningPoint: wildlife-where
   categories: [car, truck, motorcycle, moped]
-  image: scenes/country-passing-place
-  source: 1998:1276 3 kap. 15 §
+  image: scenes/country-elk-winter
+  source: driving technique
   sv:
-    text: Du kör A och får möte. Mötesplatsen ligger på din sida. Hur gör du?
-    correct: Kör in på mötesplatsen och väntar
+    text: Du kör A en snörik vinter. Varför söker sig älgar gärna till vägen då?
+    correct: Där är det lätt att gå, och där finns salt
     wrong:
-      - Kör vidare och möts längre fram
-      - Stannar på vägen så att B kan ta mötesplatsen
-      - Kör ut på gräskanten i oförändrad fart
-    explanation: Mötesplatsen ger bredd och bärig mark för ett säkert möte. Ni håller båda till höger, så det är du som ska använda den.
+      - De är brunstiga och vandrar långt
+      - Korna har just stött bort fjolårets kalvar
+      - De lockas av ljuset från trafiken
+    explanation: En plogad väg sparar kraft när snön är djup, och vägsaltet lockar. Brunsten är på hösten, och kalvarna stöts bort i maj och juni.
   en:
-    text: You are driving A and meet another vehicle. The passing place is on your side. What do you do?
-    correct: Pull into the passing place and wait
+    text: You are driving A in a snowy winter. Why are elk drawn to the road then?
+    correct: It is easy to walk on and has salt
     wrong:
-      - Drive on and meet further along
-      - Stop on the road so that B can use the passing place
-      - Move onto the grass at the same speed
-    explanation: The passing place gives width and firm ground for a safe meeting. You both keep right, so you are the one to use it.
+      - They are in rut and roam widely
+      - The cows have just driven off last year's calves
+      - The lights of the traffic attract them
+    explanation: A ploughed road saves effort when the snow is deep, and road salt is an attraction. The rut is in autumn, and the calves are driven off in May and June.
 
 - key: country-spring-edge
   learningPoint: narrow-roads
@@ -628,27 +628,27 @@
       - The vehicle carries dangerous goods
     explanation: The plate marks a slow-moving vehicle, such as an A-tractor. It is not a warning triangle and does not mean that the vehicle has stopped.
 
-- key: country-tractor-slows
+- key: country-implement-swings
   learningPoint: slow-vehicles
   categories: [car, truck, motorcycle, moped]
   image: scenes/country-tractor
   source: driving technique
   sv:
-    text: Du kör A. Traktorn saktar in, och dess blinkers är täckta av lera. Vad gör du?
-    correct: Väntar bakom traktorn
+    text: Du kör A. Traktorn ska svänga vänster in på grusvägen. Vad ska du räkna med om den bär ett långt redskap baktill?
+    correct: Redskapet sveper ut åt höger
     wrong:
-      - Kör om, för den släpper förbi mig
-      - Kör om efter en ljudsignal
-      - Lägger mig i mötande körfält för att se bättre
-    explanation: Det finns en liten väg åt vänster, och du kan inte se om traktorn blinkar. Att den saktar in är ingen inbjudan att köra om.
+      - Redskapet följer framhjulens spår
+      - Redskapet sveper in åt vänster
+      - Traktorn stannar och släpper förbi mig
+    explanation: Det som sticker ut bakom bakhjulen svänger åt motsatt håll mot traktorn. Vänta därför med att passera till höger tills hela redskapet är borta.
   en:
-    text: You are driving A. The tractor slows down, and its indicators are covered in mud. What do you do?
-    correct: Wait behind it
+    text: You are driving A. The tractor is about to turn left onto the gravel track. What should you expect if it carries a long implement at the rear?
+    correct: The implement swings out to the right
     wrong:
-      - Overtake, as it is letting me past
-      - Overtake after hooting
-      - Move into the oncoming lane to see better
-    explanation: There is a small road to the left, and you cannot see whether the tractor is indicating. Its slowing down is no invitation to overtake.
+      - The implement follows the front wheels' path
+      - The implement swings in to the left
+      - The tractor stops to let me past
+    explanation: Anything that sticks out behind the rear wheels swings the opposite way to the tractor. So do not pass on the right until the whole implement is clear.
 
 - key: country-wide-implement
   learningPoint: slow-vehicles
@@ -693,27 +693,27 @@
       - The road is closed to other traffic
     explanation: During road maintenance, vehicles may be driven as the work requires. An amber beacon is a warning, whereas emergency vehicles use blue.
 
-- key: country-late-overtake
-  learningPoint: barrier-roads
-  categories: [car, motorcycle]
-  image: scenes/country-lane-ends
+- key: country-inside-the-fence
+  learningPoint: wildlife-action
+  categories: [car, truck, motorcycle, moped]
+  image: scenes/country-inside-fence
   source: driving technique
   sv:
-    text: Du kör A och hade tänkt köra om lastbilen, men ditt körfält tar snart slut. Vad gör du?
-    correct: Saktar in och går in bakom lastbilen
+    text: Du kör A. Rådjuret har hamnat på vägsidan av viltstängslet. Vad ska du räkna med?
+    correct: Det kan rusa ut på vägen
     wrong:
-      - Ökar kraftigt för att hinna före
-      - Kör upp jämsides så att lastbilen bromsar
-      - Fortsätter omkörningen över spärrområdet
-    explanation: Mellan lastbilen och räcket finns ingen plats om du missbedömer. Två körfält kommer snart igen.
+      - Det flyr rakt in i skogen
+      - Det står kvar tills jag har passerat
+      - Det följer stängslet bort från mig
+    explanation: Stängslet stänger flyktvägen mot skogen, så ett skrämt djur kan springa fram och tillbaka över vägen. Sänk farten så att du kan stanna.
   en:
-    text: You are driving A and had planned to overtake the truck, but your lane is about to end. What do you do?
-    correct: Slow down and move in behind the truck
+    text: You are driving A. The roe deer has ended up on the road side of the wildlife fence. What should you expect?
+    correct: It may dash onto the road
     wrong:
-      - Accelerate hard to get ahead
-      - Pull alongside so that the truck brakes
-      - Carry on overtaking across the hatched area
-    explanation: There is no room between the truck and the barrier if you misjudge it. There will soon be two lanes again.
+      - It will flee straight into the forest
+      - It will stay put until I have passed
+      - It will follow the fence away from me
+    explanation: The fence blocks the escape to the forest, so a frightened animal may run back and forth across the road. Slow down so that you can stop.
 
 - key: country-single-lane
   learningPoint: barrier-roads
@@ -1043,7 +1043,7 @@
 - key: country-injured-animal
   learningPoint: wildlife-collision
   categories: [car, truck, motorcycle, moped]
-  source: 1987:905 40 §
+  source: driving technique
   sv:
     text: Ett vildsvin som du har kört på ligger skadat i diket. Du har varnat, märkt ut och ringt polisen. Vad gör du med djuret?
     correct: Håller avstånd till det

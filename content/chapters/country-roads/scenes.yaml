@@ -103,18 +103,12 @@ country-tractor-turns-film:
     A: { at: -31, speed: 2.8, steps: [{ at: -25, speed: 1.6 }, { at: -12, speed: 4 }] }
     tractor: { at: -19, speed: 2.6, steps: [{ at: -14, speed: 1.9 }] }
 
-country-lane-ends:
+country-lane-ends-film:
   layout: { type: countryRoad, lanes: [2, 1], centreLine: barrier, laneEndX: 10 }
   view: { width: 62 }
   roadUsers:
-    A: { from: west, lane: left, at: -15, route: false }
-    truck: { type: truck, from: west, at: -3 }
-
-country-lane-ends-film:
-  extends: country-lane-ends
-  roadUsers:
-    A: { at: -28, speed: 4, steps: [{ at: -19, speed: 3.2 }, { at: -9, lane: right, over: 12 }] }
-    truck: { at: -16, speed: 3.7 }
+    A: { from: west, lane: left, at: -28, route: false, speed: 4, steps: [{ at: -19, speed: 3.2 }, { at: -9, lane: right, over: 12 }] }
+    truck: { type: truck, from: west, at: -16, speed: 3.7 }
 
 country-single-lane:
   layout: { type: countryRoad, lanes: [1, 2], centreLine: barrier }
@@ -144,15 +138,23 @@ country-fence-end:
     A: { from: west, at: -16 }
   areas: { end: { at: [12, 0], radius: 7 } }
 
-country-passing-place:
-  layout: { type: countryRoad, laneWidth: 2, centreLine: none, setting: forest }
-  view: { width: 46 }
-  signs: [{ sign: E18, for: west, at: [3, 5] }]
+country-inside-fence:
+  layout: { type: countryRoad, setting: forest }
+  view: { width: 34 }
   props:
-    - { type: asphalt, at: [-3, 3.5], size: [12, 3] }
+    - { type: fence, from: [-18, 7], to: [18, 7] }
+    - { type: fence, from: [-18, -7], to: [18, -7] }
   roadUsers:
-    A: { from: west, at: -17, lane: 0.2, route: false }
-    B: { type: van, from: east, at: 18, lane: 0.2, route: false }
+    A: { from: west, at: -11 }
+    deer: { type: deer, at: [9, 5.5], heading: east }
+
+country-elk-winter:
+  layout: { type: countryRoad, setting: forest }
+  weather: snowfall
+  view: { width: 38 }
+  roadUsers:
+    A: { from: west, at: -13, route: false }
+    elk: { type: elk, at: [12, 3], heading: east }
 
 country-gravel-bend:
   layout: { type: countryRoad, bend: sharpLeft, gravel: true, laneWidth: 2.8, centreLine: none }

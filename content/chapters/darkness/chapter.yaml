@@ -67,11 +67,11 @@ blocks:
     heading: { sv: Möte i mörker, en: Meeting in the dark }
     body:
       sv: |
-        Behåll helljuset så länge det inte bländar, och använd tiden till att söka av din vägkant. Blända av senast när ljuskäglorna möts, och genast om den andra verkar störd. Bländar du av onödigt tidigt kör du länge med kort sikt.
+        Behåll helljuset så länge det inte bländar, och använd tiden till att söka av din vägkant. Blända av innan ditt ljus når den mötande, och genast om den andra verkar störd. Bländar du av onödigt tidigt kör du länge med kort sikt.
         Titta längs högra vägkanten och inte in i lyktorna. Sänk farten och kör inte längst ut vid kanten, där någon kan gå. Slå på helljuset igen just när ni är jämsides, om ingen mer kommer.
         Blir du bländad tar det en stund innan mörkerseendet är tillbaka. Sakta in, och stanna om det behövs. Svara inte med eget helljus. En ensam lykta kan vara en bil med en trasig lampa, så lämna plats. Möter du bara en gående behöver du inte blända av, och du behöver ljuset för att se personen.
       en: |
-        Keep main beam on as long as it does not dazzle, and use the time to scan your roadside. Dip no later than when the beams meet, and at once if the other driver seems troubled. If you dip needlessly early, you drive a long way with a short view.
+        Keep main beam on as long as it does not dazzle, and use the time to scan your roadside. Dip before your light reaches the oncoming driver, and at once if the other driver seems troubled. If you dip needlessly early, you drive a long way with a short view.
         Look along the right edge and not into the lights. Slow down and do not drive at the very edge, where someone may be walking. Switch main beam back on just as you are level, if nobody else is coming.
         If you are dazzled, your night vision takes a while to return. Slow down, and stop if necessary. Do not answer with your own main beam. A single light may be a car with a failed lamp, so leave room. If you meet only a pedestrian, you need not dip, and you need the light to see the person.
     source: 1998:1276 3 kap. 70 §; 1998:1276 3 kap. 15 §; driving technique
@@ -120,7 +120,7 @@ blocks:
         Stannar eller parkerar du på en mörk väg ska parkeringsljus och baklyktor vara tända. Halvljuset ska vara släckt, för det bländar och döljer den som står vid fordonet. Kravet gäller inte om vägen är så väl belyst att fordonet syns tydligt ändå, eller om du står utanför körbanan och vägrenen. En tvåhjuling vid vägens yttersta kant får vara släckt. Vid nödstopp använder du varningsblinkers och reflexväst.
         Gatlyktor ger falsk trygghet. Mellan dem finns mörka fläckar, och en gående eller en släckt cykel försvinner lätt bland skyltar och andra ljus. Våt asfalt är värst: den speglar andras ljus mot dig och skickar ditt eget bort från dig.
       en: |
-        If you stop or park on a dark road, your parking and rear lights must be on. Dipped beam must be off, as it dazzles and hides anyone standing by the vehicle. The requirement does not apply if the road is so well lit that the vehicle shows clearly anyway, or if you are off the carriageway and hard shoulder. A two-wheeler at the very edge of the road may be unlit. In an emergency stop, use hazard lights and a reflective vest.
+        If you stop or park on a dark road, your parking and rear lights must be on. Dipped beam must be off, as it dazzles and hides anyone standing by the vehicle. The requirement does not apply if the road is so well lit that the vehicle shows clearly anyway, or if you are off the carriageway and hard shoulder. A two-wheeler at the very edge of the road may be unlit. If you break down, use hazard lights and a reflective vest.
         Street lights give a false sense of safety. There are dark patches between them, and a pedestrian or an unlit bicycle is easily lost among signs and other lights. Wet asphalt is worst: it reflects other people's light towards you and sends your own away from you.
     source: 1998:1276 3 kap. 74 §; 1998:1276 3 kap. 75 §; driving technique
   - type: text

@@ -51,17 +51,17 @@
     text: Du väntar med A i mörker och ser bara B:s lyktor. Varför bör du kräva en större lucka än på dagen?
     correct: Avstånd och fart är svårare att bedöma
     wrong:
-      - Mitt fordon accelererar sämre i mörker
-      - B har längre bromssträcka med lyset tänt
-      - B får köra fortare på natten
+      - Mina blinkers syns sämre i mörker än på dagen
+      - Asfalten ger sämre grepp i mörker
+      - Väjningsplikten är strängare på natten
     explanation: Utan omgivning att jämföra med ger två ljuspunkter dålig information. Fordonen fungerar som på dagen, men din bedömning gör det inte.
   en:
     text: You are waiting in A in the dark and see only B's lights. Why should you want a larger gap than by day?
     correct: Distance and speed are harder to judge
     wrong:
-      - My vehicle accelerates less well in the dark
-      - B takes longer to brake with lights on
-      - B may drive faster at night
+      - My indicators show less well in the dark than by day
+      - Asphalt gives less grip in the dark
+      - The duty to give way is stricter at night
     explanation: With no surroundings for comparison, two points of light tell you little. The vehicles work as they do by day, but your judgement does not.
 
 - key: darkness-reflector-gain
@@ -94,17 +94,17 @@
     text: Du kör A. Varför går en person utan reflex kanske inte åt sidan i tid?
     correct: Personen ser mina lyktor och tror sig vara sedd
     wrong:
-      - Personen kan inte se lyktor framifrån
+      - Personen ser halvljus först på 25 meters håll
       - Personen har rätt till hela körfältet
-      - Personen hör inte fordon i mörker
+      - Personen hör fordon sämre i mörker än i dagsljus
     explanation: Den gående ser dig på långt håll och känner sig upplyst. Det är lätt att tro att sikten är lika bra åt båda hållen.
   en:
     text: You are driving A. Why might a person with no reflector not step aside in time?
     correct: They see my lights and think they are seen
     wrong:
-      - They cannot see lights from the front
+      - They see dipped beam only from 25 metres
       - They are entitled to the whole lane
-      - They cannot hear vehicles in the dark
+      - They hear vehicles less well in the dark than by day
     explanation: The pedestrian sees you from far away and feels lit up. It is easy to believe that the view is equally good both ways.
 
 - key: darkness-after-dipping
@@ -306,7 +306,7 @@
   categories: [car, truck, motorcycle, moped]
   free: true
   image: scenes/darkness-gaze
-  source: 1998:1276 3 kap. 70 §
+  source: driving technique
   sv:
     text: Du kör A. Var bör du ha blicken under mötet?
     correct: Vid 3
@@ -331,7 +331,7 @@
     text: Du kör A och ingen kommer efter B. När slår du på helljuset igen?
     correct: När vi är jämsides
     wrong:
-      - När B är ett par billängder framför mig
+      - Så snart B har bländat av
       - Några sekunder efter mötet
       - När B:s baklyktor har försvunnit
     explanation: När ni är jämsides kan B inte längre bländas. Väntar du längre kör du in i en sträcka som du inte har kunnat se.
@@ -339,7 +339,7 @@
     text: You are driving A and nobody is following B. When do you switch main beam back on?
     correct: When we are level
     wrong:
-      - When B is a few car lengths ahead of me
+      - As soon as B has dipped
       - A few seconds after passing
       - When B's rear lights have vanished
     explanation: Once you are level, B can no longer be dazzled. If you wait longer, you drive into a stretch that you have not been able to see.
@@ -419,7 +419,7 @@
     wrong:
       - Kör med helljus tills B bländar av
       - Håller farten och följer B:s lyktor med blicken
-      - Blundar tills B har passerat
+      - Håller farten och styr ut på vägrenen
     explanation: Vid bländning ska du hålla låg fart och stanna om det behövs. Med eget helljus blir ni två som inte ser.
   en:
     text: You are driving A. B does not dip, and you can hardly see. What do you do?
@@ -427,7 +427,7 @@
     wrong:
       - Use main beam until B dips
       - Keep my speed and watch B's lights
-      - Shut my eyes until B has passed
+      - Keep my speed and move onto the hard shoulder
     explanation: When dazzled you must keep a low speed, and stop if necessary. Using your own main beam makes two of you who cannot see.
 
 - key: darkness-after-glare
@@ -460,7 +460,7 @@
     correct: Den försämrar mitt mörkerseende
     wrong:
       - Den gör strålkastarna svagare
-      - Den lockar till sig vilt
+      - Den bländar främst mötande förare
       - Den räknas annars som ett extra varselljus
     explanation: Ögonen anpassar sig till det ljusaste i synfältet. Då blir mörka hinder på vägen ännu svårare att se.
   en:
@@ -468,7 +468,7 @@
     correct: It impairs my night vision
     wrong:
       - It weakens the headlights
-      - It attracts wildlife
+      - It mainly dazzles oncoming drivers
       - It otherwise counts as an extra running light
     explanation: Your eyes adapt to the brightest thing in view. Dark obstacles on the road then become even harder to see.
 
@@ -503,7 +503,7 @@
     text: Du ser lyktorna på en lastbils tak över krönet, men inte strålkastarna. Varför ska du blända av nu?
     correct: Föraren sitter högt och nås redan av mitt ljus
     wrong:
-      - Lastbilar har känsligare vindrutor
+      - Helljus är förbjudet i uppförsbackar
       - Taklyktorna betyder att lastbilen står stilla
       - Mitt helljus når ändå inte över krönet
     explanation: Förarens ögon kommer över krönet långt före lastbilens strålkastare. Du kan alltså blända utan att själv vara bländad.
@@ -511,7 +511,7 @@
     text: You see the lamps on a truck's roof over the crest, but not its headlights. Why should you dip now?
     correct: The driver sits high and my light already reaches them
     wrong:
-      - Trucks have more sensitive windscreens
+      - Main beam is prohibited when going uphill
       - Roof lamps mean that the truck is stationary
       - My main beam does not reach over the crest anyway
     explanation: The driver's eyes clear the crest long before the truck's headlights. So you can dazzle without being dazzled yourself.
@@ -740,7 +740,7 @@
     text: Du kör A med helljus i tätt snöfall och ser bara en vit vägg. Vad hjälper?
     correct: Halvljus och lägre fart
     wrong:
-      - Helljus och högre fart
+      - Helljus och varningsblinkers
       - Parkeringsljus och lägre fart
       - Att blinka med helljuset
     explanation: Flingorna kastar tillbaka helljuset i ögonen. Halvljuset är riktat nedåt, medan parkeringsljus inte lyser upp vägen alls.
@@ -748,7 +748,7 @@
     text: You are driving A on main beam in heavy snow and see only a white wall. What helps?
     correct: Dipped beam and a lower speed
     wrong:
-      - Main beam and a higher speed
+      - Main beam and hazard lights
       - Parking lights and a lower speed
       - Flashing the main beam
     explanation: The flakes throw main beam back into your eyes. Dipped beam points downwards, whereas parking lights do not light the road at all.
@@ -949,23 +949,23 @@
       - Whether the mirrors are adjusted
     explanation: Dirt, grease and scratches scatter light on its way to your eye. The aim of your own headlights does not affect how other lights look.
 
-- key: darkness-fading-lights
-  learningPoint: clean-and-aimed
+- key: darkness-reflector-position
+  learningPoint: reflectors
   categories: [car, truck, motorcycle, moped]
-  source: vehicle technology
+  source: physics
   sv:
-    text: Efter en timme på våt, saltad väg tycker du att ljuset når allt kortare. Vad är troligast?
-    correct: Strålkastarna har blivit smutsiga
+    text: Ditt fordon har stannat, och du måste gå längs en mörk väg med en enda reflex. Var syns den bäst för förare med halvljus?
+    correct: Hängande löst i knähöjd
     wrong:
-      - Lamporna har blivit för varma
-      - Saltet har laddat ur batteriet
-      - Ögonen har vant sig för mycket vid mörkret
-    explanation: Stänk lägger en hinna på glaset så långsamt att du knappt märker det. Stanna på en säker plats och torka av lyktorna.
+      - Fäst högt upp på mössan
+      - Fäst mitt på bröstet
+      - Fastsatt på axeln närmast diket
+    explanation: Halvljuset är riktat nedåt och träffar en låg reflex först, och rörelsen drar till sig blicken. En reflex högt upp hamnar ovanför ljuset.
   en:
-    text: After an hour on a wet, salted road, your lights seem to reach less and less far. What is most likely?
-    correct: The headlights have become dirty
+    text: Your vehicle has broken down, and you must walk along a dark road with one reflector. Where does it show best to drivers on dipped beam?
+    correct: Dangling at knee height
     wrong:
-      - The bulbs have become too hot
-      - The salt has drained the battery
-      - My eyes have adapted too much to the dark
-    explanation: Spray builds a film on the glass so slowly that you hardly notice. Stop in a safe place and wipe the lamps.
+      - Fixed high up on my hat
+      - Fixed to my chest
+      - Fastened on the shoulder nearest the ditch
+    explanation: Dipped beam points downwards and reaches a low reflector first, and the movement catches the eye. A reflector worn high up is above the beam.

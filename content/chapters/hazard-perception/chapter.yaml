@@ -174,12 +174,12 @@ blocks:
         Ta av solglasögonen och tänd halvljuset före tunneln. Ögonen behöver tid att ställa om, både in och ut, och vid mynningarna kan det vara halt. Lutningen är svår att se, så kontrollera farten. Håll avstånd även om kön stannar, och stäng av motorn vid längre stopp. Du får inte stanna frivilligt eller parkera i en tunnel.
         - Vid fel på fordonet: försök nå ut eller till en nöduppställningsplats. Varna andra och larma, helst från en nödtelefon, som visar var du är.
         - Om ditt fordon brinner: kör ut om det går. Stanna annars vid sidan, stäng av motorn och larma.
-        - Om rök stoppar dig: vänd inte. Stäng av motorn, lämna fordonet och följ de gröna märkena till en nödutgång, bort från röken. Röken är giftig och är den största faran.
+        - Om rök stoppar dig: vänd inte. Stäng av motorn, lämna fordonet med nyckeln i och följ de gröna märkena till en nödutgång, bort från röken. Röken är giftig och är den största faran.
       en: |
         Take off sunglasses and switch on dipped beam before the tunnel. Your eyes need time to adjust, going in and coming out, and the openings can be slippery. The gradient is hard to see, so check your speed. Keep your distance even if the queue stops, and switch off the engine during a long halt. You must not stop by choice or park in a tunnel.
         - If the vehicle has a fault: try to get out or reach an emergency lay-by. Warn others and raise the alarm, preferably from an emergency phone, which shows where you are.
         - If your vehicle is on fire: drive out if you can. Otherwise stop at the side, switch off and raise the alarm.
-        - If smoke stops you: do not turn round. Switch off, leave the vehicle and follow the green signs to an emergency exit, away from the smoke. The smoke is toxic and is the greatest danger.
+        - If smoke stops you: do not turn round. Switch off, leave the vehicle with the key in it and follow the green signs to an emergency exit, away from the smoke. The smoke is toxic and is the greatest danger.
     source: 1998:1276 3 kap. 53 §; driving technique
     image: signs/E28
     caption:

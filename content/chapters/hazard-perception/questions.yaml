@@ -41,27 +41,27 @@
       - That I look too far ahead
     explanation: If you see and plan in time, easing off is usually enough. Frequent hard braking is a sign of small margins, not of skill.
 
-- key: hazard-fast-from-side
-  learningPoint: defensive-driving
+- key: hazard-sign-of-giving-way
+  learningPoint: clues
   categories: [car, truck, motorcycle, moped]
   image: scenes/hazard-fast-side
-  source: 1998:1276 2 kap. 1 §
+  source: 1998:1276 3 kap. 5 §; driving technique
   sv:
-    text: Du kör A. B har väjningsplikt men närmar sig fort, och föraren tittar åt andra hållet. Vad gör du?
-    correct: Saktar in och är beredd att stanna
+    text: Du kör A, och B har väjningsplikt. Vad är det säkraste tecknet på att B verkligen tänker väja?
+    correct: B saktar in tydligt i god tid
     wrong:
-      - Håller farten så att B förstår vem som kör först
-      - Ökar för att hinna före
-      - Styr över i mötande körfält
-    explanation: Fart och blick tyder på att B inte har sett dig. Du ska göra vad du kan för att undvika en olycka, även när den andra gör fel.
+      - Föraren i B tittar åt mitt håll
+      - B har fri sikt mot väjningsmärket
+      - B blinkar till med helljuset
+    explanation: En tidig fartsänkning visar att föraren har uppfattat läget och kan stanna. En förare kan titta åt ditt håll utan att lägga märke till dig.
   en:
-    text: You are driving A. B must give way but is approaching fast, and the driver is looking the other way. What do you do?
-    correct: Slow down and be ready to stop
+    text: You are driving A, and B must give way. What is the surest sign that B really intends to do so?
+    correct: B clearly slows down in good time
     wrong:
-      - Keep my speed so that B sees who goes first
-      - Speed up to get there first
-      - Steer into the oncoming lane
-    explanation: Speed and gaze suggest that B has not seen you. You must do what you can to avoid an accident, even when the other driver is at fault.
+      - B's driver looks in my direction
+      - B has a clear view of the give-way sign
+      - B flashes its main beam
+    explanation: Slowing early shows that the driver has grasped the situation and can stop. A driver can look your way without noticing you.
 
 - key: hazard-fresh-green
   learningPoint: hidden-hazards
@@ -107,26 +107,26 @@
       - Steadily on a single point far away
     explanation: Moving eyes that mostly look far ahead give you both time and an overview. If you stare at one point, you miss what happens around it.
 
-- key: hazard-beginner-gaze
+- key: hazard-scanning-in-town
   learningPoint: scanning
   categories: [car, truck, motorcycle, moped]
   source: driving technique
   sv:
-    text: Hur skiljer sig en nybörjares avsökning oftast från en van förares?
-    correct: Blicken ligger närmare fordonet
+    text: Du kommer från en landsväg in i tät stadstrafik. Hur bör din avsökning ändras?
+    correct: Jag söker mer åt sidorna
     wrong:
-      - Blicken täcker ett bredare område
-      - Blicken ligger längre fram
-      - Blicken går oftare till speglarna
-    explanation: Nybörjare tittar ofta nära och på fasta föremål för att hålla kursen. Vana förare söker längre fram och bredare.
+      - Jag håller blicken strax framför fordonet
+      - Jag följer främst fordonet framför
+      - Jag ser mer sällan i speglarna
+    explanation: I stan kommer farorna ofta från gångbanor, utfarter och sidogator. Att farten är lägre är inget skäl att fästa blicken nära fordonet.
   en:
-    text: How does a beginner's scanning usually differ from an experienced driver's?
-    correct: They look closer to the vehicle
+    text: You come off a country road into dense town traffic. How should your scanning change?
+    correct: I search more to the sides
     wrong:
-      - They cover a wider area
-      - They look further ahead
-      - They check the mirrors more often
-    explanation: Beginners often look close by and at stationary objects to hold their course. Experienced drivers search further ahead and more widely.
+      - I keep my eyes just ahead of the vehicle
+      - I mainly watch the vehicle ahead
+      - I check the mirrors less
+    explanation: In town, hazards often come from pavements, driveways and side streets. The lower speed is no reason to fix your eyes close to the vehicle.
 
 - key: hazard-look-at-the-gap
   learningPoint: scanning
@@ -439,7 +439,7 @@
     correct: Föraren kan starta utan att ha sett mig
     wrong:
       - Lastbilen skymmer min sikt framåt
-      - Lastbilens fartvind drar mig bakåt
+      - Lastbilens automatiska nödbroms löser ut
       - Föraren kan bli bländad av mina bromsljus
     explanation: Området tätt framför och snett till höger om en hög hytt är svårt att överblicka. Lämna så mycket plats att föraren ser dig genom vindrutan.
   en:
@@ -447,7 +447,7 @@
     correct: The driver may move off without seeing me
     wrong:
       - The truck blocks my view ahead
-      - The truck's slipstream pulls me back
+      - The truck's automatic braking is triggered
       - The driver may be dazzled by my brake lights
     explanation: The area just in front and to the right of a high cab is hard to see. Leave enough room for the driver to see you through the windscreen.
 
@@ -592,7 +592,7 @@
     text: Du kör A i ett villaområde med höga snövallar. Vad gör vallarna farliga, även om gatan är sandad?
     correct: De döljer barn och utfarter
     wrong:
-      - De gör att däcken kyls ner
+      - De förlänger min bromssträcka
       - De förlänger min reaktionstid
       - De ger kraftigare sidvind
     explanation: Bakom en vall kan ett barn eller en bil vara helt dold. Din reaktion är lika snabb som vanligt, men du får syn på faran senare.
@@ -600,32 +600,32 @@
     text: You are driving A in a residential area with high snowbanks. What makes them dangerous, even if the street is gritted?
     correct: They hide children and driveways
     wrong:
-      - They cool the tyres
+      - They lengthen my braking distance
       - They lengthen my reaction time
       - They cause stronger side winds
     explanation: A child or a car can be completely hidden behind a bank. Your reaction is as quick as usual, but you see the danger later.
 
-- key: hazard-forgotten-indicator
-  learningPoint: clues
+- key: hazard-feet-under-van
+  learningPoint: parked-vehicles
   categories: [car, truck, motorcycle, moped]
-  image: scenes/hazard-indicating
-  source: 1998:1276 3 kap. 5 §
+  image: scenes/hazard-parked-van
+  source: driving technique
   sv:
-    text: Du kör A och ska ut på vägen. B blinkar höger men saktar inte in. När kan du köra?
-    correct: När B tydligt svänger eller har passerat
+    text: Du kör A mot den parkerade skåpbilen, som saknar rutor bak. Var kan du tidigast upptäcka någon som står framför den?
+    correct: Under skåpbilen
     wrong:
-      - Nu, eftersom B har gett tecken
-      - Nu, om jag själv ger tecken
-      - När B har blinkat i minst tre sekunder i följd
-    explanation: Farten stämmer inte med tecknet, så blinkersen kan vara glömd. Väjningsplikten är din oavsett hur länge B blinkar.
+      - Över skåpbilens tak
+      - I min högra spegel
+      - Vid skåpbilens vänstra hörn
+    explanation: Under fordonet kan du skymta fötter medan resten av personen är dold. Den som syns vid hörnet är redan på väg ut framför dig.
   en:
-    text: You are driving A and want to join the road. B is indicating right but not slowing down. When can you go?
-    correct: When B is clearly turning or has passed
+    text: You are driving A towards the parked van, which has no rear windows. Where can you first notice someone standing in front of it?
+    correct: Under the van
     wrong:
-      - Now, since B has signalled
-      - Now, if I signal myself
-      - When B has indicated for at least three seconds
-    explanation: The speed does not match the signal, so the indicator may have been left on. The duty to give way is yours however long B indicates.
+      - Over the van's roof
+      - In my right mirror
+      - At the van's left corner
+    explanation: Under the vehicle you may glimpse feet while the rest of the person is hidden. Anyone visible at the corner is already stepping out in front of you.
 
 - key: hazard-searching-driver
   learningPoint: clues
@@ -714,26 +714,26 @@
       - B will hoot before anything happens
     explanation: B should wait but does not seem about to. Slow down so that you do not meet at the skip.
 
-- key: hazard-missed-turning
+- key: hazard-consistent-cues
   learningPoint: being-clear
   categories: [car, truck, motorcycle, moped]
   source: driving technique
   sv:
-    text: Du upptäcker för sent att du skulle ha svängt i korsningen som du just kör in i. Vad gör du?
-    correct: Fortsätter och tar en annan väg
+    text: Du ska snart svänga och har gett tecken. Vad hjälper andra mest att förstå din avsikt?
+    correct: Att fart och placering stämmer med tecknet
     wrong:
-      - Bromsar hårt och svänger
-      - Stannar och backar tillbaka en liten bit
-      - Blinkar och svänger direkt
-    explanation: En omväg kostar bara lite tid. En plötslig sväng hinner varken du kontrollera eller andra förstå, även om du blinkar.
+      - Att jag håller farten ända fram till svängen
+      - Att jag också blinkar med helljuset
+      - Att jag först styr ut åt motsatt håll
+    explanation: Andra läser av hela ditt körsätt. Håller du farten eller lägger dig åt fel håll kan de tro att blinkersen är glömd.
   en:
-    text: You realise too late that you should have turned at the junction you are just entering. What do you do?
-    correct: Carry on and take another route
+    text: You are about to turn and have signalled. What helps others most to understand your intention?
+    correct: Matching my speed and position to the signal
     wrong:
-      - Brake hard and turn
-      - Stop and reverse a short way back
-      - Indicate and turn at once
-    explanation: A detour only costs a little time. With a sudden turn you have no time to check and others no time to understand, even if you indicate.
+      - Keeping up my speed all the way to the turning
+      - Flashing the main beam as well
+      - First moving out the opposite way
+    explanation: Others read the whole way you drive. If you keep your speed or move the wrong way, they may think that the indicator has been left on.
 
 - key: hazard-signs-of-departure
   learningPoint: parked-vehicles
@@ -823,27 +823,27 @@
       - I drive with hazard lights on
     explanation: When you cannot get a margin at the sides, you must get it in time. A higher speed shortens the passage but removes your chance of stopping.
 
-- key: hazard-separate-risks
-  learningPoint: margins
+- key: hazard-hidden-from-reverser
+  learningPoint: car-parks
   categories: [car, truck, motorcycle, moped]
-  image: scenes/hazard-pinch
+  image: scenes/hazard-reversing-out
   source: driving technique
   sv:
-    text: Du kör A. Med den här farten når du den gående samtidigt som du möter lastbilen. Vad är bäst?
-    correct: Sakta in och låta mötet ske först
+    text: Du kör A. Föraren i den röda bilen ser sig för men fortsätter ändå att backa. Vad är den troligaste orsaken?
+    correct: Skåpbilen döljer mig för föraren
     wrong:
-      - Hålla farten och köra mitt emellan dem
-      - Öka så att jag precis hinner före
-      - Tuta så att den gående går ner i diket
-    explanation: Tar du en sak i taget kan du ge den gående gott om plats. Att försöka hinna före ger både högre fart och mindre marginal.
+      - Den som har börjat backa får köra först
+      - Jag ska väja enligt högerregeln
+      - Föraren bländas av mitt halvljus
+    explanation: Föraren ser inte förbi skåpbilen förrän halva bilen är ute. Den som backar ska vänta, men du behöver ändå stanna när du inte är sedd.
   en:
-    text: You are driving A. At this speed you will reach the pedestrian just as you meet the truck. What is best?
-    correct: Slow down and let the truck pass first
+    text: You are driving A. The driver of the red car looks around but still keeps reversing. What is the most likely reason?
+    correct: The van hides me from the driver
     wrong:
-      - Keep my speed and go midway between them
-      - Speed up to get there just before it
-      - Hoot so that the pedestrian steps into the ditch
-    explanation: Taking one thing at a time lets you give the pedestrian plenty of room. Trying to get there first means both more speed and less margin.
+      - A driver who has begun reversing goes first
+      - I must give way under the right-hand rule
+      - My dipped beam is dazzling
+    explanation: The driver cannot see past the van until half the car is out. A reversing driver must wait, but you still need to stop when you have not been seen.
 
 - key: hazard-escape-room
   learningPoint: margins
@@ -962,7 +962,7 @@
     text: Du kör A. Arbetarna har gått hem för dagen. Vilken fara finns ändå kvar vid arbetsplatsen?
     correct: Grus, kanter och trånga körfält
     wrong:
-      - Att konerna ger starkare sidvind
+      - Att märkena slutar gälla efter arbetstid
       - Att mötande får använda mitt körfält
       - Ingen, när maskinerna står stilla
     explanation: Underlaget och utrymmet är lika dåliga när ingen arbetar. Den låga farten skyddar alltså även dig själv.
@@ -970,7 +970,7 @@
     text: You are driving A. The workers have gone home for the day. What danger still remains at the site?
     correct: Gravel, edges and narrow lanes
     wrong:
-      - The cones causing stronger side winds
+      - The signs ceasing to apply after working hours
       - Oncoming traffic being allowed in my lane
       - None, once the machines are idle
     explanation: The surface and the space are just as poor when nobody is working. So the low speed protects you too.
@@ -1083,27 +1083,27 @@
       - Cross them diagonally in a curve
     explanation: Wet steel gives very poor grip. Change speed on the asphalt, and avoid braking, accelerating or turning on the plate.
 
-- key: hazard-sunny-entrance
+- key: hazard-tunnel-openings
   learningPoint: tunnels
   categories: [car, truck, motorcycle, moped]
   image: signs/A26
   source: driving technique
   sv:
-    text: Det är starkt solsken när du passerar märket. Varför bör du öka avståndet framåt?
-    correct: Jag ser dåligt tills ögonen har vant sig
+    text: Det är fuktigt och nära noll grader när du passerar märket. Var ska du vara mest beredd på halka?
+    correct: Vid tunnelns båda mynningar
     wrong:
-      - Bromsarna tar sämre i sval luft
-      - Bromsljus syns sämre i mörker
-      - Det krävs 100 meters lucka i alla tunnlar
-    explanation: När ljuset plötsligt minskar kan du missa en kö strax innanför mynningen. Föraren framför ser lika dåligt och kan bromsa oväntat.
+      - Mitt inne i tunneln
+      - Under tunnelns fläktar
+      - Vid nödutgångarna
+    explanation: Vid mynningarna möter fukt från tunneln kall luft och kall vägbana. Längre in är temperaturen jämnare, så torr väg där säger inget om utfarten.
   en:
-    text: The sun is bright as you pass this sign. Why should you increase the gap ahead?
-    correct: I see poorly until my eyes adjust
+    text: It is damp and close to zero as you pass this sign. Where should you be most prepared for ice?
+    correct: At both openings of the tunnel
     wrong:
-      - Brakes work less well in cool air
-      - Brake lights show less in the dark
-      - A 100-metre gap is required in all tunnels
-    explanation: When the light suddenly drops, you may miss a queue just inside the entrance. The driver ahead sees just as poorly and may brake unexpectedly.
+      - In the middle of the tunnel
+      - Under the tunnel's fans
+      - By the emergency exits
+    explanation: At the openings, moisture from the tunnel meets cold air and a cold road. Further in, the temperature is steadier, so a dry road there says nothing about the exit.
 
 - key: hazard-tunnel-gradient
   learningPoint: tunnels
@@ -1115,7 +1115,7 @@
     correct: Lutning och fart är svåra att bedöma
     wrong:
       - Gränsen är 50 km/h i alla tunnlar
-      - Mätaren visar för lite under jord
+      - Märket sänker gränsen med 20 km/h
       - Det finns en lägsta tillåten fart i tunnlar
     explanation: Utan horisont märker du knappt att vägen lutar, och farten kan smyga upp eller ner. Märket ändrar inte hastighetsgränsen.
   en:
@@ -1123,7 +1123,7 @@
     correct: Gradient and speed are hard to judge
     wrong:
       - The limit is 50 km/h in all tunnels
-      - The speedometer reads low underground
+      - The sign lowers the limit by 20 km/h
       - There is a minimum speed in tunnels
     explanation: With no horizon you hardly notice that the road slopes, and your speed can creep up or down. The sign does not change the speed limit.
 

@@ -259,12 +259,12 @@ hazard-snowbanks:
   roadUsers:
     A: { from: west }
 
-hazard-indicating:
-  layout: tJunction
-  signs: [{ sign: B1, for: south }]
+hazard-parked-van:
+  layout: street
+  view: { width: 34 }
   roadUsers:
-    A: { from: south, to: east, at: line }
-    B: { from: west, at: -15, indicator: right, route: false }
+    A: { from: west, at: -11, route: false }
+    van: { type: van, from: west, lane: kerb, at: 7, speed: 0 }
 
 hazard-runner:
   layout: { type: street, busStop: { x: 8 } }
@@ -317,14 +317,6 @@ hazard-both-sides:
   roadUsers:
     A: { from: west, at: -12, lane: 0.2 }
 
-hazard-pinch:
-  layout: { type: countryRoad, laneWidth: 3 }
-  view: { width: 48 }
-  roadUsers:
-    A: { from: west, at: -17 }
-    walker: { type: pedestrian, at: [0, 3], heading: west, color: red }
-    truck: { type: truck, from: east, at: 18 }
-
 hazard-alongside:
   layout: { type: street, lanes: 2 }
   view: { width: 34, y: 2 }
@@ -359,7 +351,9 @@ hazard-works-signal:
     A: { from: west, at: -16, route: false }
 
 hazard-one-at-a-time-film:
-  extends: hazard-pinch
+  layout: { type: countryRoad, laneWidth: 3 }
+  view: { width: 48 }
   roadUsers:
-    A: { at: -21, speed: 3, steps: [{ at: -17, speed: 1.2 }, { at: -10, lane: -0.8, over: 7, speed: 3.5 }, { at: 4, lane: right, over: 9 }] }
-    truck: { at: 19, speed: 5.5 }
+    A: { from: west, at: -21, speed: 3, steps: [{ at: -17, speed: 1.2 }, { at: -10, lane: -0.8, over: 7, speed: 3.5 }, { at: 4, lane: right, over: 9 }] }
+    walker: { type: pedestrian, at: [0, 3], heading: west, color: red }
+    truck: { type: truck, from: east, at: 19, speed: 5.5 }

@@ -28,7 +28,7 @@
     text: Du kör A på torr väg en solig marsmorgon. Varför bör du sakta in före skuggan?
     correct: Nattens is kan ligga kvar där
     wrong:
-      - Däcken tappar luft i skuggan
+      - Sidvinden är starkast vid träden
       - Asfalten är grövre i skogspartier
       - Bromsarna kyls och tar sämre
     explanation: Solen tinar och torkar vägen ojämnt. Att greppet är bra där du är säger inget om greppet i skuggan.
@@ -36,7 +36,7 @@
     text: You are driving A on a dry road on a sunny March morning. Why should you slow down before the shade?
     correct: The night's ice may remain there
     wrong:
-      - The tyres lose air in the shade
+      - Side winds are strongest by the trees
       - Asphalt is coarser in wooded areas
       - The brakes cool and work less well
     explanation: The sun thaws and dries the road unevenly. Good grip where you are says nothing about the grip in the shade.
@@ -240,15 +240,15 @@
   image: scenes/slippery-slush
   source: driving technique
   sv:
-    text: Du kör A och måste byta körfält över strängen av snömodd. Hur gör du?
+    text: Bil A måste byta körfält över strängen av snömodd. Hur bör det ske?
     correct: I flack vinkel med låg, jämn fart
     wrong:
       - Med en snabb styrrörelse
       - Med kraftig gas genom modden
-      - Medan jag bromsar ordentligt i modden
+      - Med en ordentlig inbromsning i modden
     explanation: Modden rycker i hjulen och ger ojämnt grepp. Ju mindre du styr, gasar och bromsar i den, desto mindre är risken för sladd.
   en:
-    text: You are driving A and must change lanes across the ridge of slush. How do you do it?
+    text: Car A must change lanes across the ridge of slush. How should this be done?
     correct: At a shallow angle and low, steady speed
     wrong:
       - With a quick steering movement
@@ -288,7 +288,7 @@
     text: Du kör A, och det har just börjat regna efter flera torra sommarveckor. Varför är vägen extra hal nu?
     correct: Damm och olja bildar en hal hinna
     wrong:
-      - Regnet fryser mot asfalten
+      - Vinterns vägsalt löses upp igen
       - Asfalten sväller av vattnet
       - Däckens gummi blir hårt av sommarregn
     explanation: Smuts som har samlats under torkan löses upp av de första dropparna. Efter en längre stunds regn har mycket av den sköljts bort.
@@ -296,7 +296,7 @@
     text: You are driving A, and it has just started raining after several dry summer weeks. Why is the road extra slippery now?
     correct: Dust and oil form a slippery film
     wrong:
-      - The rain freezes on the asphalt
+      - Last winter's road salt dissolves again
       - The asphalt swells with the water
       - Summer rain hardens the tyres' rubber
     explanation: Dirt that has built up in the dry spell is loosened by the first drops. After longer rain, much of it has been washed away.
@@ -543,7 +543,7 @@
   image: scenes/slippery-understeer
   source: driving technique
   sv:
-    text: Du kör A och styr åt vänster, men fordonet fortsätter längs den röda pilen. Vad har hänt?
+    text: Föraren i bil A styr åt vänster, men bilen fortsätter längs den röda pilen. Vad har hänt?
     correct: Greppet fram har släppt
     wrong:
       - Greppet bak har släppt
@@ -551,7 +551,7 @@
       - Däcken fram har fått för bra grepp
     explanation: När fordonet inte följer styrningen saknas grepp fram, vilket kallas understyrning. Släpper det bak svänger fordonet i stället för mycket.
   en:
-    text: You are driving A and steering left, but the vehicle carries on along the red arrow. What has happened?
+    text: The driver of car A is steering left, but the car carries on along the red arrow. What has happened?
     correct: Grip has been lost at the front
     wrong:
       - Grip has been lost at the rear
@@ -624,26 +624,26 @@
       - The same skid continuing if I straighten up
     explanation: The rear easily swings back past the middle. So unwind the steering as the vehicle straightens.
 
-- key: slippery-eyes-in-skid
-  learningPoint: skids
+- key: slippery-cyclist-in-gusts
+  learningPoint: wind
   categories: [car, truck, motorcycle, moped]
-  source: driving technique
+  source: 1998:1276 3 kap. 33 §; driving technique
   sv:
-    text: Fordonet börjar glida mot en stolpe. Vart ska du titta?
-    correct: Längs vägen, dit jag vill
+    text: Det blåser i hårda byar från höger, och du ska köra om en cyklist. Hur anpassar du omkörningen?
+    correct: Jag lämnar större lucka i sidled än vanligt
     wrong:
-      - På stolpen, så att jag kan undvika den
-      - På vägen precis framför fordonet
-      - I backspegeln
-    explanation: Händerna följer blicken, även i en sladd. Stirrar du på stolpen styr du lätt mot den.
+      - Jag kör nära så att cyklisten får lä
+      - Jag ökar farten för att bli stadigare
+      - Jag håller vanlig lucka men tutar först
+    explanation: En vindby kan föra cyklisten långt ut i körfältet, och ditt eget fordon kan också flytta sig. En ljudsignal hjälper inte cyklisten att stå emot vinden.
   en:
-    text: The vehicle starts sliding towards a pole. Where should you look?
-    correct: Along the road, where I want to go
+    text: Strong gusts are blowing from the right, and you are about to overtake a cyclist. How do you adapt?
+    correct: I leave more room at the side than I usually do
     wrong:
-      - At the pole, so that I can avoid it
-      - At the road just in front of the vehicle
-      - In the mirror
-    explanation: Your hands follow your eyes, even in a skid. If you stare at the pole, you easily steer towards it.
+      - I pass close by to shelter the cyclist
+      - I speed up to make myself steadier
+      - I leave the usual room but hoot first
+    explanation: A gust can carry the cyclist far out into the lane, and your own vehicle may shift too. The horn does not help the cyclist to resist the wind.
 
 - key: slippery-four-wheel-drive
   learningPoint: technology-limits
@@ -671,7 +671,7 @@
   categories: [car, truck, motorcycle, moped]
   source: vehicle technology
   sv:
-    text: ABS börjar arbeta fast du bara bromsar lätt på en jämn vinterväg. Vad betyder det troligen?
+    text: Ditt fordon har ABS, som börjar arbeta fast du bara bromsar lätt på en jämn vinterväg. Vad betyder det troligen?
     correct: Det är mycket halt
     wrong:
       - Bromsarna är utslitna
@@ -679,7 +679,7 @@
       - Systemet behöver bli varmt
     explanation: ABS ingriper när ett hjul är på väg att låsa sig. Sker det redan vid lätt bromsning finns nästan inget grepp, så sänk farten.
   en:
-    text: The ABS starts working although you are only braking lightly on an even winter road. What does that probably mean?
+    text: Your vehicle has ABS, which starts working although you are only braking lightly on an even winter road. What does that probably mean?
     correct: It is very slippery
     wrong:
       - The brakes are worn out
@@ -817,26 +817,26 @@
       - Drive through in the middle
     explanation: The water may be deeper than it looks, and the road beneath may have been washed away. A low speed is no help against a hole you cannot see.
 
-- key: slippery-wet-brakes
+- key: slippery-sign-of-aquaplaning
   learningPoint: aquaplaning
   categories: [car, truck, motorcycle, moped]
-  source: vehicle technology
+  source: driving technique
   sv:
-    text: Du har kört sakta genom en djup vattenpöl. Vad bör du göra när det är fritt bakom?
-    correct: Provbromsa lätt
+    text: Du kör i kraftigt regn. Vad tyder på att däcken håller på att lyfta från vägen?
+    correct: Styrningen känns plötsligt lätt
     wrong:
-      - Undvika att bromsa den närmaste milen
-      - Rusa motorn
-      - Svänga tvärt så att däcken torkar
-    explanation: Våta bromsar kan ta sämre i början. En lätt bromsning torkar dem innan du behöver dem på allvar.
+      - Styrningen blir allt tyngre
+      - Motorvarvet sjunker fast jag håller gasen
+      - Däcken lämnar tydliga spår efter sig
+    explanation: Ett däck som bärs av vatten gör nästan inget motstånd när du styr. Om drivhjulen lyfter stiger motorvarvet i stället för att sjunka.
   en:
-    text: You have driven slowly through a deep puddle. What should you do when it is clear behind?
-    correct: Try the brakes lightly
+    text: You are driving in heavy rain. What suggests that the tyres are lifting off the road?
+    correct: The steering suddenly feels light
     wrong:
-      - Avoid braking for the next ten kilometres
-      - Rev the engine
-      - Turn sharply to dry the tyres
-    explanation: Wet brakes may work poorly at first. Light braking dries them before you really need them.
+      - The steering gets heavier
+      - The revs drop although I hold the throttle
+      - The tyres leave clear tracks behind them
+    explanation: A tyre carried by water offers hardly any resistance when you steer. If the driven wheels lift, the revs rise rather than drop.
 
 - key: slippery-car-period
   learningPoint: winter-tyre-duty
@@ -1020,7 +1020,7 @@
     correct: Den kan skymma sikten för mig och andra
     wrong:
       - Den gör att taket rostar
-      - Den gör fordonet för högt för tunnlar
+      - Den gör att fordonet räknas som överlastat
       - Den hindrar kupén från att bli tillräckligt varm
     explanation: När du bromsar kan snön rasa ner över vindrutan, och i fart blåser snö och is på dem bakom. Den försvinner inte ofarligt av sig själv.
   en:
@@ -1028,7 +1028,7 @@
     correct: It can block my view and other people's
     wrong:
       - It makes the roof rust
-      - It makes the vehicle too tall for tunnels
+      - It makes the vehicle count as overloaded
       - It stops the cabin getting warm
     explanation: When you brake, the snow can slide over the windscreen, and at speed snow and ice blow onto those behind. It does not vanish harmlessly by itself.
 
@@ -1127,16 +1127,16 @@
     correct: Snöröken kan ta bort sikten en stund
     wrong:
       - Lastbilen har rätt till hela vägen
-      - Snön smälter av lastbilens värme
-      - Mötet gör att bromsarna fryser
+      - Gränsen är 30 km/h vid möte på snö
+      - Det lättare fordonet ska väja vid möte
     explanation: Efter lastbilen kan du köra i blindo i flera sekunder. Då är det för sent att börja bromsa, särskilt med någon bakom dig.
   en:
     text: You are driving A on a road with dry, loose snow and are about to meet the truck. Why should you slow down now?
     correct: Blowing snow may blind me for a moment
     wrong:
       - The truck is entitled to the whole road
-      - The truck's heat melts the snow
-      - The meeting makes the brakes freeze
+      - The limit is 30 km/h when meeting on snow
+      - The lighter vehicle must give way when meeting
     explanation: After the truck you may be driving blind for several seconds. That is too late to start braking, especially with someone behind you.
 
 - key: slippery-out-of-shelter
@@ -1214,15 +1214,15 @@
     text: Varför är sidvind på en isig bro farligare än samma vind på torr väg?
     correct: Däcken har mindre grepp att hålla emot med
     wrong:
-      - Vinden blir starkare av isen
-      - Fordonet väger mindre i kyla
+      - Reaktionstiden blir längre på is
+      - Broräcket suger fordonet åt sidan
       - Styrningen blir trögare när det är kallt ute
     explanation: Det är däckens sidgrepp som hindrar vinden från att flytta fordonet. På is kan en vindby räcka för att det ska börja glida.
   en:
     text: Why is a side wind on an icy bridge more dangerous than the same wind on a dry road?
     correct: The tyres have less grip to resist it with
     wrong:
-      - The ice makes the wind stronger
-      - The vehicle weighs less in the cold
+      - Reaction time is longer on ice
+      - The parapet sucks the vehicle sideways
       - The steering is stiffer in the cold
     explanation: It is the tyres' sideways grip that stops the wind moving the vehicle. On ice, one gust can be enough to start a slide.

@@ -158,7 +158,7 @@
     correct: Den vana upptäcker faran tidigare
     wrong:
       - Reflexerna blir snabbare med åren
-      - Den vana har starkare muskler
+      - Den vana trycker hårdare på bromsen
       - Den vana håller blicken närmare fordonet
     explanation: Erfarenhet gör att man känner igen tecken på fara. Reflexerna är ofta snabbast hos unga, men de hjälper inte förrän faran är upptäckt.
   en:
@@ -166,7 +166,7 @@
     correct: They spot the danger sooner
     wrong:
       - Reflexes get faster with age
-      - They have stronger muscles
+      - They press the brake harder
       - They keep their eyes closer to the vehicle
     explanation: Experience helps you recognise signs of danger. Young people often have the fastest reflexes, but those are no help until the danger is noticed.
 
@@ -371,7 +371,7 @@
   image: signs/C31-30
   source: physics
   sv:
-    text: Du håller den här farten på torr asfalt och reagerar på en sekund. Ungefär hur lång är stoppsträckan om du bromsar fullt?
+    text: En bilförare håller den här farten på torr asfalt och reagerar på en sekund. Ungefär hur lång är stoppsträckan vid full bromsning?
     correct: 13 meter
     wrong:
       - 4 meter
@@ -379,7 +379,7 @@
       - 30 meter
     explanation: Reaktionssträckan är omkring 9 meter och bromssträckan omkring 4. Räknar du bara med bromsningen missar du den största delen.
   en:
-    text: You are doing this speed on dry asphalt and react in one second. Roughly what is the stopping distance if you brake fully?
+    text: A car driver is doing this speed on dry asphalt and reacts in one second. Roughly what is the stopping distance under full braking?
     correct: 13 metres
     wrong:
       - 4 metres
@@ -436,7 +436,7 @@
   image: scenes/stopping-snow
   source: physics
   sv:
-    text: Du kör A från bar asfalt in på snö utan att ändra farten. Vad blir längre?
+    text: Du kör A med oförändrad fart när snön börjar lägga sig på vägen. Vad blir längre?
     correct: Bromssträckan och stoppsträckan
     wrong:
       - Reaktionssträckan och stoppsträckan
@@ -444,7 +444,7 @@
       - Reaktionstiden och reaktionssträckan
     explanation: Sämre grepp förlänger bromssträckan och därmed stoppsträckan. Reaktionssträckan beror inte på underlaget.
   en:
-    text: You drive A from bare asphalt onto snow without changing speed. What becomes longer?
+    text: You are driving A at an unchanged speed as snow starts to settle on the road. What becomes longer?
     correct: The braking and stopping distances
     wrong:
       - The reaction and stopping distances
@@ -608,7 +608,7 @@
   image: scenes/stopping-thirteen
   source: physics
   sv:
-    text: Från 30 km/h hinner bil B precis stanna före lådan. Ungefär vilken fart har B vid lådan om farten i stället är 50 km/h?
+    text: Föraren i bil B får syn på lådan här och hinner precis stanna från 30 km/h. Ungefär vilken fart har B vid lådan om farten i stället är 50 km/h?
     correct: 50 km/h
     wrong:
       - 10 km/h
@@ -616,7 +616,7 @@
       - 30 km/h
     explanation: I 50 km/h är reaktionssträckan längre än 13 meter vid en sekunds reaktion. Bromsningen har inte börjat, så det är fel att räkna 50 − 30.
   en:
-    text: From 30 km/h, car B can just stop before the box. Roughly how fast is B going at the box if its speed is 50 km/h instead?
+    text: The driver of car B notices the box here and can just stop from 30 km/h. Roughly how fast is B going at the box if its speed is 50 km/h instead?
     correct: 50 km/h
     wrong:
       - 10 km/h
@@ -705,31 +705,31 @@
     correct: That I do not risk hitting it if it stops
     wrong:
       - That it is at least three vehicle lengths at any speed
-      - That it is 50 metres on country roads
+      - That it is at least 50 metres on country roads
       - That I can read its number plate
     explanation: The rule gives no fixed figure. You must adapt the gap so that it is enough if the vehicle ahead slows down or stops.
 
-- key: stopping-gap-for-overtakers
-  learningPoint: following-rule
+- key: stopping-halfway-speed
+  learningPoint: impact-speed
   categories: [car, truck, motorcycle, moped]
-  image: scenes/stopping-behind-tractor
-  source: 1998:1276 3 kap. 2 §
+  image: signs/C31-40
+  source: physics
   sv:
-    text: Du kör A och tänker stanna kvar bakom traktorn. C vill köra om. Hur ska du anpassa avståndet till traktorn?
-    correct: Öka det så att C får plats emellan
+    text: Du bromsar fullt från den här farten. Ungefär hur fort kör du när halva bromssträckan är kvar?
+    correct: 28 km/h
     wrong:
-      - Minska det så att C kan ta båda på en gång
-      - Behålla det, omkörningen är C:s sak
-      - Minska det så att C avstår
-    explanation: Avståndet ska också anpassas så att andras omkörning underlättas. Ligger du tätt måste C köra om två fordon i ett svep.
+      - 20 km/h
+      - 14 km/h
+      - 10 km/h
+    explanation: Efter halva sträckan är halva rörelseenergin borta, men omkring 70 procent av farten är kvar. Det mesta av farten försvinner alltså först mot slutet.
   en:
-    text: You are driving A and intend to stay behind the tractor. C wants to overtake. How should you adjust your gap to the tractor?
-    correct: Widen it so that C can fit in between
+    text: You brake fully from this speed. Roughly how fast are you going when half the braking distance remains?
+    correct: 28 km/h
     wrong:
-      - Close it so that C can pass both in one go
-      - Keep it, as overtaking is C's business
-      - Close it so that C gives up
-    explanation: Your gap must also make it easier for others to overtake. If you follow closely, C has to pass two vehicles at once.
+      - 20 km/h
+      - 14 km/h
+      - 10 km/h
+    explanation: After half the distance, half the kinetic energy is gone, but about 70 per cent of the speed remains. So most of the speed is lost only towards the end.
 
 - key: stopping-how-to-count
   learningPoint: three-seconds
@@ -763,7 +763,7 @@
     wrong:
       - Bromsarna behöver tre sekunder för att börja ta
       - Bromsljus tänds med en sekunds fördröjning
-      - Fartvinden försämrar bromsarna
+      - Lagen anger minst två sekunder
     explanation: Med normal reaktionstid börjar du bromsa först där den andra började. Du har ingen marginal om du är lite sen eller bromsar sämre.
   en:
     text: You are one second behind another vehicle on a dry road. Why is that too little?
@@ -771,7 +771,7 @@
     wrong:
       - Brakes need three seconds to start acting
       - Brake lights come on a second late
-      - The slipstream weakens the brakes
+      - The law specifies two seconds or more
     explanation: With a normal reaction time you only start braking where the other driver started. You have no margin if you are slightly late or brake less well.
 
 - key: stopping-three-seconds-in-metres
@@ -914,7 +914,7 @@
     wrong:
       - Vägen blir halare av de främre däcken
       - De bakre fordonen får större rörelseenergi
-      - Bromsljusen lyser svagare längre bak
+      - Reaktionstiden blir längre i låg fart
     explanation: Varje förare börjar bromsa lite senare och måste bromsa hårdare än den före. En rejäl lucka bryter kedjan.
   en:
     text: Several vehicles are travelling close together and the first one brakes. Why does the crash risk grow down the line?
@@ -922,7 +922,7 @@
     wrong:
       - The leading tyres make the road more slippery
       - The rear vehicles gain kinetic energy
-      - Brake lights are dimmer further back
+      - Reaction times are longer at low speed
     explanation: Each driver starts braking a little later and has to brake harder than the one before. A generous gap breaks the chain.
 
 - key: stopping-energy-double-speed
@@ -1020,7 +1020,7 @@
     wrong:
       - Rörelseenergin är större före krocken
       - Reaktionssträckan blir längre
-      - Fordonet väger mer vid trädet
+      - Kraften sprids över en större yta
     explanation: Energin är densamma, men trädet ger inte efter. Ju kortare sträcka farten försvinner på, desto större blir krafterna på kroppen.
   en:
     text: Why is hitting a thick tree more dangerous than hitting dense bushes at the same speed?
@@ -1028,7 +1028,7 @@
     wrong:
       - The kinetic energy is greater beforehand
       - The reaction distance is longer
-      - The vehicle weighs more at the tree
+      - The force spreads over a larger area
     explanation: The energy is the same, but the tree does not give way. The shorter the distance in which the speed is lost, the greater the forces on the body.
 
 - key: stopping-loose-object

@@ -117,14 +117,6 @@ stopping-narrow:
   roadUsers:
     A: { from: west, at: -18, lane: 0.4 }
 
-stopping-behind-tractor:
-  layout: countryRoad
-  view: { width: 42 }
-  roadUsers:
-    A: { from: west, at: 2, route: false }
-    tractor: { type: tractor, from: west, at: 9 }
-    C: { from: west, at: -12, indicator: left, route: false }
-
 stopping-three-seconds:
   layout: countryRoad
   roadUsers:

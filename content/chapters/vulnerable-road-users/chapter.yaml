@@ -83,12 +83,12 @@ blocks:
       sv: |
         Vid skolor är det rörigast när dagen börjar och slutar. Bilar som lämnar barn skymmer andra barn. Släpp av på en plats där ingen behöver korsa gatan, och låt barnet stiga av mot gångbanan.
         En skolpatrull hjälper barn att gå över. Den får inte dirigera trafiken som en polis, men du ska visa särskild hänsyn och väja som vanligt vid övergångsstället.
-        En skolskjuts kan vara en buss, en minibuss eller en taxi. Den kan ha en skylt med två barn och gula lyktor som blinkar före, under och efter ett stopp. Håll låg fart när du närmar dig en skolskjuts som har stannat för på- eller avstigning, oavsett från vilket håll du kommer. Barn kan komma ut både framför och bakom den, och även efter att den har kört. På morgonen kan ett försenat barn rusa över vägen mot bussen.
+        En skolskjuts kan vara en buss, en minibuss eller en taxi. Den ska vara utmärkt, normalt med en skylt med två barn och gula lyktor som blinkar före, under och efter ett stopp. Håll låg fart när du närmar dig en skolskjuts som har stannat för på- eller avstigning, oavsett från vilket håll du kommer. Barn kan komma ut både framför och bakom den, och även efter att den har kört. På morgonen kan ett försenat barn rusa över vägen mot bussen.
       en: |
         Near schools it is busiest when the day starts and ends. Cars dropping off children hide other children. Drop off where nobody needs to cross the street, and let the child out on the pavement side.
         A school patrol helps children to cross. It may not direct traffic as a police officer does, but you must show special consideration and give way as usual at the crossing.
-        School transport may be a bus, a minibus or a taxi. It may carry a sign with two children and amber lamps that flash before, during and after a stop. Keep a low speed when approaching school transport that has stopped to pick up or set down, whichever direction you come from. Children may come out both in front of and behind it, and also after it has left. In the morning, a child who is late may dash across the road to the bus.
-    source: 1998:1276 3 kap. 15 §; 1998:1276 2 kap. 1 §
+        School transport may be a bus, a minibus or a taxi. It must be marked, normally by a sign with two children and amber lamps that flash before, during and after a stop. Keep a low speed when approaching school transport that has stopped to pick up or set down, whichever direction you come from. Children may come out both in front of and behind it, and also after it has left. In the morning, a child who is late may dash across the road to the bus.
+    source: 1998:1276 3 kap. 15 §; 1998:1276 2 kap. 1 §; 1970:340 5 §
     image: scenes/vulnerable-bus-ahead
     caption:
       sv: Ett barn kan komma ut precis framför skolskjutsen, där A inte ser.

@@ -7,8 +7,8 @@
     sv: Du kör A. Tryck på den person som du har svårast att se från förarplatsen.
     en: You are driving A. Tap the person who is hardest to see from the driver's seat.
   explanation:
-    sv: Barnet står bakom skåpbilen och är på väg ut. Ni ser inte varandra förrän barnet är i körfältet.
-    en: The child is behind the van and about to step out. You cannot see each other until the child is in the lane.
+    sv: Barnet står dolt framför skåpbilen och är på väg ut. Ni ser inte varandra förrän barnet är i körfältet.
+    en: The child is hidden in front of the van and about to step out. You cannot see each other until the child is in the lane.
 
 - key: vulnerable-late-for-bus
   kind: findHazard

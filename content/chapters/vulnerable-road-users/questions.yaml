@@ -78,7 +78,7 @@
     explanation: Barn uppfattar mindre än vuxna av det som händer vid sidan av blicken. Varken ljus eller storlek gör det säkert att du är upptäckt.
   en:
     text: A seven-year-old is looking straight across the street as you approach from the side. What should you expect?
-    correct: The child may not notice me from the corner of its eye
+    correct: The child may not notice me from the corner of their eye
     wrong:
       - The child sees me sooner than an adult would
       - The child notices me if I use dipped beam
@@ -115,17 +115,17 @@
     text: Du kör A. Barnet har tittat åt båda hållen. Varför kan det ändå gå ut precis framför dig?
     correct: Det har svårt att bedöma fart och avstånd
     wrong:
-      - Det ser bara föremål som står stilla
+      - Det har sämre färgseende än en vuxen
       - Det reagerar snabbare än en vuxen
       - Det har rätt att gå först överallt på gatan
     explanation: Att titta är inte detsamma som att förstå hur snart du är framme. Små barn tror dessutom ofta att ett fordon kan stanna direkt.
   en:
-    text: You are driving A. The child has looked both ways. Why might it still step out just in front of you?
-    correct: It finds speed and distance hard to judge
+    text: You are driving A. The child has looked both ways. Why might they still step out just in front of you?
+    correct: They find speed and distance hard to judge
     wrong:
-      - It sees only objects that stand still
-      - It reacts faster than an adult
-      - It is entitled to go first anywhere in the street
+      - They have poorer colour vision than an adult
+      - They react faster than an adult
+      - They are entitled to go first anywhere in the street
     explanation: Looking is not the same as understanding how soon you will arrive. Small children also often believe that a vehicle can stop at once.
 
 - key: vulnerable-empty-looking-row
@@ -148,7 +148,7 @@
       - Nobody is about to step into the street
       - Children there see me before I see them
       - It is enough to watch the other side of the street
-    explanation: A child is often lower than a car. Nor can the child see you until it has reached the lane.
+    explanation: A child is often lower than a car. Nor can the child see you before reaching the lane.
 
 - key: vulnerable-eye-contact
   learningPoint: child-impulses
@@ -189,9 +189,9 @@
     text: An eight-year-old has been taught traffic rules at school. What can you expect of the child?
     correct: That the rules may be forgotten in an instant
     wrong:
-      - That it follows the rules on its usual way to school
-      - That it copes with traffic like an adult
-      - That it is more careful among friends
+      - That they follow the rules on their usual way to school
+      - That they cope with traffic like an adult
+      - That they are more careful among friends
     explanation: Teaching does not replace maturity. When something catches the child's interest, traffic is forgotten, even on a familiar route.
 
 - key: vulnerable-both-sides
@@ -317,13 +317,13 @@
       - Cykeln saktar in och blir stadigare
     explanation: Ett barn vrider ofta styret åt samma håll som huvudet. Vänta bakom tills du kan passera sakta med mycket stor lucka.
   en:
-    text: You are driving A. The cyclist is a child who turns its head to look at you. What can easily happen?
+    text: You are driving A. The cyclist is a child who turns their head to look at you. What can easily happen?
     correct: The bicycle veers towards the middle
     wrong:
       - The child stops at the kerb
       - The child holds a straighter course
       - The bicycle slows and becomes steadier
-    explanation: A child often turns the handlebars the same way as its head. Wait behind until you can pass slowly with a very wide gap.
+    explanation: A child often turns the handlebars the same way as their head. Wait behind until you can pass slowly with a very wide gap.
 
 - key: vulnerable-patrol-role
   learningPoint: schools
@@ -350,7 +350,7 @@
 - key: vulnerable-drop-off
   learningPoint: schools
   categories: [car]
-  source: 1998:1276 3 kap. 50 §
+  source: 1998:1276 3 kap. 50 §; 1998:1276 3 kap. 53 §
   sv:
     text: Du skjutsar ett barn till skolan. Var är det säkrast att släppa av det?
     correct: På skolans sida, mot gångbanan
@@ -363,7 +363,7 @@
     text: You are driving a child to school. Where is it safest to drop the child off?
     correct: On the school's side, onto the pavement
     wrong:
-      - Opposite the entrance, where I can watch it cross
+      - Opposite the entrance, where I can watch them cross
       - Just before the pedestrian crossing
       - In the lane, with hazard lights on
     explanation: The child then need neither step into traffic nor cross the street. You must not stop just before a crossing, because the car hides other children.
@@ -415,7 +415,7 @@
 - key: vulnerable-flashing-sign
   learningPoint: school-transport
   categories: [car, truck, motorcycle, moped]
-  source: 1998:1276 3 kap. 15 §
+  source: 1970:340 5 §; 1998:1276 3 kap. 15 §
   sv:
     text: På minibussen framför dig börjar gula lyktor blinka vid en skylt med två barn. Vad betyder det?
     correct: Barn ska stiga på eller av
@@ -491,11 +491,11 @@
     explanation: Hon behöver tid och måste kunna lita på att du står kvar. Den som känner sig jagad kan ramla eller vända om.
   en:
     text: You have stopped A. An elderly woman with a walking frame hesitates halfway across. What helps her most?
-    correct: My keeping still and waiting
+    correct: Keeping still and waiting
     wrong:
-      - My rolling slowly forwards
-      - My waving at her to hurry up
-      - My giving a short hoot
+      - Rolling slowly forwards
+      - Waving at her to hurry up
+      - Giving a short hoot
     explanation: She needs time and must be able to trust you to stay put. Someone who feels hurried may fall or turn back.
 
 - key: vulnerable-older-cyclist
@@ -524,7 +524,7 @@
   learningPoint: visual-impairment
   categories: [car, truck, motorcycle, moped]
   image: diagrams/vulnerable-cane
-  source: 1998:1276 2 kap. 1 §
+  source: driving technique
   sv:
     text: En person vid trottoarkanten håller sin vita käpp så här. Vad visar det?
     correct: Personen tänker gå över
@@ -567,7 +567,7 @@
 - key: vulnerable-guide-dog
   learningPoint: visual-impairment
   categories: [car, truck, motorcycle, moped]
-  source: 1998:1276 2 kap. 1 §
+  source: driving technique
   sv:
     text: En person med ledarhund i vit sele står vid gatan. Vad kan du räkna med att hunden gör?
     correct: Leder runt hinder och markerar kanter
@@ -596,7 +596,7 @@
     wrong:
       - Gående här ser mig men hör dåligt
       - Eldrivna fordon ska tuta här
-      - Eldrivna fordon kan störa hörapparater i närheten
+      - Gående här använder ofta rullstol eller rollator
     explanation: Tavlan visar att personer med nedsatt syn ofta finns här. De lyssnar efter fordon, och ditt är svårt att höra i låg fart.
   en:
     text: You are driving an electric vehicle slowly towards a place with this plate. What should you particularly bear in mind?
@@ -604,7 +604,7 @@
     wrong:
       - Pedestrians here see me but hear poorly
       - Electric vehicles must hoot here
-      - Electric vehicles can disturb nearby hearing aids
+      - Pedestrians here often use wheelchairs or frames
     explanation: The plate shows that visually impaired people are common here. They listen for vehicles, and yours is hard to hear at low speed.
 
 - key: vulnerable-no-reaction
@@ -651,26 +651,26 @@
       - Driving within ten metres is prohibited
     explanation: Even a low kerb can take a second attempt. Go when you see that the person is up on the pavement.
 
-- key: vulnerable-powered-wheelchair
+- key: vulnerable-wheelchair-hidden
   learningPoint: other-disabilities
   categories: [car, truck, motorcycle, moped]
-  source: 1998:1276 1 kap. 4 §; 1998:1276 3 kap. 61 §
+  source: 1998:1276 2 kap. 1 §; driving technique
   sv:
-    text: En person i elrullstol ska just köra ut på ett obevakat övergångsställe i gångfart. Vad gäller?
-    correct: Jag har väjningsplikt, som mot gående
+    text: En person i rullstol ska korsa en gata där det står parkerade bilar. Vilken är den särskilda risken?
+    correct: Vi ser varandra sent, eftersom personen sitter lågt
     wrong:
-      - Högerregeln avgör vem som kör först
-      - Personen ska väja, som en cyklist
-      - Jag har väjningsplikt om någon går bredvid
-    explanation: I gångfart gäller reglerna för gående också för den som kör elrullstol. Att stolen har motor ändrar inte din väjningsplikt.
+      - Personen hör mig sent, eftersom rullstolen låter
+      - Rullstolen går fortare än en cykel
+      - Rullstolen går inte att bromsa på plan mark
+    explanation: Den som sitter i rullstol kan döljas helt av en bil och ser inte heller över den. Det är sikten, inte rullstolens fart, som gör att du behöver köra sakta.
   en:
-    text: A person in a powered wheelchair is about to enter an uncontrolled pedestrian crossing at walking pace. What applies?
-    correct: I must give way, as to a pedestrian
+    text: A wheelchair user is about to cross a street lined with parked cars. What is the particular risk?
+    correct: We see each other late, as the person sits low
     wrong:
-      - The right-hand rule decides who goes first
-      - They must give way, like a cyclist
-      - I must give way if someone walks alongside
-    explanation: At walking pace, the rules for pedestrians also cover powered wheelchair users. The motor does not change your duty to give way.
+      - The person hears me late, as the wheelchair is noisy
+      - The wheelchair is faster than a bicycle
+      - The wheelchair cannot brake on level ground
+    explanation: A wheelchair user can be completely hidden by a car and cannot see over it either. It is the view, not the wheelchair's speed, that calls for driving slowly.
 
 - key: vulnerable-phone-walker
   learningPoint: inattentive-pedestrians
