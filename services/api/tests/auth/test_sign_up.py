@@ -3,6 +3,9 @@ import asyncio
 import jwt
 import pytest
 
+from milstolpe.core.clock import get_now
+from milstolpe.core.throttle import ThrottleCounter
+from milstolpe.modules.auth.rate_limits import build_sign_up_limits
 from tests.helpers import build_auth_headers, get_error
 
 
@@ -14,7 +17,11 @@ def sign_up(anonymous_client):
         "displayName": "Elsa Nyström",
         "username": "elsa",
     }
-    return lambda **fields: anonymous_client.post("/auth/signup", json=defaults | fields)
+
+    def sign_up(client=anonymous_client, **fields):
+        return client.post("/auth/signup", json=defaults | fields)
+
+    return sign_up
 
 
 @pytest.fixture
@@ -91,3 +98,30 @@ async def test_validation_error_does_not_echo_the_password(sign_up):
     response = await sign_up(password="hemlig")
 
     assert "hemlig" not in response.text
+
+
+@pytest.fixture
+async def exhausted_address(save_row, create_client, sign_up):
+    """An IP address that has just made its last allowed sign-up."""
+    address = "192.0.2.200"
+    [limit] = build_sign_up_limits(address)
+    await save_row(
+        ThrottleCounter(
+            key_hash=limit.key_hash,
+            attempt_count=limit.max_count - 1,
+            expires_at=get_now() + limit.window,
+        )
+    )
+    client = await create_client(client_address=address)
+    (await sign_up(client, email="omar@example.com", username="omar")).raise_for_status()
+    return address
+
+
+async def test_sign_up_past_the_address_limit_is_429(exhausted_address, create_client, sign_up):
+    response = await sign_up(await create_client(client_address=exhausted_address))
+
+    assert response.status_code == 429
+
+
+async def test_address_limit_does_not_affect_other_addresses(exhausted_address, sign_up):
+    assert (await sign_up()).status_code == 201

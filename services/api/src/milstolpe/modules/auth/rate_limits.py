@@ -9,6 +9,10 @@ SHORT_WINDOW = timedelta(minutes=15)
 LONG_WINDOW = timedelta(hours=1)
 
 
+def build_sign_up_limits(client_address: str) -> list[RateLimit]:
+    return [RateLimit(f"sign-up:{client_address}", max_count=500, window=LONG_WINDOW)]
+
+
 def build_sign_in_limits(email: str, client_address: str) -> list[RateLimit]:
     """Failures from one address cannot reach the account's limit and lock its owner out."""
     return [

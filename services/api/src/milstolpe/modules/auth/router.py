@@ -25,11 +25,16 @@ from milstolpe.modules.users import service as user_service
 router = APIRouter(tags=["auth"])
 
 
-@router.post("/auth/signup", status_code=201, responses=describe_errors(409))
+@router.post("/auth/signup", status_code=201, responses=describe_errors(409, 429))
 async def sign_up(
-    body: SignUpRequest, database: AppDatabase, hasher: AppPasswordHasher, settings: AppSettings
+    body: SignUpRequest,
+    client_address: ClientAddress,
+    database: AppDatabase,
+    hasher: AppPasswordHasher,
+    settings: AppSettings,
 ) -> TokenRead:
     """Create a student account. Staff accounts come from invitations."""
+    await count_attempt(database, rate_limits.build_sign_up_limits(client_address))
     password_hash = await hasher.hash_password(body.password)
     async with database.begin_transaction() as db_session:
         user = await user_service.create_student(
