@@ -3,6 +3,9 @@
 import asyncio
 import json
 import re
+from io import BytesIO
+
+from PIL import Image
 
 FRAME_TIMEOUT_SEC = 10
 
@@ -43,3 +46,9 @@ def build_auth_headers(token_response):
 def extract_code(mails):
     """Return the code that stands on its own line in the latest mail."""
     return re.search(r"^[0-9A-Z]{6,10}$", mails[-1].body, re.MULTILINE).group()
+
+
+def encode_photo():
+    content = BytesIO()
+    Image.new("RGB", (8, 8)).save(content, "JPEG")
+    return content.getvalue()
