@@ -1,3 +1,5 @@
+from unittest.mock import patch
+
 import pytest
 from typer.testing import CliRunner
 
@@ -11,6 +13,16 @@ def test_serve_refuses_to_start_without_a_strong_signing_key(signing_key):
 
     assert result.exit_code == 1
     assert "SIGNING_KEY" in result.output
+
+
+def test_server_trusts_the_proxy_named_in_the_env_file(tmp_path, monkeypatch):
+    (tmp_path / ".env").write_text("FORWARDED_ALLOW_IPS=192.0.2.7")
+    monkeypatch.chdir(tmp_path)
+
+    with patch("uvicorn.run") as run_uvicorn:
+        cli.run_server("milstolpe.main:create_production_app", "127.0.0.1", 8000, 1)
+
+    assert run_uvicorn.call_args.kwargs["forwarded_allow_ips"] == "192.0.2.7"
 
 
 @pytest.mark.usefixtures("shared_app")

@@ -8,11 +8,14 @@ from sqlalchemy.exc import OperationalError
 
 from milstolpe.back_office.commands import app as back_office_commands
 from milstolpe.core.commands import load_settings
-from milstolpe.core.settings import DatabaseSettings, ProductionSettings
+from milstolpe.core.settings import DatabaseSettings, ProductionSettings, ProxySettings
 from milstolpe.migrations import upgrade_database
 from milstolpe.modules.content.commands import import_content
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 1024 * 1024
+
+# With uvicorn's 5 s, a busy machine kills workers that are still starting.
+WORKER_HEALTHCHECK_TIMEOUT_SEC = 30
 
 app = typer.Typer(
     help="Run and administer the Milstolpe server.",
@@ -45,6 +48,9 @@ def run_server(app_factory: str, host: str, port: int, worker_count: int) -> Non
         host=host,
         port=port,
         workers=worker_count,
+        timeout_worker_healthcheck=WORKER_HEALTHCHECK_TIMEOUT_SEC,
+        # uvicorn would read this variable from the environment only, and ignore `.env`.
+        forwarded_allow_ips=load_settings(ProxySettings).forwarded_allow_ips,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         # Frames are small, and a compressor for each socket would dominate memory use.
         ws_per_message_deflate=False,

@@ -43,6 +43,10 @@ class SmtpSettings(EnvironmentSettings):
     mail_sender: EmailStr
 
 
+class ProxySettings(EnvironmentSettings):
+    forwarded_allow_ips: str = "127.0.0.1,::1"
+
+
 class ProductionSettings(Settings, DatabaseSettings, SmtpSettings):
     """All that `milstolpe serve` requires."""
 
