@@ -129,6 +129,13 @@ def test_formula_stays_text_in_a_csv_export():
     assert b'"\'=1+1"' in write_csv(COLUMNS, [CELLS | {"text_sv": "=1+1"}])
 
 
+@pytest.mark.parametrize("text", ["<r>A & B</r>", "_x0041_", "A\x0bB", "'=1"])
+def test_text_that_resembles_markup_survives_an_xlsx_export(text):
+    rows = [CELLS | {"text_sv": text}]
+
+    assert read_cells(read_xlsx, write_xlsx(COLUMNS, rows)) == rows
+
+
 def test_formula_stays_text_in_an_xlsx_export():
     content = write_xlsx(COLUMNS, [CELLS | {"text_sv": "=1+1"}])
 

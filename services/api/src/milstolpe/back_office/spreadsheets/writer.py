@@ -2,12 +2,7 @@ import csv
 from collections.abc import Iterable, Sequence
 from io import BytesIO, StringIO
 
-from openpyxl import Workbook
-from openpyxl.cell import Cell, WriteOnlyCell
-from openpyxl.cell.cell import ILLEGAL_CHARACTERS_RE
-from openpyxl.styles import Font
-from openpyxl.styles.numbers import FORMAT_TEXT
-from openpyxl.utils import get_column_letter
+from xlsxwriter import Workbook
 
 from milstolpe.back_office.spreadsheets.cells import escape_formula
 from milstolpe.back_office.spreadsheets.tables import Cells, Column
@@ -26,36 +21,26 @@ def write_csv(columns: Sequence[Column], rows: Iterable[Cells]) -> bytes:
 
 def write_xlsx(columns: Sequence[Column], rows: Iterable[Cells]) -> bytes:
     """Format all columns as text, so that Excel converts nothing that an editor types."""
-    workbook = Workbook(write_only=True)
-    sheet = workbook.create_sheet("Milstolpe")
-    sheet.freeze_panes = "A2"
-    for column_number in range(1, len(columns) + 1):
-        dimension = sheet.column_dimensions[get_column_letter(column_number)]
-        dimension.width = COLUMN_WIDTH
-        dimension.number_format = FORMAT_TEXT
-
-    def create_text_cell(text: str) -> Cell:
-        cell = WriteOnlyCell(sheet, escape_xlsx_text(text))
-        # openpyxl would store text that starts with "=" as a formula.
-        cell.data_type = "s"
-        cell.number_format = FORMAT_TEXT
-        return cell
-
-    heading_cells = [create_text_cell(column.name) for column in columns]
-    for cell in heading_cells:
-        cell.font = Font(bold=True)
-    sheet.append(heading_cells)
-    for cells in rows:
-        sheet.append([create_text_cell(cells[column.name]) for column in columns])
     output = BytesIO()
-    workbook.save(output)
+    with Workbook(output) as workbook:
+        sheet = workbook.add_worksheet("Milstolpe")
+        sheet.set_column(
+            0, len(columns) - 1, COLUMN_WIDTH, workbook.add_format({"num_format": "@"})
+        )
+        sheet.freeze_panes(1, 0)
+        sheet.write_row(
+            0, 0, [column.name for column in columns], workbook.add_format({"bold": True})
+        )
+        for row_index, cells in enumerate(rows, 1):
+            for column_index, column in enumerate(columns):
+                if text := cells[column.name]:
+                    sheet.write_string(row_index, column_index, escape_xlsx_text(text))
     return output.getvalue()
 
 
 def escape_xlsx_text(text: str) -> str:
-    """Escape control characters, and an apostrophe that the import would otherwise remove."""
-    escaped_text = escape_formula(text) if text.startswith("'") else text
-    return ILLEGAL_CHARACTERS_RE.sub(lambda match: f"_x{ord(match[0]):04X}_", escaped_text)
+    """A string cell is never evaluated, but the import would remove its leading apostrophe."""
+    return escape_formula(text) if text.startswith("'") else text
 
 
 WRITER_BY_SUFFIX = {".csv": write_csv, ".xlsx": write_xlsx}

@@ -22,6 +22,7 @@ from milstolpe.back_office.spreadsheets.tables import Column, InvalidFileError, 
 from milstolpe.modules.media.course_uploads import MEGABYTE
 
 DECIMAL_PLACES_PATTERN = re.compile(r"0\.(0+)")
+ESCAPED_CONTROL_CHARACTER_PATTERN = re.compile(r"_x00[01][0-9A-F]_")
 
 DATE_CAUSE = "Excel made this a date or a time. Format the cell as text and type it again."
 UNREADABLE_CAUSE = (
@@ -104,7 +105,7 @@ def format_cell(cell: SheetCell, column_name: str) -> str:
     if value is None:
         return ""
     if isinstance(value, bool) or not isinstance(value, int | float):
-        return unescape(str(value))
+        return ESCAPED_CONTROL_CHARACTER_PATTERN.sub(lambda match: unescape(match[0]), str(value))
     text = format_number(value, cell.number_format)
     return text if column_name.endswith("_en") else text.replace(".", ",")
 

@@ -65,7 +65,11 @@ SECTIONS = (
         "Exercise",
         (fields.create_choice_field("kind", "Kind", ExerciseKind), fields.ChapterField()),
         fields.create_text_row("prompt", "Task", line_count=2),
+    ),
+    create_section(
+        "Scene",
         (fields.MediaField("image_path", "Picture", detail_template="fields/scene.html"),),
+        variants=[kind for kind in ExerciseKind if kind is not ExerciseKind.MATCH_PAIRS],
     ),
     create_section(
         "Areas to tap",

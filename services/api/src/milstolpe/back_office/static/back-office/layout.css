@@ -102,7 +102,7 @@ td .menu-link {
   margin-top: 8px;
   color: var(--text-tertiary);
 }
-.status-line a {
+.status-line > a {
   text-decoration: underline;
 }
 
