@@ -155,6 +155,10 @@ blocks:
         Make it a habit not to move until everyone is strapped in. Feel the children's belts yourself. Children tend to put the shoulder strap under the arm or behind the back when it chafes, and then it does not hold the upper body. Adjust the belt anchorage or the booster seat's headrest instead. If a child unbuckles on the way, stop somewhere safe. Never turn round while driving.
         A child must not travel on anyone's lap. Nobody can hold on to a child in a crash, and with the belt round both, the child is crushed by the adult's weight.
         Let children out on the side away from the traffic. Never leave children or animals in a parked vehicle. In the sun the cabin quickly becomes lethally hot, even with a window ajar.
+    image: diagrams/belts-loose-luggage
+    caption:
+      sv: Se också över bagaget. En lös väska fortsätter framåt i en krock.
+      en: Check the luggage too. A loose bag carries on forwards in a crash.
     source: vehicle technology
   - type: text
     style: summary

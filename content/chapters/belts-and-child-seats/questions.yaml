@@ -616,24 +616,24 @@
       - With its lead tied to the head restraint
     explanation: A loose dog can distract you and is thrown about in a crash. A lead on its collar can strangle it. Use a crate or a car harness.
 
-- key: belts-bag-on-shelf
-  learningPoint: loose
+- key: belts-chafing-strap
+  learningPoint: belt-fit
   categories: [car]
-  image: diagrams/belts-loose-luggage
-  source: physics
+  image: diagrams/belts-booster
+  source: vehicle technology
   sv:
-    text: En väska ligger löst ovanpå bagaget när bilen krockar i 50 km/h. Vad händer med väskan?
-    correct: Den fortsätter framåt i nära 50 km/h
+    text: Barnet klagar på att axelbandet skaver mot halsen. Vad gör du?
+    correct: Stannar och justerar bältets höjd
     wrong:
-      - Den pressas bakåt mot bakrutan och stannar där
-      - Den bromsas upp lika snabbt som bilen gör
-      - Den faller rakt ner
-    explanation: Väskan behåller sin fart tills något stoppar den, kanske ett huvud. Packa därför inte löst högre än ryggstödet.
+      - Låter barnet lägga bandet under armen
+      - Lägger bandet bakom ryggen och drar åt höftbandet
+      - Ger bältet lite extra slack
+    explanation: Flytta bältets fäste eller bältesstolens nackstöd, så att bandet ligger över axeln. Under armen eller bakom ryggen håller det inte överkroppen i en krock.
   en:
-    text: A bag is lying loose on top of the luggage when the car crashes at 50 km/h. What happens to the bag?
-    correct: It carries on at nearly 50 km/h
+    text: The child complains that the shoulder strap chafes their neck. What do you do?
+    correct: Stop and adjust the height of the belt
     wrong:
-      - It is pressed back against the rear window
-      - It slows down just as fast as the car does
-      - It falls straight down
-    explanation: The bag keeps its speed until something stops it, perhaps a head. So do not pack loose items above the backrest.
+      - Let the child put the strap under their arm
+      - Put the strap behind their back and tighten the lap strap
+      - Give the belt a little extra slack
+    explanation: Move the belt anchorage or the booster seat's headrest, so that the strap lies over the shoulder. Under the arm or behind the back, it does not hold the upper body in a crash.

@@ -137,12 +137,12 @@ blocks:
       en: Driving with a trailer
     body:
       sv: |
-        Med ett bromsat släp får du köra högst 80 km/h. Samma gräns gäller ett obromsat släp om dess totalvikt är högst halva bilens tjänstevikt och högst 750 kg. Är släpet tomt räknar du med dess tjänstevikt. Med ett tyngre obromsat släp gäller 40 km/h.
+        Med ett bromsat släp får du köra högst 80 km/h. Samma gräns gäller ett obromsat släp om dess totalvikt är högst halva bilens tjänstevikt och högst 750 kg. Är släpet tomt räknar du med dess tjänstevikt. Med ett tyngre obromsat släp gäller 40 km/h, så länge det inte väger mer än bilen.
         Räkna med längre bromssträcka, och ta ut svängarna eftersom släpet genar. När du backar går släpet åt motsatt håll mot det du vrider ratten. Börjar släpet slingra släpper du gasen och håller ratten stilla.
         Pendlingen börjar ofta i en nedförsbacke, i sidvind eller när en lastbil passerar. Sänk därför farten i förväg. Omkörningar tar mycket längre tid med släp, och du måste komma längre förbi innan du går tillbaka.
         Bogserar du en bil med lina är gränsen 30 km/h. Linan ska märkas ut om avståndet mellan bilarna är över två meter. Håll linan sträckt. När motorn står stilla i den bogserade bilen saknas servo, så både broms och ratt går tungt.
       en: |
-        With a braked trailer you may drive at up to 80 km/h. The same limit applies to an unbraked trailer if its total weight is at most half the car's kerb weight and at most 750 kg. If the trailer is empty, use its kerb weight. With a heavier unbraked trailer the limit is 40 km/h.
+        With a braked trailer you may drive at up to 80 km/h. The same limit applies to an unbraked trailer if its total weight is at most half the car's kerb weight and at most 750 kg. If the trailer is empty, use its kerb weight. With a heavier unbraked trailer the limit is 40 km/h, as long as it weighs no more than the car.
         Expect a longer braking distance, and take turns wide because the trailer cuts the corner. When you reverse, the trailer goes the opposite way to the way you turn the wheel. If it starts to snake, ease off and hold the wheel still.
         Snaking often starts downhill, in a crosswind or when a truck passes, so slow down beforehand. Overtaking takes much longer with a trailer, and you must get further past before moving back.
         When towing a car on a rope, the limit is 30 km/h. The rope must be marked if the cars are more than two metres apart. Keep the rope taut. With its engine off, the towed car has no power assistance, so both the brake and the steering are heavy.

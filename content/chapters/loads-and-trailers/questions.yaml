@@ -261,7 +261,7 @@
 - key: loads-garden-waste
   learningPoint: securing
   categories: [car]
-  source: 1998:1276 3 kap. 78 §; 1998:1276 3 kap. 80 §; 1998:1276 3 kap. 81 §
+  source: 1998:1276 3 kap. 80 §
   sv:
     text: Du ska köra löv och ris två kilometer på ett öppet släp. Vad krävs?
     correct: Att lasten täcks eller binds fast
@@ -282,7 +282,7 @@
 - key: loads-bikes-hide-lamps
   learningPoint: securing
   categories: [car]
-  source: 1998:1276 3 kap. 78 §; 1998:1276 3 kap. 80 §; 1998:1276 3 kap. 81 §
+  source: 1998:1276 3 kap. 78 §
   sv:
     text: Cyklarna på dragkrokens hållare skymmer bilens blinkers och bromsljus. Vad gäller?
     correct: Jag får inte köra utan synliga lyktor
@@ -522,21 +522,21 @@
   categories: [car]
   source: 1998:1276 4 kap. 20 §
   sv:
-    text: Bilens tjänstevikt är 1 200 kg. Du drar ett lastat, obromsat släp med totalvikten 750 kg. Vilken är högsta tillåtna hastighet?
+    text: Du drar ett fullastat släp utan bromsar. Släpets totalvikt är 750 kg och bilens tjänstevikt 1 200 kg. Hur fort får du högst köra?
     correct: 40 km/h
     wrong:
       - 30 km/h
       - 60 km/h
       - 80 km/h
-    explanation: För 80 km/h får totalvikten vara högst halva bilens tjänstevikt, här 600 kg. Släpet ligger över det, så gränsen är 40 km/h.
+    explanation: För 80 km/h får släpets totalvikt vara högst halva bilens tjänstevikt, här 600 kg. Släpet ligger över det men väger mindre än bilen, så gränsen är 40 km/h. Gränsen 30 km/h gäller bland annat bogsering med lina.
   en:
-    text: The car's kerb weight is 1,200 kg. You are towing a loaded, unbraked trailer with a total weight of 750 kg. What is the maximum speed?
+    text: You are towing a fully loaded trailer without brakes. Its total weight is 750 kg and the car's kerb weight is 1,200 kg. What is your maximum speed?
     correct: 40 km/h
     wrong:
       - 30 km/h
       - 60 km/h
       - 80 km/h
-    explanation: For 80 km/h, the total weight may be at most half the car's kerb weight, here 600 kg. The trailer is above that, so the limit is 40 km/h.
+    explanation: For 80 km/h, the trailer's total weight may be at most half the car's kerb weight, here 600 kg. It is above that but lighter than the car, so the limit is 40 km/h. The 30 km/h limit covers towing a car on a rope, among other cases.
 
 - key: loads-rope-towing
   learningPoint: speed

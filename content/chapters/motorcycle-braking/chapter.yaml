@@ -78,10 +78,10 @@ blocks:
       en: Locked wheels and ABS
     body:
       sv: |
-        Ett låst framhjul fäller motorcykeln på ett ögonblick. Släpp frambromsen direkt och bromsa på nytt. Lyfter bakhjulet lättar du också på frambromsen. Ett låst bakhjul får bakänden att vandra ut åt sidan, så trampa aldrig pedalen i botten utan ABS.
+        Ett låst framhjul fäller motorcykeln på ett ögonblick. Släpp frambromsen direkt och bromsa på nytt. Lyfter bakhjulet lättar du också på frambromsen. Ett låst bakhjul får bakänden att vandra ut åt sidan, så trampa aldrig pedalen i botten utan ABS. Lätta på pedalen direkt, medan motorcykeln ännu går rakt. Har bakänden hunnit långt ut kan du kastas av om däcket plötsligt får fäste.
         Med ABS kan du bromsa fullt rakt fram utan att hjulen låser sig. Det minskar risken att gå omkull och är ett starkt skäl att välja en motorcykel med ABS. Lampan lyser ofta tills du har rullat några meter. Kombinerade bromsar är något annat: ett reglage bromsar båda hjulen, men de kan fortfarande låsa sig.
       en: |
-        A locked front wheel brings the motorcycle down in an instant. Release the front brake at once and brake again. If the rear wheel lifts, ease the front brake too. A locked rear wheel makes the tail drift sideways, so never stamp on the pedal without ABS.
+        A locked front wheel brings the motorcycle down in an instant. Release the front brake at once and brake again. If the rear wheel lifts, ease the front brake too. A locked rear wheel makes the tail drift sideways, so never stamp on the pedal without ABS. Ease the pedal at once, while the motorcycle is still straight. If the tail is already far out, you can be thrown off when the tyre suddenly grips.
         With ABS you can brake fully in a straight line without locking the wheels. This reduces the risk of falling and is a strong reason to choose a motorcycle with ABS. Its light often stays on until you have rolled a few metres. Combined brakes are different: one control brakes both wheels, but they can still lock.
     source: vehicle technology
   - type: text
@@ -104,14 +104,14 @@ blocks:
       en: Rain and slippery patches
     body:
       sv: |
-        Vägen är extra hal när det börjar regna efter en torr period, eftersom damm och olja blandas med vattnet. Öka avståndet och gör allt mjukt. Våta bromsskivor kan ta lite senare än du är van vid. Står det vatten i hjulspåren kör du på den högre delen mellan dem.
+        Vägen är extra hal när det börjar regna efter en torr period, eftersom damm och olja blandas med vattnet. Öka avståndet och gör allt mjukt. Våta bromsskivor kan ta lite senare än du är van vid. Står det vatten i hjulspåren kör du på den högre delen mellan dem, för även smala däck kan få vattenplaning.
         - Vägmarkeringar, brunnslock, spår och träbroar blir mycket hala i väta.
         - Svarta, blanka lagningar och blödande asfalt är hala i både regn och värme.
         - Diesel luktar och skimrar i regnbågens färger. Den spills ofta i cirkulationsplatser och nära bensinstationer.
         - Olja samlas mitt i körfältet där bilar står och väntar.
         Undvik fläcken om du kan. Annars bromsar du före den och rullar över upprätt.
       en: |
-        The road is extra slippery when rain starts after a dry spell, because dust and oil mix with the water. Increase your gap and do everything smoothly. Wet discs may bite a little later than you are used to. If water is standing in the ruts, ride on the higher part between them.
+        The road is extra slippery when rain starts after a dry spell, because dust and oil mix with the water. Increase your gap and do everything smoothly. Wet discs may bite a little later than you are used to. If water is standing in the ruts, ride on the higher part between them, as even narrow tyres can aquaplane.
         - Road markings, manhole covers, rails and wooden bridges get very slippery when wet.
         - Shiny black repairs and bleeding asphalt are slippery in both rain and heat.
         - Diesel smells and shimmers in rainbow colours. It is often spilt on roundabouts and near filling stations.

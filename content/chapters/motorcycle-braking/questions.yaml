@@ -322,7 +322,7 @@
   image: scenes/mc-brake-covering-film@1
   source: driving technique
   sv:
-    text: Du på A ser bil B vid utfarten. Hur intar du bromsberedskap?
+    text: Du kör A och ser bil B vid utfarten. Hur intar du bromsberedskap?
     correct: Slår av gasen och har hand och fot på bromsarna
     wrong:
       - Drar in kopplingen och sätter ner fötterna
@@ -330,7 +330,7 @@
       - Växlar upp så att motorn går tystare
     explanation: När hand och fot redan är på plats börjar bromsningen tidigare. Signalhornet stannar inte motorcykeln om bilen kör ut.
   en:
-    text: You on A see car B at the exit. How do you cover the brakes?
+    text: You are riding A and see car B at the exit. How do you cover the brakes?
     correct: Close the throttle, with hand and foot on the brakes
     wrong:
       - Pull in the clutch and lower my feet
@@ -338,26 +338,26 @@
       - Change up so that the engine is quieter
     explanation: With hand and foot already in place, braking starts sooner. The horn will not stop the motorcycle if the car pulls out.
 
-- key: mc-brake-half-second
-  learningPoint: readiness
+- key: mc-brake-laying-it-down
+  learningPoint: technique
   categories: [motorcycle]
-  source: physics
+  source: driving technique
   sv:
-    text: Bromsberedskap sparar en halv sekund. Hur mycket kortare blir stoppsträckan i 72 km/h?
-    correct: 10 meter
+    text: En bil spärrar hela vägen och du är osäker på om du hinner stanna. Vad ger lägst fart vid en krock?
+    correct: Att bromsa upprätt hela vägen fram
     wrong:
-      - 2 meter
-      - 20 meter
-      - 36 meter
-    explanation: I 72 km/h rullar du 20 meter per sekund. En halv sekund är alltså 10 meter, mer än två billängder.
+      - Att lägga ner motorcykeln och låta den glida
+      - Att låsa bakhjulet och sladda in med sidan först
+      - Att växla ner och motorbromsa
+    explanation: Däcken bromsar mycket bättre än plåt och plast som glider på asfalt. Så länge du sitter kvar kan du dessutom styra om en lucka öppnar sig.
   en:
-    text: Covering the brakes saves half a second. How much shorter is the stopping distance at 72 km/h?
-    correct: 10 metres
+    text: A car blocks the whole road and you are unsure whether you can stop in time. What gives the lowest speed in a crash?
+    correct: Braking upright all the way
     wrong:
-      - 2 metres
-      - 20 metres
-      - 36 metres
-    explanation: At 72 km/h you travel 20 metres per second. Half a second is thus 10 metres, more than two car lengths.
+      - Laying the motorcycle down and letting it slide
+      - Locking the rear wheel and skidding in sideways
+      - Using engine braking
+    explanation: Tyres brake far better than metal and plastic sliding on asphalt. While you are still on the motorcycle, you can also steer if a gap opens.
 
 - key: mc-brake-silent-slowing
   learningPoint: readiness
@@ -408,7 +408,7 @@
   image: scenes/mc-brake-wet-street
   source: driving technique
   sv:
-    text: Det regnar och du på A behöver sakta in. Var har du bäst grepp att bromsa?
+    text: Du kör A. Det regnar och du behöver sakta in. Var har du bäst grepp att bromsa?
     correct: På den omålade asfalten
     wrong:
       - På övergångsställets vita fält
@@ -416,7 +416,7 @@
       - På mittlinjens markeringar
     explanation: Asfaltens skrovliga yta greppar även i väta. Färg och metall blir mycket hala, också när metallen är räfflad.
   en:
-    text: It is raining and you on A need to slow down. Where is the best grip for braking?
+    text: You are riding A. It is raining and you need to slow down. Where is the best grip for braking?
     correct: On the unpainted asphalt
     wrong:
       - On the crossing's white stripes
@@ -430,7 +430,7 @@
   image: scenes/mc-brake-diesel
   source: driving technique
   sv:
-    text: Du på A känner diesellukt och ser ett skimrande stråk i cirkulationsplatsen. Vad gör du?
+    text: Du kör A, känner diesellukt och ser ett skimrande stråk i cirkulationsplatsen. Vad gör du?
     correct: Saktar in före och väljer ett spår bredvid
     wrong:
       - Provbromsar på stråket för att känna greppet
@@ -438,7 +438,7 @@
       - Kör som vanligt om jag har ABS
     explanation: Diesel kan vara hal som is, och i en cirkulationsplats lutar du. ABS hjälper inte när däcket glider i sidled.
   en:
-    text: You on A smell diesel and see a shimmering streak on the roundabout. What do you do?
+    text: You are riding A. You smell diesel and see a shimmering streak on the roundabout. What do you do?
     correct: Slow down first and take a line beside it
     wrong:
       - Test the brakes on the streak to feel the grip
@@ -446,27 +446,27 @@
       - Ride as usual if I have ABS
     explanation: Diesel can be as slippery as ice, and on a roundabout you are leaning. ABS does not help when the tyre slides sideways.
 
-- key: mc-brake-water-in-ruts
+- key: mc-brake-narrow-tyres-in-water
   learningPoint: rain
   categories: [motorcycle]
   image: scenes/mc-brake-ruts
   source: driving technique
   sv:
-    text: Det står vatten i hjulspåren. Var kör du med A?
-    correct: På ryggen mellan spåren
+    text: Du kör A. En vän har sagt att smala mc-däck inte kan få vattenplaning. Vad stämmer?
+    correct: De kan få det i djupt vatten och hög fart
     wrong:
-      - I det vänstra hjulspåret
-      - I det högra hjulspåret
-      - På den målade kantlinjen
-    explanation: Mellan spåren är vattnet grundast. Även en motorcykel kan få vattenplaning, och den våta kantlinjen är hal.
+      - Vännen har rätt, eftersom däcken har rund profil
+      - Vännen har rätt om motorcykeln har ABS
+      - De kan få det i kurvor men inte på en raksträcka
+    explanation: Även ett smalt däck kan lyftas av vattnet, och då går du lätt omkull. ABS hjälper inte ett däck som saknar kontakt med vägen. Sänk farten och kör mellan spåren.
   en:
-    text: Water is standing in the ruts. Where do you ride A?
-    correct: On the ridge between the ruts
+    text: You are riding A. A friend has said that narrow motorcycle tyres cannot aquaplane. What is true?
+    correct: They can, in deep water and at high speed
     wrong:
-      - In the left-hand wheel rut
-      - In the right-hand wheel rut
-      - Along the painted line at the edge
-    explanation: The water is shallowest between the ruts. Motorcycles can aquaplane too, and the wet edge line is slippery.
+      - My friend is right, since the tyres have a round profile
+      - My friend is right if I have ABS
+      - They can in bends, but not on a straight road
+    explanation: Even a narrow tyre can be lifted by the water, and then you easily fall. ABS cannot help a tyre that has no contact with the road. Slow down and ride between the ruts.
 
 - key: mc-brake-stop-beside-centre
   learningPoint: rain
@@ -474,7 +474,7 @@
   image: scenes/mc-brake-red-light
   source: driving technique
   sv:
-    text: Du på A ska stanna vid rödljuset i regn. Varför bör du undvika körfältets mitt just där?
+    text: Du kör A och ska stanna vid rödljuset i regn. Varför bör du undvika körfältets mitt just där?
     correct: Väntande bilar droppar olja där
     wrong:
       - Regnvattnet är som djupast där
@@ -482,7 +482,7 @@
       - Platsen är avsedd för cyklister
     explanation: Olja samlas mellan hjulspåren där bilar står stilla. Både däcket och foten kan halka på den.
   en:
-    text: You on A are stopping at the red light in rain. Why should you avoid the middle of the lane just there?
+    text: You are riding A and stopping at the red light in rain. Why should you avoid the middle of the lane just there?
     correct: Waiting cars drip oil there
     wrong:
       - The rainwater is deepest there
@@ -617,27 +617,27 @@
       - Damage to the motorcycle's paint
     explanation: The sign warns of loose chippings and often stands by new surfacing. For a car the windscreen is at risk, but for you the stones can roll under the tyres.
 
-- key: mc-brake-surface-ends
-  learningPoint: gravel
+- key: mc-brake-everyday-habit
+  learningPoint: technique
   categories: [motorcycle]
-  image: scenes/mc-brake-before-gravel-film@0.3
+  image: diagrams/mc-brake-step-apply
   source: driving technique
   sv:
-    text: Du på A ser att asfalten längre fram är täckt av grus. När sänker du farten?
-    correct: Nu, på den rena asfalten
+    text: Vid en lugn inbromsning hade en broms räckt. Varför bör du ändå använda båda?
+    correct: I ett nödläge gör jag det jag är van vid
     wrong:
-      - När framhjulet når gruset
-      - Mitt på gruset, om det känns halt
-      - När jag har kommit över gruset
-    explanation: Bromsa där greppet är bra och släpp bromsen före gruset. Väntar du måste du bromsa där hjulen lättast låser sig.
+      - Bromsljuset tänds först när båda används
+      - ABS kopplas in först när båda bromsarna används
+      - Motorn bromsar inte annars
+    explanation: I ett nödläge hinner du inte tänka, utan vanan styr. Bromsljuset och ABS fungerar även när du använder en enda broms.
   en:
-    text: You on A see that the asphalt ahead is covered in gravel. When do you slow down?
-    correct: Now, on the clean asphalt
+    text: In a gentle stop, one brake would be enough. Why should you still use both?
+    correct: In an emergency I do what I am used to
     wrong:
-      - When the front wheel reaches it
-      - Halfway over, if it feels slippery
-      - When I have crossed the gravel
-    explanation: Brake where grip is good and release before the gravel. If you wait, you must brake where the wheels lock most easily.
+      - The brake light needs both to be applied
+      - The ABS is not active until both brakes are applied
+      - Otherwise there is no engine braking
+    explanation: In an emergency there is no time to think, so habit takes over. The brake light and ABS also work when you use a single brake.
 
 - key: mc-brake-milled-asphalt
   learningPoint: gravel
@@ -731,7 +731,7 @@
   image: scenes/mc-brake-leaves
   source: driving technique
   sv:
-    text: Asfalten har torkat efter nattens regn. Vad ska du på A räkna med vid löven?
+    text: Du kör A. Asfalten har torkat efter nattens regn. Vad ska du räkna med vid löven?
     correct: Att de kan vara våta och hala undertill
     wrong:
       - Att de har torkat lika fort som asfalten omkring
@@ -739,7 +739,7 @@
       - Att de blåser undan framför hjulet
     explanation: Löv håller kvar fukt och glider mot varandra. De kan också dölja hål. Sakta in före och kör över utan att luta.
   en:
-    text: The asphalt has dried after the night's rain. What should you on A expect at the leaves?
+    text: You are riding A. The asphalt has dried after the night's rain. What should you expect at the leaves?
     correct: They may be wet and slippery underneath
     wrong:
       - They have dried as fast as the asphalt around them

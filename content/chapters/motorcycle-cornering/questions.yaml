@@ -128,26 +128,26 @@
       - My speed suits the bend exactly
     explanation: As the point approaches, your clear view shrinks and you need to slow down. When the bend opens, the point moves away.
 
-- key: mc-bend-poles-straight-on
+- key: mc-bend-grip-on-crest
   learningPoint: reading
   categories: [motorcycle]
-  source: driving technique
+  source: physics
   sv:
-    text: Bakom ett krön fortsätter en rad elstolpar rakt fram. Själva vägen ser du inte. Hur kör du?
-    correct: Så att jag klarar en kurva direkt efter krönet
+    text: En kurva börjar precis på ett krön. Varför klarar däcken mindre där än på plan väg?
+    correct: Motorcykeln lättar så att däcken avlastas
     wrong:
-      - Med samma fart, för vägen följer stolparna
-      - Med extra gas så att fjädringen sträcks
-      - Intill mittlinjen för att se bättre
-    explanation: Stolpar kan gå rakt medan vägen svänger. På krönet är dessutom däcken avlastade, så farten måste sänkas före.
+      - Fjädringen pressas ihop så att däcken överbelastas
+      - Lufttrycket i däcken sjunker på krönet
+      - Hjulens gyroverkan upphör
+    explanation: På ett krön viker vägen undan och däcken trycks lösare mot asfalten. Sänk därför farten före krönet. Det är i en svacka som fjädringen pressas ihop.
   en:
-    text: Beyond a crest, a row of power poles continues straight on. You cannot see the road itself. How do you ride?
-    correct: So that I can manage a bend just after the crest
+    text: A bend begins right on a crest. Why can the tyres do less there than on a level road?
+    correct: The motorcycle goes light, unloading them
     wrong:
-      - At the same speed, as the road follows the poles
-      - With extra throttle to extend the suspension
-      - Next to the centre line to see better
-    explanation: Poles may run straight while the road turns. The tyres are also unloaded on the crest, so slow down before it.
+      - The suspension compresses and overloads the tyres
+      - The tyre pressure falls on the crest
+      - The gyroscopic effect stops
+    explanation: On a crest the road falls away and the tyres press less firmly on the asphalt, so slow down before it. It is in a dip that the suspension compresses.
 
 - key: mc-bend-adverse-camber
   learningPoint: reading
@@ -221,7 +221,7 @@
   image: scenes/mc-bend-before-right
   source: 1998:1276 3 kap. 14 §
   sv:
-    text: Vägen är torr och gränsen är 70 km/h. Vad avgör hur fort du på A kan ta den skymda kurvan?
+    text: Du kör A. Vägen är torr och gränsen är 70 km/h. Vad avgör hur fort du kan ta den skymda kurvan?
     correct: Att jag kan stanna på den sträcka jag ser
     wrong:
       - Hur mycket motorcykeln kan luta utan att ta i
@@ -229,7 +229,7 @@
       - Att jag håller mig under 70 km/h
     explanation: Bakom kurvan kan det stå ett fordon eller ligga grus. Sikten sätter ofta gränsen långt före däcken och vägmärket.
   en:
-    text: The road is dry and the limit is 70 km/h. What decides how fast you on A can take the blind bend?
+    text: You are riding A. The road is dry and the limit is 70 km/h. What decides how fast you can take the blind bend?
     correct: Being able to stop in the distance I see
     wrong:
       - How far the motorcycle can lean without grounding
@@ -370,7 +370,7 @@
   image: scenes/mc-bend-before-right
   source: driving technique
   sv:
-    text: Ingen mötande syns. Vilken placering ger dig på A god sikt utan onödig risk?
+    text: Du kör A. Ingen mötande syns. Vilken placering ger dig god sikt utan onödig risk?
     correct: Till vänster i körfältet, med marginal till mitten
     wrong:
       - Så nära den högra vägkanten som möjligt
@@ -378,7 +378,7 @@
       - Mitt på den målade mittlinjen
     explanation: Från körfältets vänstra del ser du längre runt en högerkurva. Lämna ändå plats, eftersom mötande kan dyka upp nära mitten.
   en:
-    text: No oncoming traffic is visible. Which position gives you on A a good view without needless risk?
+    text: You are riding A. No oncoming traffic is visible. Which position gives you a good view without needless risk?
     correct: Left in my lane, with a margin to the centre
     wrong:
       - As near the right-hand edge as possible
@@ -392,7 +392,7 @@
   image: scenes/mc-bend-right-line-film@3.6
   source: driving technique
   sv:
-    text: Du på A ligger till vänster i körfältet när lastbilen dyker upp. Vad gör du?
+    text: Du kör A och ligger till vänster i körfältet när lastbilen dyker upp. Vad gör du?
     correct: Flyttar mig mjukt åt höger
     wrong:
       - Ligger kvar för att behålla sikten
@@ -400,7 +400,7 @@
       - Håller blicken på lastbilens front
     explanation: Avståndet till mötande är viktigare än sikten. Hård bromsning eller blicken på lastbilen kan föra dig mot den.
   en:
-    text: You on A are on the left of your lane when the truck appears. What do you do?
+    text: You are riding A on the left of your lane when the truck appears. What do you do?
     correct: Move smoothly to the right
     wrong:
       - Stay there to keep my view ahead
@@ -501,15 +501,15 @@
   image: scenes/mc-bend-gravel
   source: driving technique
   sv:
-    text: Du på A hade tänkt gå in mot högerkanten. Vad gör du nu?
-    correct: Saktar in och stannar på ren asfalt i mitt körfält
+    text: Du kör A och hade tänkt gå in mot högerkanten. Vad gör du nu?
+    correct: Saktar in och kör på ren asfalt i mitt körfält
     wrong:
       - Följer det tänkta spåret men lutar mer
       - Går över i mötande körfält för säkerhets skull
       - Följer det tänkta spåret och bromsar på gruset
     explanation: Greppet är viktigare än det ideala spåret. Det finns ren asfalt i ditt eget körfält, så du behöver inte utsätta dig för mötande.
   en:
-    text: You on A had planned to move in towards the right edge. What do you do now?
+    text: You are riding A and had planned to move in towards the right edge. What do you do now?
     correct: Slow down and stay on clean asphalt in my lane
     wrong:
       - Follow the planned line but lean further over
@@ -586,7 +586,7 @@
   image: scenes/mc-bend-left-line-film@10
   source: driving technique
   sv:
-    text: Du på A ser nu ut ur kurvan. Hur ökar du farten?
+    text: Du kör A och ser nu ut ur kurvan. Hur ökar du farten?
     correct: Gradvis, i takt med att jag rätar upp
     wrong:
       - Med full gas direkt, så att motorcykeln reser sig
@@ -594,7 +594,7 @@
       - I korta stötar tills jag är upprätt
     explanation: När lutningen minskar blir mer grepp ledigt för drivning. Mycket gas i full lutning kan få bakhjulet att släppa.
   en:
-    text: You on A can now see out of the bend. How do you speed up?
+    text: You are riding A and can now see out of the bend. How do you speed up?
     correct: Gradually, as I bring the motorcycle back upright
     wrong:
       - With full throttle at once, to stand it up
@@ -671,7 +671,7 @@
   image: scenes/mc-bend-stopped-tractor
   source: driving technique
   sv:
-    text: Traktorn står stilla och du på A har möte. Hur stannar du?
+    text: Du kör A. Traktorn står stilla och du har möte. Hur stannar du?
     correct: Bromsar mjukt och allt hårdare medan jag rätar upp
     wrong:
       - Bromsar fullt direkt med samma lutning
@@ -679,7 +679,7 @@
       - Växlar ner till ettan utan att bromsa
     explanation: Ju mer upprätt du är, desto mer grepp kan du bromsa med. En motorcykel som glider på sidan går inte att styra och bromsar sämre.
   en:
-    text: The tractor is stationary and you on A face oncoming traffic. How do you stop?
+    text: You are riding A. The tractor is stationary and you face oncoming traffic. How do you stop?
     correct: Brake gently, then harder as I straighten up
     wrong:
       - Brake fully at once at the same lean
@@ -714,7 +714,7 @@
   image: scenes/mc-bend-gravel-across
   source: driving technique
   sv:
-    text: Du på A hinner varken stanna eller väja för den korta grusfläcken. Vad ger bäst chans?
+    text: Du kör A och hinner varken stanna eller väja för den korta grusfläcken. Vad ger bäst chans?
     correct: Att räta upp och rulla över med jämn gas
     wrong:
       - Att luta mer så att jag kommer fortare igenom
@@ -722,7 +722,7 @@
       - Att gasa hårt över gruset
     explanation: En upprätt motorcykel behöver nästan inget sidgrepp. Styr in igen efter gruset. Broms, gas och lutning kan alla få däcken att släppa.
   en:
-    text: You on A can neither stop nor avoid the short patch of grit. What gives you the best chance?
+    text: You are riding A and can neither stop nor avoid the short patch of grit. What gives you the best chance?
     correct: Straightening up and rolling over steadily
     wrong:
       - Leaning further so that I get through sooner

@@ -561,7 +561,7 @@
   learningPoint: temperature
   categories: [motorcycle]
   image: diagrams/mc-gear-rain-ahead
-  source: physiology
+  source: physiology; 1998:1276 9 kap. 1 §
   sv:
     text: Du kör i skinnställ och ser regn längre fram. Du har tio mil kvar. När tar du på regnstället?
     correct: På en säker plats innan regnet börjar
@@ -707,26 +707,26 @@
       - I am ready for a more powerful motorcycle
     explanation: A skilled rider is rarely in an emergency. Repeated near misses show that you need less speed or better anticipation.
 
-- key: mc-gear-friend-wants-try
-  learningPoint: judgement
+- key: mc-gear-rucksack-over-vest
+  learningPoint: conspicuity
   categories: [motorcycle]
-  source: 1951:649 3 §
+  source: driving technique
   sv:
-    text: En vän utan mc-körkort vill prova din motorcykel en bit på gatan. Vad gäller om du säger ja?
-    correct: Både vännen och jag kan straffas
+    text: Du ska köra i mörker med en stor, svart ryggsäck utanpå reflexvästen. Hur syns du bäst?
+    correct: Med reflexer även på armar, ben och hjälm
     wrong:
-      - Vännen ensam bär ansvaret för körningen
-      - Det räknas som övningskörning om jag ser på
-      - Det är tillåtet med full utrustning
-    explanation: Vännen kör olovligt, och du tillåter olovlig körning. Övningskörning kräver körkortstillstånd och godkänd handledare.
+      - Med västen som den är, eftersom framsidan syns
+      - Med en ljus tröja under västen
+      - Med ett överdrag i stark färg utan reflexer
+    explanation: Ryggsäcken döljer västen för dem som kommer bakifrån. Reflexer på armar, ben och hjälm syns från flera håll. Starka färger hjälper mest i dagsljus.
   en:
-    text: A friend without a motorcycle licence wants to try yours along the street. What applies if you agree?
-    correct: Both my friend and I can be punished
+    text: You will be riding in darkness with a large black rucksack over your reflective vest. How are you best seen?
+    correct: With reflectors on my arms, legs and helmet too
     wrong:
-      - My friend alone is responsible for the ride
-      - It counts as practice if I am watching
-      - It is allowed in full gear
-    explanation: Your friend is riding unlicensed, and you are permitting it. Practice requires a learner permit and an approved supervisor.
+      - With the vest as it is, since its front is still visible
+      - With a pale top under the vest
+      - With a bright cover that has no reflectors
+    explanation: The rucksack hides the vest from those behind you. Reflectors on arms, legs and helmet show from several directions. Bright colours mainly help in daylight.
 
 - key: mc-gear-gear-limit
   learningPoint: limits

@@ -14,7 +14,6 @@ learningPoints:
   passenger: One passenger, on a passenger seat, with a rider aged 18 (1998:1276 4 kap. 6 b §).
   helmet: Rider and passenger wear helmets; the rider answers for those under 15 (1998:1276 4 kap. 9 §).
   where: A motorcycle uses the carriageway and has none of a bicycle's exceptions (1998:1276 3 kap. 6 §; 1998:1276 3 kap. 12 §; 1998:1276 8 kap. 2 §).
-  signs: Which prohibitory signs apply to motorcycles (2007:90 2 kap. 8 §).
   overtaking: Overtaking rules apply in queues, and two-wheelers may be overtaken in more places (1998:1276 3 kap. 31 §; 1998:1276 3 kap. 33 §; 1998:1276 3 kap. 39 §).
   parking: Parking rules and their exceptions for two-wheelers (1998:1276 3 kap. 48 §; 1998:1276 3 kap. 52 §).
   lights: Lights are on in daylight too (1998:1276 3 kap. 69 §; 1998:1276 3 kap. 71 §).

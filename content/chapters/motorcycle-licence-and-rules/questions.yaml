@@ -152,7 +152,7 @@
 - key: mc-rules-no-automatic-upgrade
   learningPoint: ages
   categories: [motorcycle]
-  source: 1998:488 3 kap. 1 §
+  source: 1998:488 3 kap. 1 §; 1998:488 3 kap. 4 §
   sv:
     text: Du har haft A2 i fem år och fyller 24. Vad krävs för att du ska få köra en motorcykel på 80 kW?
     correct: Ett godkänt körprov för A
@@ -216,7 +216,7 @@
   learningPoint: supervision
   categories: [motorcycle]
   image: diagrams/mc-rules-supervisor-car
-  source: 1998:980 4 kap. 5 §; 1998:980 4 kap. 6 §; 1998:488 4 kap. 7 §
+  source: 1998:980 4 kap. 6 §
   sv:
     text: Du övningskör på landsväg och handledaren följer efter som på bilden. Ni har radiokontakt. Är det tillåtet?
     correct: Nej, handledaren ska åka med eller köra motorcykel
@@ -237,7 +237,7 @@
 - key: mc-rules-two-learners
   learningPoint: supervision
   categories: [motorcycle]
-  source: 1998:980 4 kap. 5 §; 1998:980 4 kap. 6 §; 1998:488 4 kap. 7 §
+  source: 1998:980 4 kap. 6 §
   sv:
     text: En mamma är godkänd handledare för båda sina barn. Får de tre köra tillsammans på var sin motorcykel, med barnen som elever?
     correct: Nej, hon får ha med en elev åt gången
@@ -258,7 +258,7 @@
 - key: mc-rules-supervisor-experience
   learningPoint: supervision
   categories: [motorcycle]
-  source: 1998:980 4 kap. 5 §; 1998:980 4 kap. 6 §; 1998:488 4 kap. 7 §
+  source: 1998:488 4 kap. 7 §
   sv:
     text: Din pappa är 50 år. Han har haft B i 30 år och mc-körkort i tre år. Kan han bli din handledare för motorcykel?
     correct: Nej, han har haft mc-körkort för kort tid
@@ -409,7 +409,7 @@
   categories: [motorcycle]
   free: true
   image: scenes/mc-rules-bus-lane
-  source: 1998:1276 3 kap. 6 §; 1998:1276 3 kap. 12 §; 1998:1276 8 kap. 2 §
+  source: 1998:1276 8 kap. 2 §
   sv:
     text: Du kör motorcykel A i kö. Märket saknar tilläggstavla. Får du köra förbi i det högra körfältet?
     correct: Nej, motorcyklar får inte använda det
@@ -431,7 +431,7 @@
   learningPoint: where
   categories: [motorcycle]
   image: scenes/mc-rules-shoulder-queue
-  source: 1998:1276 3 kap. 6 §; 1998:1276 3 kap. 12 §; 1998:1276 8 kap. 2 §
+  source: 1998:1276 3 kap. 12 §
   sv:
     text: Kön kryper fram och vägrenen är tom. Får du köra förbi där med motorcykel A?
     correct: Nej, vägrenen är inte till för att passera köer
@@ -492,33 +492,33 @@
       - It is allowed if the ground is dry and hard
     explanation: A path counts as terrain, where riding motor vehicles for fun is prohibited on snow-free ground. The landowner cannot grant an exception.
 
-- key: mc-rules-which-sign-allows
-  learningPoint: signs
+- key: mc-rules-second-passenger
+  learningPoint: passenger
   categories: [motorcycle]
-  image: diagrams/mc-rules-signs
-  source: 2007:90 2 kap. 8 §
+  image: diagrams/mc-rules-with-passenger
+  source: 1998:1276 4 kap. 6 b §
   sv:
-    text: Vilket av märkena får du köra förbi med en tvåhjulig motorcykel?
-    correct: Märke 3
+    text: Du är 25 år och brukar skjutsa en vuxen så här. Får du i stället ta två barn på passagerarsadeln?
+    correct: Nej, högst en passagerare får åka där
     wrong:
-      - Märke 1
-      - Märke 2
-      - Inget av dem
-    explanation: Märke 3 gäller bara motordrivna fordon med fler än två hjul. Märke 1 och 2 förbjuder båda motorcyklar.
+      - Ja, om maximilasten inte överskrids
+      - Ja, om båda har hjälm och når fotpinnarna
+      - Ja, om båda är under tio år
+    explanation: På själva motorcykeln får högst en passagerare åka, oavsett ålder och vikt. För att ta med fler krävs en sidvagn.
   en:
-    text: Which of the signs may you ride past on a two-wheeled motorcycle?
-    correct: Sign 3
+    text: You are 25 and often carry an adult like this. May you take two children on the passenger seat instead?
+    correct: No, at most one passenger may ride there
     wrong:
-      - Sign 1
-      - Sign 2
-      - None of them
-    explanation: Sign 3 applies only to power-driven vehicles with more than two wheels. Signs 1 and 2 both ban motorcycles.
+      - Yes, if the maximum load is not exceeded
+      - Yes, if both wear helmets and reach the footrests
+      - Yes, if both are under ten
+    explanation: At most one passenger may ride on the motorcycle itself, whatever their age and weight. Carrying more requires a sidecar.
 
 - key: mc-rules-moped-habit
   learningPoint: overtaking
   categories: [motorcycle]
   image: scenes/mc-rules-slow-car
-  source: 1998:1276 3 kap. 31 §; 1998:1276 3 kap. 33 §; 1998:1276 3 kap. 39 §
+  source: 1998:1276 3 kap. 31 §
   sv:
     text: Bil B kör sakta rakt fram. När du körde moped brukade du passera till höger. Får du göra så med motorcykel A?
     correct: Nej, jag ska köra om till vänster
@@ -540,9 +540,9 @@
   learningPoint: overtaking
   categories: [motorcycle]
   image: scenes/mc-rules-blind-bend
-  source: 1998:1276 3 kap. 31 §; 1998:1276 3 kap. 33 §; 1998:1276 3 kap. 39 §
+  source: 1998:1276 3 kap. 39 §
   sv:
-    text: Sikten är skymd i kurvan. Du har hört att tvåhjulingar är undantagna från omkörningsförbudet. Får du på A köra om B i mötande körfält?
+    text: Du kör A. Sikten är skymd i kurvan. Du har hört att tvåhjulingar är undantagna från omkörningsförbudet. Får du köra om B i mötande körfält?
     correct: Nej, undantaget gäller när tvåhjulingen blir omkörd
     wrong:
       - Ja, undantaget gäller alla omkörningar med motorcykel
@@ -550,7 +550,7 @@
       - Ja, om B kör under 50 km/h
     explanation: Undantaget handlar om vilket fordon som körs om. En bil får du inte köra om i mötande körfält där sikten är skymd.
   en:
-    text: The bend is blind. You have heard that two-wheelers are excepted from the overtaking ban. May you on A overtake B in the oncoming lane?
+    text: You are riding A. The bend is blind. You have heard that two-wheelers are excepted from the overtaking ban. May you overtake B in the oncoming lane?
     correct: No, it applies when the two-wheeler is overtaken
     wrong:
       - Yes, it covers all overtaking done on a motorcycle
@@ -564,7 +564,7 @@
   image: scenes/mc-rules-solid-line
   source: 1998:1276 3 kap. 11 §
   sv:
-    text: B kör i 65 km/h. Du på A kommer förbi om hjulen går strax till vänster om linjerna. Vad gäller?
+    text: B kör i 65 km/h. Du kör A och kommer förbi om hjulen går strax till vänster om linjerna. Vad gäller?
     correct: Jag måste ligga kvar bakom
     wrong:
       - Jag får köra om när ingen möter
@@ -572,7 +572,7 @@
       - Jag får köra om, eftersom det går fort
     explanation: En heldragen linje på din sida får inte överskridas med något hjul för en sådan omkörning. Motorcyklar har inget undantag.
   en:
-    text: B is doing 65 km/h. You on A can get past if your wheels run just left of the lines. What applies?
+    text: B is doing 65 km/h. You are riding A and can get past if your wheels run just left of the lines. What applies?
     correct: I must stay behind for now
     wrong:
       - I may overtake if nobody is coming
@@ -583,23 +583,23 @@
 - key: mc-rules-between-queues
   learningPoint: overtaking
   categories: [motorcycle]
-  source: 1998:1276 3 kap. 31 §; 1998:1276 3 kap. 33 §; 1998:1276 3 kap. 39 §
+  source: 1998:1276 3 kap. 32 §; 1998:1276 3 kap. 33 §
   sv:
-    text: Vad gäller om du vill köra förbi bilar i en långsam kö?
+    text: Gatan har ett körfält åt varje håll. Vad gäller om du vill köra förbi bilarna i en långsam kö?
     correct: Vanliga omkörningsregler, med säkert avstånd i sidled
     wrong:
       - Bilarna är skyldiga att öppna en lucka
       - Det är fritt upp till 30 km/h
       - Varningsblinkers ger mig företräde
-    explanation: Det finns ingen särskild rätt att köra mellan köer. Räcker inte utrymmet för en säker omkörning ska du vänta.
+    explanation: Det finns ingen särskild rätt för motorcyklar att passera köer. Räcker inte utrymmet för en säker omkörning ska du vänta.
   en:
-    text: What applies if you want to ride past cars in a slow queue?
+    text: The street has one lane each way. What applies if you want to ride past the cars in a slow queue?
     correct: The usual overtaking rules, with a safe side gap
     wrong:
       - The cars are obliged to open a gap
       - It is unrestricted up to 30 km/h
       - Hazard lights give me priority
-    explanation: There is no special right to ride between queues. If there is no room to overtake safely, you must wait.
+    explanation: There is no special right for motorcycles to pass queues. If there is no room to overtake safely, you must wait.
 
 - key: mc-rules-van-at-crossing
   learningPoint: overtaking
@@ -610,12 +610,12 @@
     text: Skåpbilen saktar in. Du på A får plats bredvid den utan att korsa mittlinjen. Får du köra om?
     correct: Nej, förbudet gäller även inom körfältet
     wrong:
-      - Ja, eftersom jag stannar i mitt eget körfält
+      - Ja, eftersom jag håller mig i mitt eget körfält
       - Ja, om jag ger ljudsignal innan jag passerar
       - Ja, i högst 30 km/h
     explanation: Det är förbjudet att köra om strax före ett obevakat övergångsställe, hur lite plats du än tar. Bilen kan skymma en gående.
   en:
-    text: The van is slowing. You on A can fit beside it without crossing the centre line. May you overtake?
+    text: The van is slowing. You are riding A and can fit beside it without crossing the centre line. May you overtake?
     correct: No, the ban applies within the lane too
     wrong:
       - Yes, since I would be staying in my own lane
@@ -627,7 +627,7 @@
   learningPoint: parking
   categories: [motorcycle]
   image: scenes/mc-rules-on-pavement
-  source: 1998:1276 3 kap. 48 §; 1998:1276 3 kap. 52 §
+  source: 1998:1276 3 kap. 48 §
   sv:
     text: Du ställer motorcykel A så här medan du handlar. Vad gäller?
     correct: Det är förbjudet att parkera på gångbanan
@@ -648,7 +648,7 @@
 - key: mc-rules-park-crosswise
   learningPoint: parking
   categories: [motorcycle]
-  source: 1998:1276 3 kap. 48 §; 1998:1276 3 kap. 52 §
+  source: 1998:1276 3 kap. 52 §
   sv:
     text: När får du parkera en tvåhjulig motorcykel på tvären längs en gata?
     correct: Inom en markerad parkeringsruta
@@ -691,7 +691,7 @@
   learningPoint: towing
   categories: [motorcycle]
   image: diagrams/mc-rules-towed
-  source: 1998:1276 4 kap. 15 a §; 1998:1276 4 kap. 19 §; 1998:1276 4 kap. 20 §
+  source: 1998:1276 4 kap. 19 §
   sv:
     text: Din motorcykel har fått motorstopp. Får en vän hjälpa dig så här?
     correct: Nej, den får inte bogseras på väg
@@ -712,7 +712,7 @@
 - key: mc-rules-trailer-weight
   learningPoint: towing
   categories: [motorcycle]
-  source: 1998:1276 4 kap. 15 a §; 1998:1276 4 kap. 19 §; 1998:1276 4 kap. 20 §
+  source: 1998:1276 4 kap. 15 a §
   sv:
     text: Din motorcykel väger 240 kg utan bränsle och verktyg. Hur mycket får ett släp bakom den högst väga?
     correct: 120 kg
@@ -733,7 +733,7 @@
 - key: mc-rules-trailer-speed
   learningPoint: towing
   categories: [motorcycle]
-  source: 1998:1276 4 kap. 15 a §; 1998:1276 4 kap. 19 §; 1998:1276 4 kap. 20 §
+  source: 1998:1276 4 kap. 20 §
   sv:
     text: Hur påverkas din högsta tillåtna hastighet av ett litet, obromsat bagagesläp bakom motorcykeln?
     correct: Den blir 80 km/h
@@ -754,7 +754,7 @@
 - key: mc-rules-pull-cyclist
   learningPoint: towing
   categories: [motorcycle]
-  source: 1998:1276 4 kap. 15 a §; 1998:1276 4 kap. 19 §; 1998:1276 4 kap. 20 §
+  source: 1998:1276 4 kap. 19 §
   sv:
     text: En trött cyklist vill hålla i din motorcykel uppför en backe. Vad gäller?
     correct: Jag får inte dra en annan trafikant

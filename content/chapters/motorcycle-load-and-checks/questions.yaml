@@ -693,18 +693,18 @@
     text: Motorn går i friläge men stannar direkt när du lägger i ettan, trots att kopplingen är inne. Vad kontrollerar du först?
     correct: Om sidostödet är nere
     wrong:
-      - Om nödstoppet är avslaget
+      - Om nödstoppet står i stoppläge
       - Om bensinen har tagit slut
       - Om kedjan är för slak
-    explanation: En brytare stoppar motorn så att du inte kör iväg med stödet nere. Med nödstoppet avslaget hade motorn inte gått alls.
+    explanation: En brytare stoppar motorn så att du inte kör iväg med stödet nere. Med nödstoppet i stoppläge hade motorn inte gått alls.
   en:
     text: The engine runs in neutral but stops as soon as you select first, although the clutch is in. What do you check first?
     correct: Whether the side stand is down
     wrong:
-      - Whether the kill switch is set to off
+      - Whether the kill switch is set to stop
       - Whether the petrol has run out
       - Whether the chain is too slack
-    explanation: A switch stops the engine so that you cannot ride off with the stand down. With the kill switch off, the engine would not have run at all.
+    explanation: A switch stops the engine so that you cannot ride off with the stand down. With the kill switch set to stop, the engine would not have run at all.
 
 - key: mc-care-sight-glass
   learningPoint: controls

@@ -69,6 +69,10 @@ blocks:
         Keep at least three seconds to the vehicle ahead. You need time to see holes and objects that a car can straddle. Close behind a truck you see nothing, and nobody ahead of it sees you. If someone is close behind you, increase your gap ahead so that you can brake gently.
         When you stop at the back of a queue, stand a little to one side, with a gap ahead and first gear engaged. Watch the mirror until the vehicle behind has stopped.
         Make a habit of always having an escape route. Ask yourself where you would go if the car ahead stopped dead or an oncoming one crossed to your side. It may be the hard shoulder, an empty lane or the space beside a car. If you find no way out, you need less speed or a longer gap. Check the mirrors regularly and always before braking.
+    image: scenes/mc-position-close-behind
+    caption:
+      sv: A ligger för nära och ser inte vägen framför lastbilen.
+      en: A is too close and cannot see the road ahead of the truck.
     source: driving technique
   - type: text
     heading:
@@ -103,6 +107,10 @@ blocks:
         Do not stay diagonally behind a car in the next lane. Pass it or drop back. If you cannot see the driver's face in the mirror, the driver cannot see you. Be extra alert before exits and when a gap opens in a queue, because cars then change lane suddenly. Your own mirrors have blind spots too, so turn your head before moving sideways or turning left.
         Prepare to overtake from a distance, where you can see past the vehicle. Do not overtake someone who is slowing near a side road. The driver may be about to turn left without indicating.
         In darkness it is hard to judge the distance to a single headlight, and it blends with the car lights behind. When you lean, it also reaches less far into the bend, so slow down.
+    image: scenes/mc-position-beside-car
+    caption:
+      sv: A ligger i döda vinkeln just när B behöver byta körfält.
+      en: A is in the blind spot just when B needs to change lane.
     source: driving technique
   - type: videoRef
     film: mc-position-leaving-blind-spot
@@ -115,7 +123,7 @@ blocks:
     body:
       sv: |
         På raka vägar kör ni i sicksack: den första till vänster i körfältet, nästa till höger och så vidare. Då ser alla framåt och har lång fri sträcka i sitt eget spår. Håll minst tre sekunder till den som ligger rakt framför dig, och kör aldrig i bredd. På kurviga eller smala vägar går ni över till ett led med större luckor, så att var och en kan välja spår.
-        Bestäm väg och mötesplatser i förväg, så behöver ingen jaga ikapp. Låt den minst vana köra direkt bakom ledaren och bestämma tempot. Längst bak varierar farten mest. Håll ett öga på den som kör bakom dig. Dela en stor grupp i mindre, och lämna luckor för andra som vill köra om.
+        Bestäm väg och samlingsplatser i förväg, så behöver ingen jaga ikapp. Låt den minst vana köra direkt bakom ledaren och bestämma tempot. Längst bak varierar farten mest. Håll ett öga på den som kör bakom dig. Dela en stor grupp i mindre, och lämna luckor för andra som vill köra om.
       en: |
         On straight roads, ride staggered: the first on the left of the lane, the next on the right and so on. Everyone can then see ahead and has a long clear stretch in their own track. Keep at least three seconds to the rider directly ahead, and never ride side by side. On twisty or narrow roads, change to single file with larger gaps, so that each can choose a line.
         Agree on the route and meeting points beforehand, so that nobody has to chase. Let the least experienced ride just behind the leader and set the pace. Speed varies most at the back. Keep an eye on the rider behind you. Split a large group into smaller ones, and leave gaps for others who want to overtake.

@@ -71,7 +71,7 @@
   image: scenes/mc-position-both-sides
   source: driving technique
   sv:
-    text: Du på A möter bussen just vid de parkerade bilarna. Vad gör du?
+    text: Du kör A och möter bussen just vid de parkerade bilarna. Vad gör du?
     correct: Saktar in och kör mitt i körfältet
     wrong:
       - Håller farten och kör tätt intill bilarna
@@ -79,7 +79,7 @@
       - Ökar farten för att hinna förbi
     explanation: När du inte kan flytta dig från den ena faran utan att närma dig den andra är det farten som måste ge marginalen.
   en:
-    text: You on A will meet the bus right beside the parked cars. What do you do?
+    text: You are riding A and will meet the bus right beside the parked cars. What do you do?
     correct: Slow down and ride in mid-lane
     wrong:
       - Keep my speed and ride close to the cars
@@ -109,27 +109,27 @@
       - It does not matter on a straight road
     explanation: No sideways position lets you see over a crest. So choose the one furthest from oncoming traffic, and slow down.
 
-- key: mc-position-see-past-truck
-  learningPoint: following
+- key: mc-position-after-truck
+  learningPoint: lane
   categories: [motorcycle]
-  image: scenes/mc-position-close-behind
+  image: scenes/mc-position-changing-film@5.5
   source: driving technique
   sv:
-    text: Du på A vill både se mer och synas bättre. Vad hjälper mest?
-    correct: Att öka avståndet till lastbilen
+    text: Du kör A och har gått åt höger för lastbilen. Inget mer möte kommer. Hur placerar du dig när den har passerat?
+    correct: Åt vänster i körfältet, bort från den gående
     wrong:
-      - Att köra närmare och titta fram vid sidan
-      - Att ligga kvar och slå på helljuset
-      - Att ställa mig upp på fotpinnarna
-    explanation: På avstånd skymmer lastbilen en mycket mindre del av vägen. Du syns också i dess speglar och för mötande.
+      - Kvar till höger, så att den gående ser mig bättre
+      - Ute på kantlinjen, tills jag är förbi den gående
+      - Kvar, och väjer först vid behov
+    explanation: Placeringen ska följa den närmaste risken. Efter mötet är det den gående, som kan ta ett steg ut. Flytta dig i god tid, så slipper du väja.
   en:
-    text: You on A want both to see more and to be seen better. What helps most?
-    correct: Dropping back from the truck
+    text: You are riding A and have moved right for the truck. Nothing else is coming. Where do you ride once it has passed?
+    correct: Left in the lane, away from the pedestrian
     wrong:
-      - Moving closer and peering round the side
-      - Staying put and switching on main beam
-      - Standing up on the footrests
-    explanation: From a distance the truck hides much less of the road. You also show in its mirrors and to oncoming drivers.
+      - Still on the right, so that the pedestrian sees me better
+      - Out on the edge line, until I am past the pedestrian
+      - As I am, swerving if I need to
+    explanation: Your position should follow the nearest risk. After the truck, that is the pedestrian, who may step out. Move in good time, so that you need not swerve.
 
 - key: mc-position-straddled-object
   learningPoint: following
@@ -152,28 +152,28 @@
       - The car's draught pulls me sideways
     explanation: The car can pass over a hole or an exhaust pipe between its wheels without braking. You get it straight in front of your wheel.
 
-- key: mc-position-seems-far-away
+- key: mc-position-behind-pillar
   learningPoint: overlooked
   categories: [motorcycle]
   free: true
   image: diagrams/mc-position-same-distance
   source: traffic psychology
   sv:
-    text: Fordonen är lika långt bort och kör lika fort. Hur uppfattar en väntande bilist ofta motorcykeln?
-    correct: Som längre bort och långsammare
+    text: En bilist på en sidoväg kastar en snabb blick mot de här fordonen och ser bara bilen. Vad är en trolig orsak?
+    correct: Vindrutestolpen döljer hela motorcykeln
     wrong:
-      - Som närmare och snabbare än bilen
-      - Som närmare men långsammare
-      - Precis likadant som bilen bredvid
-    explanation: Ett smalt föremål växer mindre tydligt i synfältet när det närmar sig. Bilisten kan därför tro att luckan räcker.
+      - Motorcykelns halvljus syns inte i dagsljus
+      - Motorcykeln är för låg för att synas genom sidorutan
+      - Motorcykeln håller för låg fart
+    explanation: En motorcykel är så smal att den får plats bakom stolpen, medan en del av bilen syns bredvid. Halvljuset syns även på dagen, men inte när det är skymt.
   en:
-    text: The vehicles are equally far away and equally fast. How does a waiting driver often perceive the motorcycle?
-    correct: As further away and slower
+    text: A driver in a side road glances at these vehicles and sees only the car. What is a likely reason?
+    correct: The windscreen pillar hides the motorcycle
     wrong:
-      - As closer and faster than the car
-      - As closer but slower
-      - Exactly like the car beside it
-    explanation: A narrow object grows less noticeably as it approaches. The driver may therefore think that the gap is big enough.
+      - The motorcycle's dipped beam is invisible in daylight
+      - The motorcycle is too low to show in the side window
+      - The motorcycle is going too slowly
+    explanation: A motorcycle is narrow enough to fit behind the pillar, while part of the car shows beside it. Dipped beam is visible by day too, but not when it is hidden.
 
 - key: mc-position-speeding-and-gaps
   learningPoint: overlooked
@@ -223,7 +223,7 @@
   image: scenes/mc-position-side-road
   source: driving technique
   sv:
-    text: Föraren i B tittar åt ditt håll. Vilken slutsats drar du på A?
+    text: Du kör A. Föraren i B tittar åt ditt håll. Vilken slutsats drar du?
     correct: Föraren kan ändå ha missat mig
     wrong:
       - Föraren har sett mig och kommer att vänta
@@ -231,7 +231,7 @@
       - Jag kan flytta blicken till nästa korsning
     explanation: Den som letar efter bilar kan titta rakt på en motorcykel utan att uppfatta den. Behåll bromsberedskapen tills du har passerat.
   en:
-    text: The driver of B is looking your way. What do you on A conclude?
+    text: You are riding A. The driver of B is looking your way. What do you conclude?
     correct: The driver may still have missed me
     wrong:
       - The driver has seen me and is going to wait
@@ -288,7 +288,7 @@
   image: scenes/mc-position-hidden-by-truck
   source: driving technique
   sv:
-    text: Du på A följer lastbilen genom korsningen. Vilken är den största risken?
+    text: Du kör A och följer lastbilen genom korsningen. Vilken är den största risken?
     correct: B svänger direkt bakom lastbilen
     wrong:
       - B svänger framför lastbilen och stannar
@@ -296,7 +296,7 @@
       - Den gående går ut framför bil B
     explanation: B ser inte dig och tror att vägen är fri efter lastbilen. Öka avståndet och lägg dig där B kan se dig.
   en:
-    text: You on A are following the truck through the junction. What is the greatest risk?
+    text: You are riding A and following the truck through the junction. What is the greatest risk?
     correct: B turns left as soon as the truck has gone past
     wrong:
       - B turns ahead of the truck and stops
@@ -310,7 +310,7 @@
   image: scenes/mc-position-forgotten-indicator
   source: driving technique
   sv:
-    text: Du på A ska rakt fram men har glömt höger blinkers på. Vad kan det leda till?
+    text: Du kör A och ska rakt fram men har glömt höger blinkers på. Vad kan det leda till?
     correct: B tror att jag svänger och kör ut
     wrong:
       - B väntar längre än vad som behövs
@@ -318,7 +318,7 @@
       - Mitt bromsljus slutar att fungera
     explanation: Ett felaktigt tecken kan locka B att köra ut framför dig, trots väjningsplikten. Gör det till en vana att stänga av efter varje sväng.
   en:
-    text: You on A are going straight on but have left the right indicator on. What can this lead to?
+    text: You are riding A and going straight on but have left the right indicator on. What can this lead to?
     correct: B thinks I am turning and pulls out
     wrong:
       - B waits for longer than is really necessary
@@ -347,27 +347,26 @@
       - Motorcycles may not give light signals
     explanation: Many people use a flash to say go ahead. Slow down instead, and use the horn if you must avert danger.
 
-- key: mc-position-in-blind-spot
+- key: mc-position-passing-exit
   learningPoint: blind-spot
   categories: [motorcycle]
-  image: scenes/mc-position-beside-car
   source: driving technique
   sv:
-    text: Du på A håller samma fart som B, som närmar sig lastbilen. Vad bör du göra?
-    correct: Släppa fram B genom att falla tillbaka
+    text: Du kör i höger körfält och ska fortsätta förbi en avfart. En bil ligger snett framför dig i vänster körfält. Vad ska du främst vara beredd på?
+    correct: Att bilen korsar mitt körfält mot avfarten
     wrong:
-      - Ligga kvar, eftersom B måste se sig för
-      - Ligga kvar och flytta mig närmare B
-      - Ligga kvar och lita på att motorn hörs
-    explanation: Du ligger i döda vinkeln, och B kommer troligen att byta körfält. Lämna platsen innan det sker.
+      - Att bilen ökar farten när avfarten är passerad
+      - Att jag måste väja för trafik från avfarten
+      - Att mitt körfält blir smalare
+    explanation: En förare som upptäcker avfarten sent byter körfält hastigt, och du ligger i döda vinkeln. Släpp bilen ifrån dig i tid. Från en avfart kommer ingen trafik in.
   en:
-    text: You on A are matching the speed of B, which is closing on the truck. What should you do?
-    correct: Drop back and so make room for B
+    text: You are in the right-hand lane and will continue past an exit. A car is just ahead of you in the left lane. What should you mainly be ready for?
+    correct: The car cutting across my lane to the exit
     wrong:
-      - Stay there, since B has to check first
-      - Stay there and move closer to B
-      - Stay there and trust that my engine is heard
-    explanation: You are in the blind spot, and B will probably change lane. Leave that position before it happens.
+      - The car speeding up once it has passed the exit
+      - Having to give way to traffic from the exit
+      - My lane becoming narrower
+    explanation: A driver who notices the exit late changes lane abruptly, and you are in the blind spot. Drop back in good time. No traffic joins from an exit.
 
 - key: mc-position-face-in-mirror
   learningPoint: blind-spot
@@ -396,7 +395,7 @@
   image: scenes/mc-position-gap-in-queue
   source: driving technique
   sv:
-    text: Ditt körfält är fritt medan kön till höger står stilla. Vad ska du på A främst vara beredd på?
+    text: Du kör A. Ditt körfält är fritt medan kön till höger står stilla. Vad ska du främst vara beredd på?
     correct: Att en bil plötsligt byter till mitt körfält
     wrong:
       - Att kön börjar rulla fortare än jag
@@ -404,7 +403,7 @@
       - Att mötande vill köra om varandra
     explanation: Ett tomt körfält lockar, och en smal motorcykel missas lätt i spegeln. Håll låg fart och ligg till vänster.
   en:
-    text: Your lane is clear while the queue on the right is stationary. What should you on A mainly be ready for?
+    text: You are riding A. Your lane is clear while the queue on the right is stationary. What should you mainly be ready for?
     correct: A car suddenly moving into my lane
     wrong:
       - The queue starting to move faster than me
@@ -412,26 +411,27 @@
       - Oncoming cars overtaking each other
     explanation: An empty lane is tempting, and a narrow motorcycle is easily missed in the mirror. Keep your speed low and stay to the left.
 
-- key: mc-position-last-glance
-  learningPoint: blind-spot
+- key: mc-position-showing-in-mirrors
+  learningPoint: lane
   categories: [motorcycle]
+  image: diagrams/mc-position-tracks
   source: driving technique
   sv:
-    text: Du ska svänga vänster från en landsväg och har blinkat och tittat i speglarna. Ingen möter. Vad gör du sist före svängen?
-    correct: Kastar en blick över vänster axel
+    text: Du följer en personbil på rak väg. Vad vinner du på att ligga i spår 1 i stället för spår 3?
+    correct: Jag syns i bilens vänstra sidospegel
     wrong:
-      - Kastar en blick över höger axel
-      - Kontrollerar vilken växel som ligger i
-      - Stänger av blinkersen i förväg
-    explanation: Någon kan ha börjat köra om och befinna sig i döda vinkeln. Den faran kommer på din vänstra sida.
+      - Jag kan hålla kortare avstånd till bilen
+      - Jag får större marginal till mötande trafik
+      - Jag kan köra om utan att blinka
+    explanation: I det vänstra hjulspåret är du lättare att upptäcka för föraren framför. Avståndet ska ändå vara minst tre sekunder, och vid möte kan du behöva gå åt höger.
   en:
-    text: You are turning left off a country road and have signalled and checked the mirrors. Nothing is oncoming. What do you do last before turning?
-    correct: Glance over my left shoulder
+    text: You are following a car on a straight road. What do you gain by riding in track 1 instead of track 3?
+    correct: I show in the car's left door mirror
     wrong:
-      - Glance over my right shoulder
-      - Check which gear is engaged now
-      - Cancel the indicator in advance
-    explanation: Someone may have started to overtake and be in your blind spot. That danger comes on your left.
+      - I can keep a shorter gap to the car ahead
+      - I have more room to oncoming traffic
+      - I can overtake without indicating
+    explanation: In the left wheel track you are easier for the driver ahead to notice. The gap must still be at least three seconds, and you may need to move right for oncoming traffic.
 
 - key: mc-position-last-in-queue
   learningPoint: behind
@@ -439,7 +439,7 @@
   image: scenes/mc-position-queue-end
   source: driving technique
   sv:
-    text: Du på A blir sist i kön. Hur stannar du säkrast?
+    text: Du kör A och blir sist i kön. Hur stannar du säkrast?
     correct: Lite åt sidan, med lucka framåt och ettan i
     wrong:
       - Tätt bakom bilens mitt, med växeln i friläge
@@ -447,7 +447,7 @@
       - Tätt bakom bilen, med sidostödet nere
     explanation: Då kan du köra undan om spegeln visar att någon inte hinner stanna. Tätt bakom bilen kan du bli klämd.
   en:
-    text: You on A will be last in the queue. What is the safest way to stop?
+    text: You are riding A and will be last in the queue. What is the safest way to stop?
     correct: To one side, with a gap ahead and in first gear
     wrong:
       - Close behind the middle of the car and in neutral
@@ -455,26 +455,26 @@
       - Close behind the car, with the stand down
     explanation: You can then ride clear if the mirror shows that someone cannot stop. Close behind the car you could be crushed.
 
-- key: mc-position-tailgated
-  learningPoint: behind
+- key: mc-position-no-escape-route
+  learningPoint: following
   categories: [motorcycle]
   source: driving technique
   sv:
-    text: En bil ligger några meter bakom din motorcykel i tät trafik. Vad gör du?
-    correct: Ökar mitt eget avstånd till fordonet framför
+    text: Du följer en bil med tre sekunders avstånd. Nu får du räcken tätt på båda sidor och saknar flyktväg. Vad gör du?
+    correct: Sänker farten och ökar avståndet
     wrong:
-      - Bromsar till hårt som en varning
-      - Kör närmare bilen framför mig
-      - Lägger mig på kantlinjen i samma fart
-    explanation: Med längre lucka framåt kan du bromsa mjukt, så att bilen bakom hinner med. Släpp förbi den när det går säkert.
+      - Kör närmare så att jag kan följa bilens hjulspår
+      - Lägger mig tätt intill det högra räcket
+      - Fortsätter precis som förut
+    explanation: När du inte kan styra undan är bromsarna din enda utväg, och då behöver du mer plats. Nära räcket ligger ofta grus, och stolparna är farliga att träffa.
   en:
-    text: A car is a few metres behind your motorcycle in heavy traffic. What do you do?
-    correct: Increase my own gap to the vehicle in front
+    text: You are three seconds behind a car. Barriers now close in on both sides, leaving no escape route. What do you do?
+    correct: Slow down and increase the gap
     wrong:
-      - Brake sharply as a warning
-      - Move closer to the car in front
-      - Ride on the edge line at the same speed
-    explanation: With a longer gap ahead you can brake gently, giving the car behind time. Let it pass when that is safe.
+      - Move closer so that I can follow the car's wheel track
+      - Ride close to the right-hand barrier
+      - Carry on exactly as before
+    explanation: When you cannot swerve, braking is your only way out, so you need more room. There is often grit near the barrier, and its posts are dangerous to hit.
 
 - key: mc-position-slowing-near-turning
   learningPoint: overtaking
@@ -482,7 +482,7 @@
   image: scenes/mc-position-slowing-car
   source: driving technique
   sv:
-    text: B saktar in utan att blinka och ingen möter. Vad gör du på A?
+    text: Du kör A. B saktar in utan att blinka och ingen möter. Vad gör du?
     correct: Väntar bakom, eftersom B kan svänga vänster
     wrong:
       - Kör om snabbt innan B hinner fram till korsningen
@@ -490,7 +490,7 @@
       - Tutar och kör sedan om till vänster
     explanation: En oväntad inbromsning vid en avtagsväg betyder ofta en sväng. Föraren tittar mot mötande och räknar inte med dig.
   en:
-    text: B slows without indicating and nothing is oncoming. What do you on A do?
+    text: You are riding A. B slows without indicating and nothing is oncoming. What do you do?
     correct: Wait behind, since B may turn left
     wrong:
       - Overtake quickly before B reaches the junction
@@ -657,7 +657,7 @@
   image: scenes/mc-position-group-overtake
   source: driving technique
   sv:
-    text: Din vän B kör om lastbilen. Vad gör du på A?
+    text: Du kör A. Din vän B kör om lastbilen. Vad gör du?
     correct: Väntar tills jag själv ser att det är fritt
     wrong:
       - Följer direkt efter, eftersom B ser längre än jag
@@ -665,7 +665,7 @@
       - Kör om till höger för att hinna med
     explanation: Luckan som räcker för B kanske inte räcker för dig. Du ansvarar själv för varje omkörning.
   en:
-    text: Your friend B is overtaking the truck. What do you on A do?
+    text: You are riding A. Your friend B is overtaking the truck. What do you do?
     correct: Wait until I can see for myself that it is clear
     wrong:
       - Follow straight away, since B can see further than I can
@@ -694,26 +694,26 @@
       - In a different place all the time
     explanation: The pace is steadiest there, and the leader can adapt it. At the back you often have to go faster to catch up.
 
-- key: mc-position-group-too-fast
+- key: mc-position-watch-rider-behind
   learningPoint: group
   categories: [motorcycle]
-  source: traffic psychology
+  source: driving technique
   sv:
-    text: De andra tar kurvorna fortare än du känner dig trygg med. Vad gör du?
-    correct: Kör i min takt till nästa mötesplats
+    text: Hur håller en grupp bäst ihop utan att någon behöver jaga ikapp?
+    correct: Var och en anpassar farten efter föraren bakom
     wrong:
-      - Följer deras spår och bromsar där de bromsar
-      - Tar igen avståndet på raksträckorna
-      - Fäster blicken på baklyktan framför
-    explanation: Att försöka hänga med är en vanlig väg till avåkning. Med bestämda mötesplatser behöver du inte heller köra för fort på rakorna.
+      - Var och en ser till att hänga med föraren framför
+      - Den snabbaste kör först och sätter tempot
+      - Alla kortar luckorna till en sekund
+    explanation: Saktar du in när föraren i spegeln kommer efter sprids det fram till ledaren. Försöker alla hänga med framåt pressas de sista att köra för fort.
   en:
-    text: The others are taking the bends faster than you feel safe with. What do you do?
-    correct: Ride at my pace to the next meeting point
+    text: How does a group best stay together without anyone having to chase?
+    correct: Each adapts their speed to the rider behind
     wrong:
-      - Follow their lines and brake where they brake
-      - Make up the distance on the straights
-      - Fix my eyes on the rear light ahead
-    explanation: Trying to keep up is a common way to run off the road. With agreed meeting points, you need not speed on the straights either.
+      - Each makes sure to keep up with the rider ahead
+      - The fastest leads and sets the pace
+      - Everyone closes up to one second
+    explanation: If you slow down when the rider in your mirror falls behind, it passes forward to the leader. If everyone tries to keep up, those at the back are pushed to ride too fast.
 
 - key: mc-position-block-junction
   learningPoint: group

@@ -132,10 +132,10 @@ blocks:
       en: Wobble and wind
     body:
       sv: |
-        Ibland börjar styret slå fram och tillbaka, eller hela motorcykeln slingra. Det kallas wobbling och kan bero på fel lufttryck, slitna däck eller lager, eller tung last långt bak. Knip om tanken, håll löst i styret och minska gasen mjukt. Bromsa inte hårt. Stanna sedan och leta efter orsaken.
+        Ibland börjar styret slå fram och tillbaka, eller hela motorcykeln slingra. Det kallas wobbling och kan bero på fel lufttryck, slitna däck eller lager, eller tung last långt bak. Knip om tanken, håll i styret utan att spänna armarna och minska gasen mjukt. Bromsa inte hårt. Stanna sedan och leta efter orsaken.
         I sidvind sänker du farten och trycker på handtaget på den sida som vinden kommer från. Var beredd på kast på broar, där skogen tar slut och när du kommer ut ur lä bakom en lastbil.
       en: |
-        Sometimes the bars start to flap from side to side, or the whole motorcycle weaves. This wobble can be caused by wrong tyre pressure, worn tyres or bearings, or a heavy load far back. Grip the tank, hold the bars lightly and ease off gently. Do not brake hard. Then stop and look for the cause.
+        Sometimes the bars start to flap from side to side, or the whole motorcycle weaves. This wobble can be caused by wrong tyre pressure, worn tyres or bearings, or a heavy load far back. Grip the tank, hold the bars without tensing your arms and ease off gently. Do not brake hard. Then stop and look for the cause.
         In a crosswind, slow down and press the grip on the side that the wind comes from. Expect gusts on bridges, where forest ends and when you leave the shelter of a truck.
     source: driving technique
   - type: exerciseRef

@@ -87,8 +87,8 @@
         sv: Styret börjar slå
         en: The bars start to flap
       right:
-        sv: Löst grepp och mindre gas
-        en: A light grip and less throttle
+        sv: Mjuka armar och mindre gas
+        en: Relaxed arms and less throttle
     - left:
         sv: Gasen har fastnat
         en: The throttle is stuck

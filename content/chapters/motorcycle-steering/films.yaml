@@ -29,5 +29,5 @@
       sv: A släpper bromsen och styr mot luckan.
       en: A releases the brake and steers for the gap.
     - at: 7.2
-      sv: A stannar i sitt körfält hela tiden.
+      sv: A håller sig i sitt körfält hela tiden.
       en: A stays in the same lane throughout.

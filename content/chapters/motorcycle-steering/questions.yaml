@@ -26,7 +26,7 @@
   source: vehicle technology
   sv:
     text: Gasen fastnar i öppet läge under färd. Vad gör du?
-    correct: Drar in kopplingen och slår av nödstoppet
+    correct: Drar in kopplingen och använder nödstoppet
     wrong:
       - Växlar ner så att motorn bromsar
       - Släpper styret och vrider om nyckeln
@@ -41,26 +41,26 @@
       - Brake with the rear brake alone
     explanation: The clutch cuts the drive at once and the kill switch stops the engine. You can reach both without letting go of the bars.
 
-- key: mc-steer-harsh-downshift
+- key: mc-steer-scooter-left-lever
   learningPoint: controls
   categories: [motorcycle]
   source: vehicle technology
   sv:
-    text: Du växlar ner tre steg i hög fart och släpper kopplingen tvärt. Vad kan hända?
-    correct: Bakhjulet tappar greppet
+    text: Du lånar en skoter med automatlåda och drar av gammal vana in vänster handtag helt under färd. Vad händer?
+    correct: Skotern bromsar kraftigt
     wrong:
-      - Framhjulet låser sig och glider
-      - Motorcykeln går upp på bakhjulet
-      - Växellådan går till friläge
-    explanation: Den kraftiga motorbromsen verkar bara på bakhjulet, som kan börja glida. Växla ner ett steg i taget och släpp kopplingen mjukt.
+      - Motorn kopplas ur och skotern rullar fritt
+      - Växellådan lägger i en lägre växel
+      - Motorn stängs av
+    explanation: På en skoter med automatlåda är vänster handtag en broms, inte en koppling. Ett hastigt grepp kan låsa ett hjul, så prova reglagen i låg fart.
   en:
-    text: You change down three gears at high speed and drop the clutch. What can happen?
-    correct: The rear wheel loses grip
+    text: You borrow an automatic scooter and, out of habit, pull the left lever right in while moving. What happens?
+    correct: The scooter brakes hard
     wrong:
-      - The front wheel locks and slides
-      - The motorcycle lifts its front wheel
-      - The gearbox drops into neutral
-    explanation: The strong engine braking acts only on the rear wheel, which may start to slide. Change down one gear at a time and release the clutch gently.
+      - The drive disengages and the scooter coasts
+      - The transmission selects a lower gear
+      - The engine stops
+    explanation: On an automatic scooter the left lever is a brake, not a clutch. Grabbing it can lock a wheel, so try the controls at low speed.
 
 - key: mc-steer-clutch-at-start
   learningPoint: controls
@@ -462,7 +462,7 @@
       - Lutar och svänger åt höger
       - Lutar åt vänster men svänger åt höger
       - Fortsätter upprätt rakt fram
-    explanation: Ett tryck framåt på vänster handtag lägger ner motorcykeln åt vänster. Bara i mycket låg fart svänger den dit styret först pekar.
+    explanation: Ett tryck framåt på vänster handtag lutar motorcykeln åt vänster. Bara i mycket låg fart svänger den dit styret först pekar.
   en:
     text: You are riding straight at 70 km/h and press the bar forward as the arrow shows. What does the motorcycle do?
     correct: It leans and turns left
@@ -606,7 +606,7 @@
   image: scenes/mc-steer-swerve-film@5.4
   source: driving technique
   sv:
-    text: Du har väjt åt höger och är på väg förbi lådan. Vad behövs nu för att du ska stanna på vägen?
+    text: Du har väjt åt höger och är på väg förbi lådan. Vad behövs nu för att du ska hålla dig kvar på vägen?
     correct: Ett tryck på vänster handtag
     wrong:
       - Ett nytt tryck på höger handtag
@@ -692,7 +692,7 @@
   image: scenes/mc-steer-truck-shelter
   source: driving technique
   sv:
-    text: Det blåser hårt från höger. Vad ska du vara beredd på när du på A kommer förbi lastbilen?
+    text: Du kör A. Det blåser hårt från höger. Vad ska du vara beredd på när du kommer förbi lastbilen?
     correct: En knuff åt vänster
     wrong:
       - En knuff åt höger
@@ -700,7 +700,7 @@
       - Att farten plötsligt ökar
     explanation: Bredvid lastbilen är du i lä. Framför den träffar vinden dig igen och för dig åt vänster, så ha marginal åt det hållet.
   en:
-    text: A strong wind is blowing from the right. What should you expect as you on A clear the truck?
+    text: You are riding A. A strong wind is blowing from the right. What should you expect as you clear the truck?
     correct: A push to the left
     wrong:
       - A push to the right

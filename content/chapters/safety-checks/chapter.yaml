@@ -27,10 +27,10 @@ blocks:
       en: Check before you drive
     body:
       sv: |
-        Ägaren ska hålla fordonet i skick, men du som kör har också ett ansvar. Gör därför en säkerhetskontroll regelbundet, före långresor och när du lånar ett fordon. Den ingår också i körprovet. Hittar du ett fel på bromsar, styrning eller däck ska det lagas innan du kör.
+        Ägaren ska hålla fordonet i skick, men du som kör har också ett ansvar. Gör därför en säkerhetskontroll regelbundet, före långresor och när du lånar ett fordon. Den ingår också i körprovet för bil, lastbil och motorcykel. Hittar du ett fel på bromsar, styrning eller däck ska det lagas innan du kör.
       en: |
-        The owner must keep the vehicle in order, but you as the driver are responsible too. So do a safety check regularly, before long journeys and when you borrow a vehicle. It is also part of the driving test. A fault in the brakes, steering or tyres must be repaired before you drive.
-    source: vehicle technology
+        The owner must keep the vehicle in order, but you as the driver are responsible too. So do a safety check regularly, before long journeys and when you borrow a vehicle. It is also part of the driving test for cars, trucks and motorcycles. A fault in the brakes, steering or tyres must be repaired before you drive.
+    source: 2009:211 8 kap. 9 §; vehicle technology
   - type: imageSeries
     key: checks-walk-round
     title:

@@ -2,7 +2,7 @@
   learningPoint: routine
   categories: [car, truck, motorcycle, moped]
   free: true
-  source: vehicle technology
+  source: 2009:211 8 kap. 9 §
   sv:
     text: Du lånar ett fordon och märker att bromsarna tar dåligt. Ägaren säger att det går bra att köra. Vad gäller?
     correct: Jag ska låta bli att köra tills de är lagade
@@ -83,28 +83,28 @@
       - The switch for the hazard lights
     explanation: A fast rhythm on one side usually means that an indicator bulb there has failed. A weak battery would affect both sides.
 
-- key: checks-white-rear-lamp
+- key: checks-high-level-lamp
   learningPoint: lamps
   categories: [car, truck, motorcycle, moped]
   free: true
   image: diagrams/checks-rear-lamps
   source: vehicle technology
   sv:
-    text: De vita lyktorna vid C tänds på bilen framför dig. Vad betyder det?
-    correct: Föraren har lagt i backen
+    text: Du hjälper en vän att kontrollera bilens lyktor. När ska lyktan vid D lysa?
+    correct: När föraren bromsar
     wrong:
-      - Föraren har tänt dimbakljuset
-      - Föraren har dragit åt parkeringsbromsen
-      - Föraren bromsar mycket hårt
-    explanation: Vitt ljus bakåt är backljus, så räkna med att bilen börjar rulla mot dig. Dimbakljus och bromsljus är röda.
+      - När halvljuset är tänt
+      - När backen ligger i
+      - När dimbakljuset är påslaget
+    explanation: D är det höga bromsljuset och ska tändas tillsammans med de två nedre. Det är bakljusen vid B som lyser ihop med halvljuset.
   en:
-    text: The white lamps at C light up on the car in front of you. What does it mean?
-    correct: The driver has selected reverse
+    text: You are helping a friend check a car's lamps. When should the lamp at D be lit?
+    correct: When the driver brakes
     wrong:
-      - The driver has put on the rear fog light
-      - The driver has applied the parking brake
-      - The driver is braking extremely hard
-    explanation: White light to the rear is the reversing light, so expect the car to move towards you. Rear fog lights and brake lights are red.
+      - When dipped beam is on
+      - When in reverse
+      - When the rear fog light is on
+    explanation: D is the high-level brake light and should come on with the two lower ones. It is the rear lights at B that are lit together with dipped beam.
 
 - key: checks-spot-the-fault
   learningPoint: lamps
@@ -295,7 +295,7 @@
       - Bokar tid för oljebyte
     explanation: Lampan varnar för lågt oljetryck. Utan smörjning kan motorn förstöras på mycket kort tid, även på tomgång.
   en:
-    text: This light turns red on a country road. What do you do?
+    text: This red light comes on while you are on a country road. What do you do?
     correct: Stop and switch off without delay
     wrong:
       - Carry on gently to the nearest filling station
@@ -903,7 +903,7 @@
 - key: checks-roadside
   learningPoint: inspection
   categories: [car, truck, motorcycle, moped]
-  source: 2009:211 6 kap. 23 §; 2009:211 4 kap. 20 §
+  source: 2009:211 6 kap. 23 §; 2009:211 6 kap. 26 §
   sv:
     text: Vad är en flygande inspektion?
     correct: En teknisk kontroll ute på vägen
@@ -924,7 +924,7 @@
 - key: checks-engine-swap
   learningPoint: inspection
   categories: [car, truck, motorcycle]
-  source: 2009:211 6 kap. 23 §; 2009:211 4 kap. 20 §
+  source: 2009:211 4 kap. 20 §
   sv:
     text: Du har bytt till en starkare motor av annan typ i ditt påställda fordon. Vad krävs?
     correct: Registreringsbesiktning inom en månad
@@ -946,7 +946,7 @@
   learningPoint: insurance
   categories: [car, truck, motorcycle, moped]
   free: true
-  source: 1975:1410 2 §; 1975:1410 10 §; 1975:1410 11 §
+  source: 1975:1410 2 §
   sv:
     text: Vilken försäkring måste ett motorfordon i trafik ha?
     correct: Trafikförsäkring
@@ -967,7 +967,7 @@
 - key: checks-fence-and-bumper
   learningPoint: insurance
   categories: [car, truck, motorcycle]
-  source: 1975:1410 2 §; 1975:1410 10 §; 1975:1410 11 §
+  source: 1975:1410 10 §; 1975:1410 11 §
   sv:
     text: Du kör in i grannens staket. Både staketet och ditt fordon skadas. Vad ersätter trafikförsäkringen?
     correct: Staketet men inte fordonet
@@ -988,7 +988,7 @@
 - key: checks-comprehensive-adds
   learningPoint: insurance
   categories: [car, truck, motorcycle, moped]
-  source: 1975:1410 2 §; 1975:1410 10 §; 1975:1410 11 §
+  source: 1975:1410 10 §
   sv:
     text: Vad ersätter en helförsäkring som en halvförsäkring normalt inte ersätter?
     correct: Skador på mitt fordon i en olycka jag orsakar
@@ -1088,4 +1088,4 @@
       - A new registration inspection
       - New number plates
       - A certificate from a garage
-    explanation: An off-road registered vehicle may not be used in ordinary traffic. Make sure that it is insured, and register it as in use with Transportstyrelsen.
+    explanation: A vehicle registered as off the road may not be used in ordinary traffic. Make sure that it is insured, and register it as in use with Transportstyrelsen.

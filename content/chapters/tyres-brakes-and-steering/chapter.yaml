@@ -145,10 +145,10 @@ blocks:
       en: 'ABS: anti-lock brakes'
     body:
       sv: |
-        Ett låst hjul glider och kan inte styra. ABS lättar på bromsen ett ögonblick när hjulet är på väg att låsa sig. Det känns som pulser i pedalen eller handtaget. Fortsätt att bromsa hårt.
+        Ett låst hjul glider och kan inte styra. ABS lättar på bromsen ett ögonblick när hjulet är på väg att låsa sig. Det känns som pulser i pedalen eller handtaget. Fortsätt att bromsa hårt. I en bil kan du styra undan samtidigt. På två hjul släpper du bromsen innan du väjer, även med ABS.
         ABS ger inte alltid kortare bromssträcka. På löst grus och i snö kan den bli längre. Lyser ABS-lampan under färd fungerar de vanliga bromsarna normalt, men hjulen kan låsa sig.
       en: |
-        A locked wheel slides and cannot steer. ABS eases the brake for an instant when the wheel is about to lock. You feel it as pulses in the pedal or lever. Keep braking hard.
+        A locked wheel slides and cannot steer. ABS eases the brake for an instant when the wheel is about to lock. You feel it as pulses in the pedal or lever. Keep braking hard. In a car you can steer aside at the same time. On two wheels, release the brake before you swerve, even with ABS.
         ABS does not always shorten the braking distance. On loose gravel and snow it can be longer. If the ABS light stays on while you drive, the ordinary brakes normally work, but the wheels can lock.
     source: vehicle technology
   - type: videoRef

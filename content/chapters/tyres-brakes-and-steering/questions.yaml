@@ -398,7 +398,7 @@
     wrong:
       - Bromsar så hårt jag kan för att få stopp
       - Styr snabbt ut mot vägkanten
-      - Gasar lite mer för att hålla fordonet rakt
+      - Växlar ner flera steg och motorbromsar kraftigt
     explanation: Ett tomt däck tål varken hård bromsning eller tvära rörelser. Låt farten sjunka och styr sedan lugnt åt sidan.
   en:
     text: A tyre suddenly loses its air while you are moving. What do you do first?
@@ -406,7 +406,7 @@
     wrong:
       - Brake as hard as I can in order to stop
       - Steer quickly to the roadside
-      - Accelerate a little to keep the vehicle straight
+      - Change down several gears for strong engine braking
     explanation: A flat tyre copes with neither hard braking nor sudden movements. Let the speed drop, then steer calmly to the side.
 
 - key: tyres-after-wheel-change
@@ -986,26 +986,26 @@
       - When I use cruise control
     explanation: The system's camera needs to see the lines. Snow, dirt and worn markings can end the assistance without a clear warning.
 
-- key: tyres-trust-in-systems
-  learningPoint: assistance
+- key: tyres-pressure-interval
+  learningPoint: pressure
   categories: [car, truck, motorcycle, moped]
   source: vehicle technology
   sv:
-    text: Ditt nya fordon har fler säkerhetssystem än det gamla. Hur bör det påverka din körning?
-    correct: Jag behåller samma marginaler som förut
+    text: Däcken ser normala ut och fordonet känns som vanligt. Hur ofta bör du mäta lufttrycket?
+    correct: Minst en gång i månaden
     wrong:
-      - Jag kan hålla kortare avstånd i torrt väglag
-      - Jag kan köra lite fortare när det är halt
-      - Jag kan bromsa senare
-    explanation: Systemen är en reserv när något går fel och ger inte mer grepp. Minskar du marginalerna förbrukar du den säkerhet de skulle ge.
+      - En gång på våren och en gång på hösten
+      - I samband med den årliga servicen
+      - Vid varje däckbyte
+    explanation: Även hela däck tappar sakta luft, och det syns inte förrän mycket saknas. På ett halvår hinner trycket bli så lågt att vägegenskaperna försämras.
   en:
-    text: Your new vehicle has more safety systems than the old one. How should this affect your driving?
-    correct: I keep the same margins as before
+    text: The tyres look normal and the vehicle feels as usual. How often should you measure the tyre pressure?
+    correct: At least once a month
     wrong:
-      - I can keep a shorter gap on dry roads
-      - I can go a little faster when it is slippery
-      - I can brake later
-    explanation: The systems are a reserve for when something goes wrong and add no grip. Cutting your margins uses up the safety that they should give.
+      - Once in spring and once in autumn
+      - At the annual service
+      - At each tyre change
+    explanation: Even sound tyres slowly lose air, and it does not show until a lot is missing. In six months the pressure can fall enough to spoil the handling.
 
 - key: tyres-blind-spot-monitor
   learningPoint: assistance
