@@ -607,7 +607,7 @@
   image: scenes/mc-rules-wait-at-crossing-film@2
   source: 1998:1276 3 kap. 40 §
   sv:
-    text: Skåpbilen saktar in. Du på A får plats bredvid den utan att korsa mittlinjen. Får du köra om?
+    text: Skåpbilen saktar in. Du kör A och får plats bredvid bilen utan att korsa mittlinjen. Får du köra om?
     correct: Nej, förbudet gäller även inom körfältet
     wrong:
       - Ja, eftersom jag håller mig i mitt eget körfält
@@ -615,7 +615,7 @@
       - Ja, i högst 30 km/h
     explanation: Det är förbjudet att köra om strax före ett obevakat övergångsställe, hur lite plats du än tar. Bilen kan skymma en gående.
   en:
-    text: The van is slowing. You are riding A and can fit beside it without crossing the centre line. May you overtake?
+    text: The van is slowing. You are riding A and can fit beside the van without crossing the centre line. May you overtake?
     correct: No, the ban applies within the lane too
     wrong:
       - Yes, since I would be staying in my own lane
