@@ -9,16 +9,24 @@ import { Card, Column, DividedItems, MetricRow, Notice, ProgressBar, Section, Te
 
 interface ReadinessSummaryProps {
   readiness: Readiness;
+  /** Whom the recommendation addresses. */
+  audience?: 'student' | 'staff';
   /** Lists only this many of the weakest chapters. */
   maxChapterCount?: number;
   /** A button below the recommendation. */
   action?: ReactNode;
 }
 
-export function ReadinessSummary({ readiness, maxChapterCount, action }: ReadinessSummaryProps) {
+export function ReadinessSummary({
+  readiness,
+  audience = 'student',
+  maxChapterCount,
+  action,
+}: ReadinessSummaryProps) {
   const { t } = useTranslation();
   const { recommendation, limits, areas, chapters } = readiness;
   const chapter = 'chapter' in recommendation ? recommendation.chapter.title : '';
+  const messageGroup = audience === 'staff' ? 'staffRecommendations' : 'recommendations';
 
   function renderAccuracy(key: string, label: string, accuracy: Accuracy) {
     const percent = roundDownToPercent(accuracy.correctCount, accuracy.answerCount);
@@ -40,7 +48,7 @@ export function ReadinessSummary({ readiness, maxChapterCount, action }: Readine
       <Notice
         icon="navigate"
         title={t('tests.readiness.nextStep')}
-        message={t(`tests.readiness.recommendations.${recommendation.action}`, { chapter })}
+        message={t(`tests.readiness.${messageGroup}.${recommendation.action}`, { chapter })}
       />
       {action}
       <ReadinessMetrics readiness={readiness} />

@@ -10,7 +10,8 @@ import {
   TEST_LIMITS,
 } from '../../../testing/studyFactories';
 
-test("the readiness counts every page of the student's attempts", async () => {
+/** The student has three passed Finals, on two pages. */
+async function renderReadyStudent() {
   const chapter = createChapter({ questionCount: 70 });
   const attempt = createAttempt(createChapterQuestions(chapter), { type: 'final' });
   mockApi(({ url }) => {
@@ -26,6 +27,18 @@ test("the readiness counts every page of the student's attempts", async () => {
   });
 
   await renderWithProviders(<StudentReadiness studentId="alva" category="car" hasFullAccess />);
+}
+
+test("the readiness counts every page of the student's attempts", async () => {
+  await renderReadyStudent();
 
   expect(await screen.findByText('Ready')).toBeOnTheScreen();
+});
+
+test('the recommendation addresses staff', async () => {
+  await renderReadyStudent();
+
+  expect(
+    await screen.findByText('The student is ready to book the theory test.'),
+  ).toBeOnTheScreen();
 });

@@ -11,7 +11,11 @@ export function StudentReadiness(studentCourse: StudentCourse) {
   return (
     <QueryBoundary query={readinessQuery} skeleton={<SkeletonBlock height={236} />}>
       {(readiness) => (
-        <ReadinessSummary readiness={readiness} maxChapterCount={MAX_CHAPTER_COUNT} />
+        <ReadinessSummary
+          audience="staff"
+          readiness={readiness}
+          maxChapterCount={MAX_CHAPTER_COUNT}
+        />
       )}
     </QueryBoundary>
   );
