@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { ChecklistPage } from 'mobile-app/src/services/api/generated';
 
+import { API_URL } from './support/addresses';
 import type { Api, Login } from './support/api';
 import {
   expectBanner,
@@ -71,6 +72,30 @@ test('a new private session appears as planned', async ({ page, api }) => {
   await getButton(page, 'Save').click();
 
   await expect(getItem(page, 'With Eva Nyström')).toHaveAccessibleName(/45 min Planned/i);
+});
+
+test('a private session that is saved again after a lost response is listed once', async ({
+  page,
+  api,
+}) => {
+  await openDrivingTab(page, await api.createStudent(), 'Private');
+  await getButton(page, 'Plan a drive').click();
+  await getField(page, 'Supervisor').fill('Eva Nyström');
+  await page.route(
+    `${API_URL}/private-sessions`,
+    async (route) => {
+      await route.fetch();
+      await route.abort('connectionreset');
+    },
+    { times: 1 },
+  );
+  await getButton(page, 'Save').click();
+  await expectBanner(page, 'Check your network');
+
+  await getButton(page, 'Save').click();
+
+  await expectBanner(page, 'Saved');
+  await expect(getItem(page, 'With Eva Nyström')).toHaveCount(1);
 });
 
 test('editing a private session keeps its other fields', async ({ page, api }) => {

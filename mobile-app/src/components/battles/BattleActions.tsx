@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useAcceptBattle, useCreateBattle, useDeclineBattle } from '../../hooks/battles';
+import { useClientId } from '../../hooks/useClientId';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { Battle } from '../../models/battles';
 import { Button, ConfirmationSheet, Row } from '../ui';
@@ -68,11 +69,12 @@ export function InvitationButtons({ battle, variant, size }: BattleActionProps) 
 export function RematchButton({ username }: { username: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const clientId = useClientId();
   const createBattle = useCreateBattle();
 
   function requestRematch(): void {
     createBattle.mutate(
-      { body: { username } },
+      { body: { username, clientId } },
       {
         onSuccess: ({ id }) =>
           navigation.dispatch(StackActions.replace('Battle', { battleId: id })),

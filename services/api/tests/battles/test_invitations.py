@@ -1,5 +1,6 @@
 import asyncio
 from datetime import datetime, timedelta
+from uuid import uuid4
 
 import pytest
 
@@ -24,6 +25,29 @@ async def test_invitation_expires_after_24_hours(student_client, classmate):
 
     created_at = datetime.fromisoformat(battle["createdAt"])
     assert datetime.fromisoformat(battle["expiresAt"]) == created_at + timedelta(hours=24)
+
+
+async def test_repeated_client_id_returns_the_same_battle(student_client, classmate):
+    body = {"username": classmate.username, "clientId": str(uuid4())}
+    first_response = await student_client.post("/battles", json=body)
+
+    second_response = await student_client.post("/battles", json=body)
+
+    assert second_response.json()["id"] == first_response.json()["id"]
+
+
+async def test_repeated_client_id_invites_a_different_opponent(
+    student_client, classmate, create_student
+):
+    other_student = await create_student()
+    body = {"username": classmate.username, "clientId": str(uuid4())}
+    await student_client.post("/battles", json=body)
+
+    response = await student_client.post(
+        "/battles", json=body | {"username": other_student.username}
+    )
+
+    assert response.json()["opponentId"] == str(other_student.id)
 
 
 async def test_username_ignores_case_and_surrounding_spaces(student_client, classmate):

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.helpers import list_values
@@ -21,6 +23,24 @@ async def test_created_session_is_listed(student_client, create_driving_step):
 
     [item] = (await student_client.get("/private-sessions")).json()["items"]
     assert item.items() >= body.items()
+
+
+async def test_repeated_client_id_keeps_one_session_with_the_latest_values(student_client):
+    body = build_body(clientId=str(uuid4()))
+    await student_client.post("/private-sessions", json=body)
+
+    await student_client.post("/private-sessions", json=body | {"durationMin": 90})
+
+    assert list_values(await student_client.get("/private-sessions"), "durationMin") == [90]
+
+
+async def test_client_id_does_not_select_another_students_session(student_client, classmate_client):
+    body = build_body(clientId=str(uuid4()))
+    await student_client.post("/private-sessions", json=body)
+
+    await classmate_client.post("/private-sessions", json=body | {"durationMin": 90})
+
+    assert list_values(await student_client.get("/private-sessions"), "durationMin") == [45]
 
 
 async def test_total_counts_done_sessions_on_all_pages(student_client):

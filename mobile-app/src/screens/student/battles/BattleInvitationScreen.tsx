@@ -20,6 +20,7 @@ import {
 import { useAccount } from '../../../context/AccountContext';
 import { useClosedBattles, useCreateBattle } from '../../../hooks/battles';
 import { useApiForm } from '../../../hooks/useApiForm';
+import { useClientId } from '../../../hooks/useClientId';
 import { useShareText } from '../../../hooks/useShareText';
 import { listRivalUsernames } from '../../../models/battles';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -29,6 +30,7 @@ const MAX_SUGGESTION_COUNT = 6;
 
 export function BattleInvitationScreen({ navigation }: ScreenProps<'BattleInvitation'>) {
   const { t } = useTranslation();
+  const clientId = useClientId();
   const createBattle = useCreateBattle({ isErrorHandled: true });
   const suggestions = listRivalUsernames(useClosedBattles().data ?? [])
     .slice(0, MAX_SUGGESTION_COUNT)
@@ -43,7 +45,7 @@ export function BattleInvitationScreen({ navigation }: ScreenProps<'BattleInvita
       cannot_challenge_self: 'username',
     },
     onSubmit: async (body) => {
-      const battle = await createBattle.mutateAsync({ body });
+      const battle = await createBattle.mutateAsync({ body: { ...body, clientId } });
       navigation.replace('Battle', { battleId: battle.id });
     },
   });

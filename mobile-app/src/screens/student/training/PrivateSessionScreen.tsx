@@ -18,6 +18,7 @@ import {
   useUpdatePrivateSession,
 } from '../../../hooks/training';
 import { useApiForm } from '../../../hooks/useApiForm';
+import { useClientId } from '../../../hooks/useClientId';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useToday } from '../../../hooks/useToday';
 import { createPrivateSessionDraft, getEditableFields } from '../../../models/privateSessions';
@@ -30,6 +31,7 @@ export function PrivateSessionScreen({ navigation, route }: ScreenProps<'Private
   const { t } = useTranslation();
   const today = useToday();
   const deletionSheet = useDisclosure();
+  const clientId = useClientId();
   const createPrivateSession = useCreatePrivateSession();
   const updatePrivateSession = useUpdatePrivateSession({ isErrorHandled: true });
   const deletePrivateSession = useDeletePrivateSession();
@@ -45,7 +47,7 @@ export function PrivateSessionScreen({ navigation, route }: ScreenProps<'Private
     onSubmit: async (body) => {
       await (path
         ? updatePrivateSession.mutateAsync({ path, body })
-        : createPrivateSession.mutateAsync({ body }));
+        : createPrivateSession.mutateAsync({ body: { ...body, clientId } }));
       showBanner('success', t('common.saved'));
       navigation.goBack();
     },

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from milstolpe.core.clock import get_now
 from milstolpe.core.enums import Category
 from milstolpe.core.errors import ConflictError, ErrorReason, ForbiddenError, UnprocessableError
+from milstolpe.core.idempotency import derive_record_id
 from milstolpe.modules.battles import access
 from milstolpe.modules.battles.models import (
     BATTLE_DURATION,
@@ -86,17 +87,25 @@ async def draw_questions(
     return questions
 
 
-async def create_battle(db_session: AsyncSession, *, challenger: User, username: str) -> Battle:
+async def create_battle(
+    db_session: AsyncSession, *, challenger: User, username: str, client_id: UUID | None
+) -> Battle:
+    """A repeated `client_id` for the same opponent returns the battle that it created."""
     category = challenger.active_category
     if category is None:
         raise UnprocessableError(ErrorReason.CATEGORY_REQUIRED, "The caller has no activeCategory")
     opponent = await lock_opponent(db_session, username=username, challenger_id=challenger.id)
+    battle_id = derive_record_id(client_id, user_ids=[challenger.id, opponent.id])
+    if stored_battle := await db_session.scalar(access.select_battles(Battle.id == battle_id)):
+        return stored_battle
+
     await check_open_battle_limit(db_session, challenger, ErrorReason.BATTLE_LIMIT)
     await check_open_battle_limit(db_session, opponent, ErrorReason.OPPONENT_BATTLE_LIMIT)
     questions = await draw_questions(db_session, category=category, players=[challenger, opponent])
 
     now = get_now()
     battle = Battle(
+        id=battle_id,
         challenger=challenger,
         opponent=opponent,
         category=category,

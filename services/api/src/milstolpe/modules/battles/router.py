@@ -50,7 +50,7 @@ async def create_battle(
 ) -> BattleRead:
     """Invite a student to ten questions in the caller's active category."""
     battle = await invitation_service.create_battle(
-        db_session, challenger=student, username=body.username
+        db_session, challenger=student, username=body.username, client_id=body.client_id
     )
     return query_service.serialize_battle(battle, student.id)
 

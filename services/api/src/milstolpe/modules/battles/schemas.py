@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from milstolpe.core.enums import Category
+from milstolpe.core.idempotency import ClientId
 from milstolpe.core.pagination import Page, PageQuery
 from milstolpe.core.schemas import ApiModel
 from milstolpe.modules.attempts.schemas import OptionIndex
@@ -23,6 +24,7 @@ class BattleOutcome(StrEnum):
 
 class BattleCreate(ApiModel):
     username: Username
+    client_id: ClientId = None
 
 
 class BattleAnswers(ApiModel):

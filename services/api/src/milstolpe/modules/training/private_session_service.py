@@ -7,15 +7,18 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from milstolpe.core.clock import get_today
 from milstolpe.core.enums import Category
 from milstolpe.core.errors import FieldReason, InvalidFieldError, NotFoundError
+from milstolpe.core.idempotency import derive_record_id
 from milstolpe.core.pagination import PageQuery, fetch_page
 from milstolpe.modules.training import step_service
 from milstolpe.modules.training.dependencies import TrainingScope, require_active_category
 from milstolpe.modules.training.models import PrivateSession
 from milstolpe.modules.training.schemas import (
+    PrivateSessionCreate,
     PrivateSessionPage,
     PrivateSessionRead,
     PrivateSessionWrite,
 )
+from milstolpe.modules.users import service as user_service
 from milstolpe.modules.users.models import User
 
 
@@ -80,15 +83,20 @@ async def save_private_session(
         category=private_session.category,
         field="focusStepIds",
     )
-    for field_name, value in values:
-        setattr(private_session, field_name, value)
+    for field_name in PrivateSessionWrite.model_fields:
+        setattr(private_session, field_name, getattr(values, field_name))
     db_session.add(private_session)
     await db_session.flush()
 
 
 async def create_private_session(
-    db_session: AsyncSession, *, student: User, values: PrivateSessionWrite
+    db_session: AsyncSession, *, student: User, values: PrivateSessionCreate
 ) -> PrivateSession:
-    private_session = PrivateSession(user_id=student.id, category=require_active_category(student))
+    """A repeated `values.client_id` updates the private session that it created."""
+    await user_service.lock_users(db_session, user_ids=[student.id])
+    private_session_id = derive_record_id(values.client_id, user_ids=[student.id])
+    private_session = await db_session.get(PrivateSession, private_session_id) or PrivateSession(
+        id=private_session_id, user_id=student.id, category=require_active_category(student)
+    )
     await save_private_session(db_session, private_session=private_session, values=values)
     return private_session

@@ -20,6 +20,7 @@ from milstolpe.modules.training.schemas import (
     ChecklistPage,
     ChecklistProgressUpdate,
     DrivingStepPage,
+    PrivateSessionCreate,
     PrivateSessionPage,
     PrivateSessionRead,
     PrivateSessionWrite,
@@ -92,7 +93,7 @@ async def list_private_sessions(
 
 @router.post("/private-sessions", status_code=201)
 async def create_private_session(
-    body: PrivateSessionWrite, student: CurrentStudent, db_session: DbSession
+    body: PrivateSessionCreate, student: CurrentStudent, db_session: DbSession
 ) -> PrivateSessionRead:
     private_session = await private_session_service.create_private_session(
         db_session, student=student, values=body

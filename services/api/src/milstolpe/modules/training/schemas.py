@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, computed_field
 
 from milstolpe.core.enums import Category
+from milstolpe.core.idempotency import ClientId
 from milstolpe.core.pagination import Page
 from milstolpe.core.schemas import ApiModel, CalendarDate, Text
 from milstolpe.modules.content.schemas.bundle import ChecklistStepContent, DrivingStepContent
@@ -82,6 +83,10 @@ class PrivateSessionWrite(ApiModel):
     route_note: Note = ""
     focus_step_ids: FocusStepIds = Field(default_factory=list)
     done: bool = False
+
+
+class PrivateSessionCreate(PrivateSessionWrite):
+    client_id: ClientId = None
 
 
 class PrivateSessionRead(ApiModel):
