@@ -22,7 +22,7 @@ export function NextStepItem({ onPress }: { onPress: () => void }) {
     return {
       title: t('home.nextStep', { title: step.title }),
       subtitle: t(
-        step.ownerRole === 'student' ? 'home.ownStep' : 'training.checklist.owners.instructor',
+        step.ownerRole === 'student' ? 'home.ownStep' : 'training.checklist.instructorStep',
       ),
     };
   }

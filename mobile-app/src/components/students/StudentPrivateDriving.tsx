@@ -1,19 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
 import { type StudentScope, usePrivateSessions } from '../../hooks/training';
+import { useToday } from '../../hooks/useToday';
+import { orderUpcomingFirst } from '../../models/privateSessions';
 import { PrivateDrivingSummary } from '../training/PrivateDrivingSummary';
 import { PrivateSessionItem } from '../training/PrivateSessionItem';
 import { EmptyState, QueryBoundary, VirtualList } from '../ui';
 
 export function StudentPrivateDriving({ scope }: { scope: StudentScope }) {
   const { t } = useTranslation();
+  const today = useToday();
   const privateSessionsQuery = usePrivateSessions(scope);
 
   return (
     <QueryBoundary query={privateSessionsQuery}>
       {({ items, totalDoneMin }) => (
         <VirtualList
-          items={items}
+          items={orderUpcomingFirst(items, today)}
           getKey={(privateSession) => privateSession.id}
           renderItem={(privateSession) => <PrivateSessionItem privateSession={privateSession} />}
           header={

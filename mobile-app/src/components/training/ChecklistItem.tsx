@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useAuthSession } from '../../context/AuthContext';
 import { useUpdateChecklistProgress } from '../../hooks/training';
 import { useFormatters } from '../../hooks/useFormatters';
+import { canChangeStep } from '../../models/checklist';
 import { getStockholmDate } from '../../models/time';
 import type { ChecklistStepRead } from '../../services/api/generated';
 import { playSelectionHaptic } from '../../services/haptics';
@@ -17,13 +18,13 @@ interface ChecklistItemProps {
   studentId?: string;
 }
 
-/** A checkbox for the role that owns `step`, and a read-only row for the other. */
+/** A checkbox, or a read-only row for a user who may not change `step`. */
 export function ChecklistItem({ step, isNext = false, studentId }: ChecklistItemProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { role } = useAuthSession();
   const { mutate, isPending, variables } = useUpdateChecklistProgress();
-  const isEditable = step.ownerRole === (role === 'student' ? 'student' : 'instructor');
+  const isEditable = canChangeStep(step, role);
   const isDone = isPending ? variables.body.done : step.done;
   const isLocked = !isEditable && !isDone;
 
@@ -52,7 +53,7 @@ export function ChecklistItem({ step, isNext = false, studentId }: ChecklistItem
       {(isNext || isLocked) && (
         <Row wrap style={styles.tags}>
           {isNext && <Tag tone="info" label={t('training.checklist.next')} />}
-          {isLocked && <Tag label={t(`training.checklist.owners.${step.ownerRole}`)} />}
+          {isLocked && <Tag label={t('training.checklist.instructorStep')} />}
         </Row>
       )}
       {step.done && step.doneAt ? (

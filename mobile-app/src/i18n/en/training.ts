@@ -30,7 +30,7 @@ export const training = {
     congratulations: 'Congratulations!',
     doneOn: 'Done {{date}}',
     signedOff: 'Signed off by {{name}}, {{date}}',
-    owners: { student: 'The student ticks this', instructor: 'The school signs this off' },
+    instructorStep: 'The school signs this off',
   },
   private: {
     planned: 'Planned',

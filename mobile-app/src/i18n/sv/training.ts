@@ -18,7 +18,7 @@ export const training: typeof en.training = {
   assessment: {
     title: 'Självskattning',
     intro:
-      'Tryck på ett körmoment för att skatta dig själv. Trafiklärarens bedömning står under din.',
+      'Tryck på ett körmoment för att bedöma dig själv. Trafiklärarens bedömning står under din.',
     step: 'Körmoment {{number}}',
     rating: 'Hur klarar du momentet?',
     note: 'Anteckning (valfritt)',
@@ -33,20 +33,20 @@ export const training: typeof en.training = {
     congratulations: 'Grattis!',
     doneOn: 'Klart {{date}}',
     signedOff: 'Godkänt av {{name}}, {{date}}',
-    owners: { student: 'Eleven bockar av', instructor: 'Trafikskolan bockar av' },
+    instructorStep: 'Trafikskolan bockar av',
   },
   private: {
     planned: 'Planerat',
     done: 'Klart',
     withSupervisor: 'Med {{name}}',
-    total: 'Kört privat',
+    total: 'Privat övningskörning',
     plan: 'Planera ett körpass',
     edit: 'Ändra körpass',
     markDone: 'Markera som klart',
     share: 'Dela med din handledare',
     emptyTitle: 'Öva mellan lektionerna',
-    emptyMessage: 'Planera körpass med din handledare och se timmarna bli fler.',
-    mopedTitle: 'Ingen privat körning med moped',
+    emptyMessage: 'Planera körpass med din handledare och håll koll på timmarna.',
+    mopedTitle: 'Ingen privat övningskörning',
     mopedMessage:
       'Bara en behörig utbildare får ha uppsikt över övningskörning med moped, så all körning sker på kursen.',
     fields: {
