@@ -1,4 +1,4 @@
-import { describeNotification, pollNotifications } from './notifications';
+import { describeNotification, markDelivered, pollNotifications } from './notifications';
 import { mockApi } from '../../testing/fakeApi';
 import { createFakeDeviceServices } from '../../testing/fakeDeviceServices';
 
@@ -49,4 +49,15 @@ test('polling skips a notification that has been read', async () => {
   await pollNotifications(deviceServices, 'user-1');
 
   expect(deviceServices.localNotifications.show).not.toHaveBeenCalled();
+});
+
+test('an outdated inbox does not make polling repeat a notification', async () => {
+  const deviceServices = createFakeDeviceServices();
+  mockApi(() => ({ data: { items: [cancellation] } }));
+  await pollNotifications(deviceServices, 'user-1');
+
+  await markDelivered(deviceServices, 'user-1', { createdAt: '2027-01-07T10:00:00Z' });
+  await pollNotifications(deviceServices, 'user-1');
+
+  expect(deviceServices.localNotifications.show).toHaveBeenCalledTimes(1);
 });

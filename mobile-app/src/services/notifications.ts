@@ -28,13 +28,23 @@ function getDeliveredUntilKey(userId: string): string {
   return getUserKey(userId, 'notifications-delivered-until.v1');
 }
 
-/** Records that polling must skip `notification` and all older ones. */
-export function markDelivered(
+async function readDeliveredUntil(
   { keyValueStorage }: DeviceServices,
   userId: string,
-  notification: NotificationRead,
+): Promise<Date> {
+  return new Date((await keyValueStorage.getItem(getDeliveredUntilKey(userId))) ?? 0);
+}
+
+/** Records that polling must skip `notification` and all older ones. */
+export async function markDelivered(
+  deviceServices: DeviceServices,
+  userId: string,
+  { createdAt }: NotificationRead,
 ): Promise<void> {
-  return keyValueStorage.setItem(getDeliveredUntilKey(userId), notification.createdAt);
+  // The cached inbox can be older than what the background task has delivered.
+  if (new Date(createdAt) > (await readDeliveredUntil(deviceServices, userId))) {
+    await deviceServices.keyValueStorage.setItem(getDeliveredUntilKey(userId), createdAt);
+  }
 }
 
 const mutedSubjectIds = new Set<string>();
@@ -68,9 +78,7 @@ export async function pollNotifications(
   userId: string,
 ): Promise<void> {
   const { data: page } = await listNotifications();
-  const deliveredUntil = new Date(
-    (await deviceServices.keyValueStorage.getItem(getDeliveredUntilKey(userId))) ?? 0,
-  );
+  const deliveredUntil = await readDeliveredUntil(deviceServices, userId);
   const newNotifications = page.items.filter(
     ({ readAt, createdAt }) => readAt === null && new Date(createdAt) > deliveredUntil,
   );
