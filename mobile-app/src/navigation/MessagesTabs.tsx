@@ -17,7 +17,9 @@ export function MessagesTabs() {
   const insets = useSafeAreaInsets();
 
   return (
-    <Screen header={<TabHeader overline={schoolName ?? undefined} title={t('chat.title')} />}>
+    <Screen
+      header={<TabHeader overline={schoolName ?? undefined} title={t('common.tabs.Messages')} />}
+    >
       {/* The header covers the top inset, so a tablet's detail pane must not pad it again. */}
       <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
         <Tab.Navigator {...topTabsProps}>

@@ -38,7 +38,7 @@ export type StaffTabParams = {
   /** By default today and one's own schedule. An `instructorId` of null is the whole school. */
   Schedule: { date?: string; instructorId?: string | null } | undefined;
   Students: undefined;
-  Messages: undefined;
+  Messages: NavigatorScreenParams<MessagesTabParams> | undefined;
   School: undefined;
   Profile: undefined;
 };

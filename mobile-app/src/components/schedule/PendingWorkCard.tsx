@@ -26,7 +26,9 @@ export function PendingWorkCard() {
       <MetricRow
         label={t('schedule.today.unreadMessages')}
         value={unreadMessageCount}
-        onPress={() => navigation.navigate('StaffTabs', { screen: 'Messages' })}
+        onPress={() =>
+          navigation.navigate('StaffTabs', { screen: 'Messages', params: { screen: 'Chats' } })
+        }
       />
       {isAdmin && (
         <MetricRow

@@ -2,7 +2,7 @@ import type * as en from '../en';
 
 export const access: typeof en.access = {
   trial: 'Gratis provversion',
-  expired: 'Din tillgång har gått ut',
+  expired: 'Din åtkomstkod har gått ut',
   trialMessage: 'Lås upp hela kursen med en kod från din trafikskola.',
   validUntil: 'Full tillgång till och med {{date}}',
   unlockTitle: 'Lås upp via din trafikskola',

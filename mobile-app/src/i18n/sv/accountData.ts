@@ -5,7 +5,7 @@ export const accountData: typeof en.accountData = {
   export: {
     title: 'Exportera mina uppgifter',
     description: 'En JSON-fil att spara eller dela',
-    pending: 'Samlar dina uppgifter',
+    pending: 'Hämtar dina uppgifter',
   },
   deletion: {
     title: 'Radera konto',
@@ -21,14 +21,14 @@ export const accountData: typeof en.accountData = {
   consequences: {
     progress: {
       title: 'Dina framsteg raderas',
-      detail: 'Resultat, checklista, omdömen och privat övningskörning. Öppna dueller avslutas.',
+      detail: 'Resultat, checklista, omdömen och privat övningskörning. Pågående dueller avslutas.',
     },
     bookings: {
       title: 'Bokade lektioner avbokas',
       detail: 'Din trafiklärare får besked. Ring skolan om du har en lektion inom 24 timmar.',
     },
     access: {
-      title: 'Full åtkomst upphör',
+      title: 'Tillgången till kursen upphör',
       detail: 'En använd åtkomstkod fungerar inte på ett nytt konto.',
     },
     schedule: {

@@ -5,7 +5,7 @@ export const admin: typeof en.admin = {
   scheduleHint: 'Alla trafiklärares lektioner',
   notMember:
     'Trafikskolan är inte längre medlem och kan inte ta emot nya elever eller skapa koder.',
-  validUntil: 'Gäller till {{date}}',
+  validUntil: 'Gäller t.o.m. {{date}}',
   revoke: 'Återkalla',
   contact: {
     title: 'Kontaktuppgifter',
@@ -31,11 +31,11 @@ export const admin: typeof en.admin = {
       done: 'Förfrågan från {{name}} är avböjd',
     },
     end: {
-      action: 'Skriv ut eleven',
-      title: 'Skriva ut eleven?',
+      action: 'Avsluta inskrivningen',
+      title: 'Avsluta inskrivningen?',
       message:
         'Eleven får en avisering, kommande lektioner blir lediga och ni ser inte längre elevens uppgifter. Eleven behåller tillgången till kursen.',
-      done: '{{name}} är utskriven',
+      done: '{{name}} är inte längre elev hos er',
     },
   },
   staff: {
@@ -68,10 +68,10 @@ export const admin: typeof en.admin = {
     sent: 'En inbjudan är på väg till {{email}}',
     resend: 'Skicka igen',
     resendMessage:
-      '{{email}} har inte tackat ja än. Om du skickar igen slutar den gamla koden att gälla.',
+      '{{email}} har inte tackat ja än. Om du skickar igen slutar den gamla koden gälla.',
     revoke: 'Återkalla inbjudan',
     revokeTitle: 'Återkalla inbjudan?',
-    revokeMessage: 'Koden som skickades till {{email}} slutar att gälla.',
+    revokeMessage: 'Koden som skickades till {{email}} slutar gälla.',
     revoked: 'Inbjudan är återkallad',
   },
   codes: {
@@ -111,12 +111,12 @@ export const admin: typeof en.admin = {
     share_one: 'Dela koden',
     share_other: 'Dela {{count}} oanvända koder',
     message_one:
-      'Din åtkomstkod till Milstolpe från {{school}}:\n\n{{codes}}\n\n{{licence}}, gäller till {{date}}. Ange den under Profil i appen.',
+      'Din åtkomstkod till Milstolpe från {{school}}:\n\n{{codes}}\n\n{{licence}}, gäller till och med {{date}}. Ange den under Profil i appen.',
     message_other:
-      'Åtkomstkoder till Milstolpe från {{school}}:\n\n{{codes}}\n\n{{licence}}, gäller till {{date}}. Varje elev anger en kod under Profil i appen.',
+      'Åtkomstkoder till Milstolpe från {{school}}:\n\n{{codes}}\n\n{{licence}}, gäller till och med {{date}}. Varje elev anger en kod under Profil i appen.',
     revoke: 'Återkalla koden',
     revokeTitle: 'Återkalla koden?',
-    revokeMessage: 'Sedan kan ingen lösa in den. Det går inte att ångra.',
+    revokeMessage: 'Då kan ingen lösa in den. Det går inte att ångra.',
     revoked: 'Koden är återkallad',
     expired: 'Koden gick ut utan att användas',
   },

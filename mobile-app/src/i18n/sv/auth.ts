@@ -30,7 +30,7 @@ export const auth: typeof en.auth = {
   },
   forgotPassword: {
     title: 'Glömt lösenordet?',
-    heading: 'Få en kod med e-post',
+    heading: 'Få en kod via e-post',
     subtitle: 'Med koden kan du välja ett nytt lösenord.',
     submit: 'Skicka kod',
   },
@@ -51,12 +51,12 @@ export const auth: typeof en.auth = {
   schoolPick: {
     header: 'Välj trafikskola',
     title: 'Hitta din skola',
-    subtitle: 'Den ger dig lektioner och full tillgång.',
+    subtitle: 'Där bokar du lektioner och köper kursen.',
     search: 'Sök på namn eller ort',
     skip: 'Hoppa över',
     current: 'Din skola',
     explanation:
-      'När trafikskolan har godkänt dig kan du boka lektioner och chatta med lärarna. De ser din checklista, dina självskattningar, din privata körning och dina provresultat.',
+      'När trafikskolan har godkänt dig kan du boka lektioner och chatta med lärarna. De ser din checklista, dina självskattningar, din privata övningskörning och dina provresultat.',
     leaveWarning:
       'Du lämnar {{school}} och dina kommande lektioner där avbokas. Du behåller tillgången till kursen.',
     confirm: 'Skicka förfrågan',

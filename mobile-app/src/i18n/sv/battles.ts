@@ -82,7 +82,7 @@ export const battles: typeof en.battles = {
     lostByDefault: { title: 'Du förlorade', message: 'Tiden gick ut innan du hade spelat.' },
     draw: { title: 'Oavgjort', message: 'Lika många rätt, på exakt samma tid.' },
     declined: { title: 'Avböjd', message: 'Utmaningen avböjdes, så ingen vann.' },
-    noResult: { title: 'Inget resultat', message: 'Duellen tog slut innan den var spelad.' },
+    noResult: { title: 'Inget resultat', message: 'Duellen avslutades innan den hann spelas.' },
   },
   answers: 'Fråga för fråga',
 };

@@ -10,8 +10,8 @@ export const blocking: typeof en.blocking = {
   confirm: 'Blockera',
   blocked: '{{name}} är blockerad',
   since: 'Sedan {{date}}',
-  unblock: 'Häv',
-  unblockUser: 'Häv blockeringen av {{name}}',
+  unblock: 'Avblockera',
+  unblockUser: 'Avblockera {{name}}',
   unblocked: '{{name}} är inte längre blockerad',
   explanation: 'Ni ser inte varandras foruminlägg och kan inte utmana varandra.',
   empty: {

@@ -36,7 +36,7 @@ export const chat: typeof en.chat = {
   },
   noInstructors: {
     title: 'Fråga din trafiklärare',
-    noSchool: 'Välj en trafikskola för att skicka frågor och foton till dess trafiklärare.',
+    noSchool: 'Välj en trafikskola, så kan du skicka frågor och foton till trafiklärarna där.',
     pending: 'Du kan skriva till trafiklärarna så snart {{school}} har godkänt dig.',
     active: '{{school}} har inga trafiklärare i appen än. Ring skolan så länge.',
     chooseSchool: 'Välj trafikskola',

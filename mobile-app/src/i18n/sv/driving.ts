@@ -12,7 +12,7 @@ export const driving: typeof en.driving = {
     phone: 'Telefon',
     call: 'Ring {{phone}}',
     callFailed: 'Det går inte att ringa från den här enheten. Numret är {{phone}}.',
-    mailFailed: 'Ingen e-postapp är inställd. Adressen är {{email}}.',
+    mailFailed: 'Det går inte att mejla från den här enheten. Adressen är {{email}}.',
     openingHours: 'Öppettider',
     instructors: 'Trafiklärare',
     enrolment: 'Din inskrivning',
@@ -25,7 +25,7 @@ export const driving: typeof en.driving = {
       done: 'Du har lämnat {{school}}',
       refusedTitle: 'Ring trafikskolan först',
       refusedMessage:
-        'Du har en lektion om mindre än 24 timmar. Avboka den genom att ringa {{phone}}, så kan du lämna trafikskolan sedan.',
+        'Du har en lektion om mindre än 24 timmar. Avboka den genom att ringa {{phone}}. Sedan kan du lämna trafikskolan.',
     },
     withdraw: {
       action: 'Dra tillbaka förfrågan',

@@ -15,14 +15,14 @@ export const feedback: typeof en.feedback = {
   sentences: {
     progress: 'Fina framsteg i dag.',
     calm: 'Lugn och säker körning.',
-    observation: 'Lyft blicken längre fram.',
-    mirrors: 'Kom ihåg speglar och döda vinkeln.',
+    observation: 'Lyft blicken och titta längre fram.',
+    mirrors: 'Kom ihåg speglarna och döda vinkeln.',
     speed: 'Anpassa farten tidigare.',
     practice: 'Det här övar vi på igen.',
   },
   pending: {
     title: 'Omdömen att skriva',
-    emptyTitle: 'Du är i kapp',
+    emptyTitle: 'Alla omdömen är skrivna',
     emptyMessage: 'Lektioner visas här när de är slut.',
   },
 };

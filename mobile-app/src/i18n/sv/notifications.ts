@@ -20,7 +20,7 @@ export const notifications: typeof en.notifications = {
       body: '{{name}} vill bli elev hos er.',
     },
     link_approved: {
-      title: 'Du är godkänd',
+      title: 'Förfrågan godkänd',
       body: '{{school}} har godkänt dig. Nu kan du boka lektioner.',
     },
     link_rejected: {
@@ -52,7 +52,7 @@ export const notifications: typeof en.notifications = {
       body: '{{name}} har skrivit om din lektion {{start}}.',
     },
     slot_opened: {
-      title: 'En lektion blev ledig',
+      title: 'En tid har blivit ledig',
       body: 'Nu kan du boka {{start}}.',
     },
     forum_reply: {

@@ -11,7 +11,7 @@ export const photos: typeof en.photos = {
   accessDenied: {
     title: 'Tillåt åtkomst till foton',
     message:
-      'Milstolpe har inte åtkomst till dina foton. Öppna Inställningar och tillåt Bilder för att bifoga ett. Du kan fortfarande skicka text.',
+      'Milstolpe har inte åtkomst till dina foton. Ge appen åtkomst i Inställningar om du vill bifoga ett foto. Du kan fortfarande skicka text.',
     openSettings: 'Öppna Inställningar',
   },
 };

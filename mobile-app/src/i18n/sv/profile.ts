@@ -24,7 +24,7 @@ export const profile: typeof en.profile = {
   changePassword: {
     title: 'Byt lösenord',
     notice: 'Du loggas ut på dina andra enheter.',
-    done: 'Ditt lösenord är bytt.',
+    done: 'Ditt lösenord har ändrats.',
   },
   signOut: {
     action: 'Logga ut',
@@ -41,7 +41,7 @@ export const profile: typeof en.profile = {
     },
     privacy: {
       title: 'Dina uppgifter',
-      text: 'Appen pratar bara med Milstolpes egen server och har varken reklam eller spårning. Din trafikskola ser dina framsteg så länge du är elev där. Andra användare ser bara ditt användarnamn.',
+      text: 'Appen kommunicerar bara med Milstolpes egen server och har varken reklam eller spårning. Din trafikskola ser dina framsteg så länge du är elev där. Andra användare ser bara ditt användarnamn.',
     },
     credits: {
       title: 'Källor och licenser',

@@ -46,7 +46,7 @@ export const students: typeof en.students = {
     message: 'Boka den första här nedanför.',
   },
   noPrivateDriving: {
-    title: 'Ingen privat körning',
+    title: 'Ingen privat övningskörning',
     message: 'Här visas körpass som eleven planerar med sin handledare.',
   },
 };
