@@ -31,7 +31,7 @@ export function EditAccountScreen({ navigation }: ScreenProps<'EditAccount'>) {
       navigation.goBack();
     },
   });
-  const isEmailChanged = useWatch({ control, name: 'email' })?.toLowerCase() !== email;
+  const isEmailChanged = useWatch({ control, name: 'email' })?.trim().toLowerCase() !== email;
 
   return (
     <Screen header={<StackHeader title={t('profile.edit.title')} />}>
