@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useAccount } from '../context/AccountContext';
 import { useAuthSession } from '../context/AuthContext';
-import { getShortestName } from '../models/booking';
+import { getShortestName } from '../models/names';
 import {
   getSchoolOptions,
   updateSchoolMutation,

@@ -1,6 +1,4 @@
-import { fillClosedDays, getShortestName } from './booking';
-
-const jonasBerg = { id: '1', displayName: 'Jonas Berg' };
+import { fillClosedDays } from './booking';
 
 test('the days between two open days have no open slots', () => {
   const days = fillClosedDays([
@@ -17,16 +15,4 @@ test('the days between two open days have no open slots', () => {
 
 test('a school without open days has no days to show', () => {
   expect(fillClosedDays([])).toEqual([]);
-});
-
-test('an instructor with a unique first name is shown by it', () => {
-  const instructors = [jonasBerg, { id: '2', displayName: 'Samira Lund' }];
-
-  expect(getShortestName(jonasBerg, instructors)).toBe('Jonas');
-});
-
-test('instructors who share a first name are shown by their full names', () => {
-  const instructors = [jonasBerg, { id: '2', displayName: 'Jonas Ek' }];
-
-  expect(getShortestName(jonasBerg, instructors)).toBe('Jonas Berg');
 });

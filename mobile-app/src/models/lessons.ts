@@ -1,3 +1,4 @@
+import { groupBy } from './groupBy';
 import { getStockholmDate, getStockholmTime } from './time';
 import type { LessonPlanRead, SlotDetail, SlotRead } from '../services/api/generated';
 
@@ -26,12 +27,7 @@ export function findUpcomingBooking(lessons: SlotRead[], now: Date): SlotRead | 
 }
 
 export function indexLessonsByDate(lessons: SlotRead[]): Map<string, SlotRead[]> {
-  const lessonsByDate = new Map<string, SlotRead[]>();
-  for (const lesson of lessons) {
-    const date = getStockholmDate(lesson.start);
-    lessonsByDate.set(date, [...(lessonsByDate.get(date) ?? []), lesson]);
-  }
-  return lessonsByDate;
+  return groupBy(lessons, (lesson) => getStockholmDate(lesson.start));
 }
 
 export function isPlanEmpty({ focusStepIds, nextPlan }: LessonPlanRead): boolean {

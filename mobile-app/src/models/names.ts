@@ -1,3 +1,5 @@
+import type { InstructorSummary } from '../services/api/generated';
+
 function splitWords(name: string): string[] {
   return name.trim().split(/\s+/);
 }
@@ -12,4 +14,16 @@ export function getInitials(name: string): string {
   const lastWord = otherWords.at(-1);
   const letters = lastWord ? [firstWord[0], lastWord[0]] : firstWord.slice(0, 2);
   return letters.join('').toUpperCase();
+}
+
+/** The first name, or the full name if another of `instructors` has the same first name. */
+export function getShortestName(
+  { id, displayName }: InstructorSummary,
+  instructors: InstructorSummary[],
+): string {
+  const firstName = getFirstName(displayName);
+  const isAmbiguous = instructors.some(
+    (other) => other.id !== id && getFirstName(other.displayName) === firstName,
+  );
+  return isAmbiguous ? displayName : firstName;
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AccessCodeFacts } from './AccessCodeFacts';
+import { BatchAttributes } from './BatchAttributes';
 import { useRevokeAccessCode, useShareAccessCodes } from '../../hooks/accessCodes';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -54,7 +54,7 @@ export function AccessCodeSheet({ accessCode, onOpenBatch, onClose }: AccessCode
 
   return (
     <Sheet isOpen overline={formatLicence(accessCode.category)} title={code} onClose={onClose}>
-      <AccessCodeFacts accessCode={accessCode} />
+      <BatchAttributes accessCode={accessCode} />
       {redeemedAt && (
         <Notice
           tone="success"

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBlockUser } from '../../hooks/blocking';
 import { showBanner } from '../../services/banners';
-import { Button, Column, Text } from '../ui';
+import { ConfirmationButtons, Text } from '../ui';
 
 interface BlockConfirmationProps {
   user: { id: string; username: string };
@@ -23,17 +23,15 @@ export function BlockConfirmation({ user, onBlocked, onCancel }: BlockConfirmati
   return (
     <>
       <Text color="secondary">{t('blocking.confirmMessage', { name: user.username })}</Text>
-      <Column gap="sm">
-        <Button
-          variant="danger"
-          label={t('blocking.confirm')}
-          isPending={blockUser.isPending}
-          onPress={() =>
-            blockUser.mutate({ path: { user_id: user.id } }, { onSuccess: handleSuccess })
-          }
-        />
-        <Button variant="text" size="small" label={t('common.notNow')} onPress={onCancel} />
-      </Column>
+      <ConfirmationButtons
+        isDestructive
+        confirmLabel={t('blocking.confirm')}
+        isPending={blockUser.isPending}
+        onConfirm={() =>
+          blockUser.mutate({ path: { user_id: user.id } }, { onSuccess: handleSuccess })
+        }
+        onClose={onCancel}
+      />
     </>
   );
 }

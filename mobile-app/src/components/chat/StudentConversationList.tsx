@@ -6,6 +6,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useConversations } from '../../hooks/chat';
 import { useLinkedSchool } from '../../hooks/schools';
 import { listChatPartners } from '../../models/chat';
+import { getLinkState } from '../../models/schoolLink';
 import { Button, EmptyState, QueryBoundary, VirtualList } from '../ui';
 
 /** The student's conversations, followed by the linked school's other instructors. */
@@ -41,7 +42,7 @@ function NoInstructorsState() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { schoolLink } = useAccount();
-  const linkState = !schoolLink || schoolLink.status === 'ended' ? 'noSchool' : schoolLink.status;
+  const linkState = getLinkState(schoolLink);
 
   return (
     <EmptyState

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../context/AccountContext';
 import { useRefresh } from '../../hooks/useRefresh';
+import { getLinkState } from '../../models/schoolLink';
 import {
   Button,
   Card,
@@ -25,7 +26,7 @@ const PROMPT_BY_LINK_STATE = {
 function useBookingPrompt() {
   const { t } = useTranslation();
   const { schoolLink } = useAccount();
-  const linkState = !schoolLink || schoolLink.status === 'ended' ? 'noSchool' : schoolLink.status;
+  const linkState = getLinkState(schoolLink);
 
   return {
     ...PROMPT_BY_LINK_STATE[linkState],

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useLinkedSchool } from '../../hooks/schools';
-import { getShortestName } from '../../models/booking';
+import { getShortestName } from '../../models/names';
 import { ChipGroup } from '../ui';
 
 interface InstructorFilterProps {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { AccessCodeFacts } from '../../components/admin/AccessCodeFacts';
 import { AccessCodeList } from '../../components/admin/AccessCodeList';
+import { BatchAttributes } from '../../components/admin/BatchAttributes';
 import { CategoryIcon } from '../../components/brand/CategoryIcon';
 import {
   Button,
@@ -67,7 +67,7 @@ function BatchSummary({ accessCodes }: { accessCodes: AccessCodeRead[] }) {
         </Column>
         <CategoryIcon category={firstCode.category} size={52} color="accent" />
       </Row>
-      <AccessCodeFacts accessCode={firstCode} />
+      <BatchAttributes accessCode={firstCode} />
     </Card>
   );
 }

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LessonDetailPane } from './LessonDetailScreen';
 import { BookingButton, BookingEmptyState } from '../../../components/lessons/BookingPrompt';
 import { LessonCard } from '../../../components/lessons/LessonCard';
+import { LessonDetailPane } from '../../../components/lessons/LessonDetailPane';
 import { LessonListView } from '../../../components/lessons/LessonListView';
 import { LessonMonthView } from '../../../components/lessons/LessonMonthView';
 import {

@@ -6,7 +6,7 @@ import type { AccessCodeRead } from '../../services/api/generated';
 import { Column, IconText } from '../ui';
 
 /** What all codes of a batch have in common. */
-export function AccessCodeFacts({ accessCode }: { accessCode: AccessCodeRead }) {
+export function BatchAttributes({ accessCode }: { accessCode: AccessCodeRead }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const creationDate = getStockholmDate(accessCode.createdAt);
