@@ -2,6 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 import { sizes } from '../theme';
 
+/** The height excludes a phone in landscape, which is as wide as a tablet. */
 export function useIsTablet(): boolean {
-  return useWindowDimensions().width >= sizes.tabletMinWidth;
+  const { width, height } = useWindowDimensions();
+  return width >= sizes.tabletMinWidth && height >= sizes.tabletMinHeight;
 }

@@ -1,6 +1,5 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import { useTranslation } from 'react-i18next';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MessagesTabParams } from './routes';
 import { topTabsProps } from './TopTabBar';
@@ -14,23 +13,15 @@ const Tab = createMaterialTopTabNavigator<MessagesTabParams>();
 export function MessagesTabs() {
   const { t } = useTranslation();
   const { schoolName } = useAccount();
-  const insets = useSafeAreaInsets();
 
   return (
     <Screen
       header={<TabHeader overline={schoolName ?? undefined} title={t('common.tabs.Messages')} />}
     >
-      {/* The header covers the top inset, so a tablet's detail pane must not pad it again. */}
-      <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
-        <Tab.Navigator {...topTabsProps}>
-          <Tab.Screen
-            name="Chats"
-            component={StaffChatsScreen}
-            options={{ title: t('chat.tab') }}
-          />
-          <Tab.Screen name="Forum" component={ForumScreen} options={{ title: t('forum.title') }} />
-        </Tab.Navigator>
-      </SafeAreaInsetsContext>
+      <Tab.Navigator {...topTabsProps}>
+        <Tab.Screen name="Chats" component={StaffChatsScreen} options={{ title: t('chat.tab') }} />
+        <Tab.Screen name="Forum" component={ForumScreen} options={{ title: t('forum.title') }} />
+      </Tab.Navigator>
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ export const sizes = {
   touchTarget: 44,
   button: 52,
   tabletMinWidth: 768,
+  tabletMinHeight: 500,
   contentMaxWidth: 680,
   wideContentMaxWidth: 1080,
 };

@@ -11,7 +11,7 @@ import { addMonthsToDate, isSameMonth } from '../../models/calendar';
 import { findUpcomingBooking, indexLessonsByDate } from '../../models/lessons';
 import type { SlotRead } from '../../services/api/generated';
 import { sizes, spacing } from '../../theme';
-import { Card, IconButton, Row, ScrollContent, Text } from '../ui';
+import { AnnouncedText, Card, IconButton, Row, ScrollContent, Text } from '../ui';
 
 interface LessonMonthViewProps {
   lessons: SlotRead[];
@@ -53,16 +53,15 @@ export function LessonMonthView({
               label={t('lessons.calendar.previousMonth')}
               onPress={() => changeMonth(-1)}
             />
-            <Text
+            <AnnouncedText
               role="heading"
-              aria-live="polite"
               variant="heading"
               align="center"
               maxFontSizeMultiplier={1.3}
               fill
             >
               {capitalize(formatDate(selectedDate, 'monthWithYear'))}
-            </Text>
+            </AnnouncedText>
             <IconButton
               variant="plain"
               icon="chevron-forward"

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,7 +7,7 @@ import { ZoomableView } from './ZoomableView';
 import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../theme';
 import { MediaImage } from '../media/MediaImage';
-import { IconButton, Row, Text } from '../ui';
+import { FullScreenModal, IconButton, Row, Text } from '../ui';
 
 interface PhotoViewerProps {
   path: string;
@@ -21,15 +21,7 @@ export function PhotoViewer({ path, label, onClose }: PhotoViewerProps) {
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <FullScreenModal label={label} animationType="fade" onClose={onClose}>
       {/* On Android, a modal lies outside the app's own gesture root. */}
       <GestureHandlerRootView
         onAccessibilityEscape={onClose}
@@ -45,7 +37,7 @@ export function PhotoViewer({ path, label, onClose }: PhotoViewerProps) {
           <MediaImage path={path} label={label} style={StyleSheet.absoluteFill} />
         </ZoomableView>
       </GestureHandlerRootView>
-    </Modal>
+    </FullScreenModal>
   );
 }
 

@@ -12,7 +12,7 @@ import { addDaysToDate } from '../../models/time';
 import { buildWeekTimeline } from '../../models/weekTimeline';
 import type { SlotRead } from '../../services/api/generated';
 import { sizes, spacing } from '../../theme';
-import { Column, IconButton, Row, Text } from '../ui';
+import { AnnouncedText, Column, IconButton, Row, Text } from '../ui';
 
 const LEGEND_PHASES = ['booked', 'open', 'needsFeedback', 'completed'] as const;
 
@@ -41,9 +41,9 @@ export function WeekOverview({ selectedDate, slots, now, onSelectDate }: WeekOve
           onPress={() => onSelectDate(addDaysToDate(selectedDate, -DAYS_PER_WEEK))}
         />
         <Column fill align="center">
-          <Text variant="heading" aria-live="polite">
+          <AnnouncedText variant="heading">
             {t('schedule.week.title', { number: getWeekNumber(selectedDate) })}
-          </Text>
+          </AnnouncedText>
           <Text variant="caption" color="tertiary">
             {capitalize(formatDate(selectedDate, 'monthWithYear'))}
           </Text>

@@ -2,21 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { useIsDetailPane } from './SplitView';
 import { Text } from './Text';
+import { useTopInset } from './topInset';
 import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../theme';
 
 function HeaderFrame({ children }: PropsWithChildren) {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+  const paddingTop = useTopInset();
   return (
-    <Column style={[styles.frame, { paddingTop: insets.top, borderColor: colors.border.divider }]}>
+    <Column style={[styles.frame, { paddingTop, borderColor: colors.border.divider }]}>
       <Row style={styles.content}>{children}</Row>
     </Column>
   );

@@ -21,6 +21,7 @@ export function ProgressBar({ fraction, label, tone = 'accent', height = 6 }: Pr
 
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from './Layout';
 import { RetryBanner } from './RetryBanner';
 import { useIsDetailPane } from './SplitView';
+import { ScreenBodyContext, useTopInset } from './topInset';
 import { useTheme } from '../../context/ThemeContext';
 import { useConnection } from '../../hooks/useConnection';
 
@@ -20,7 +20,7 @@ export function Screen({
   children,
 }: PropsWithChildren<ScreenProps>) {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+  const topInset = useTopInset();
   const { isOnline, retryConnection } = useConnection();
   // The list beside a detail pane already shows the banner.
   const isDetailPane = useIsDetailPane();
@@ -28,11 +28,11 @@ export function Screen({
   return (
     <Column
       fill
-      style={{ backgroundColor: colors.background.page, paddingTop: header ? 0 : insets.top }}
+      style={{ backgroundColor: colors.background.page, paddingTop: header ? 0 : topInset }}
     >
       {header}
       {!isOnline && !hidesRetryBanner && !isDetailPane && <RetryBanner onRetry={retryConnection} />}
-      {children}
+      <ScreenBodyContext value>{children}</ScreenBodyContext>
     </Column>
   );
 }

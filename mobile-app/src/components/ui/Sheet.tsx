@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BannerHost } from './BannerHost';
+import { FullScreenModal } from './FullScreenModal';
 import { Heading } from './Heading';
 import { useTheme } from '../../context/ThemeContext';
 import { motion, radii, sizes, spacing } from '../../theme';
@@ -37,13 +37,7 @@ export function Sheet({
     return null;
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <FullScreenModal label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.overlay, { backgroundColor: colors.background.scrim }]}
@@ -75,8 +69,7 @@ export function Sheet({
           ) : null}
         </Animated.View>
       </KeyboardAvoidingView>
-      <BannerHost />
-    </Modal>
+    </FullScreenModal>
   );
 }
 

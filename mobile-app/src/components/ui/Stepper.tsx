@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { AnnouncedText } from './AnnouncedText';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
-import { Text } from './Text';
 import { playSelectionHaptic } from '../../services/haptics';
 
 interface StepperProps {
@@ -32,9 +32,9 @@ export function Stepper({ label, value, valueText, min, max, step = 1, onChange 
         isDisabled={value <= min}
         onPress={() => changeValue(-step)}
       />
-      <Text variant="smallNumber" align="center" aria-live="polite" fill>
+      <AnnouncedText variant="smallNumber" align="center" fill>
         {valueText}
-      </Text>
+      </AnnouncedText>
       <IconButton
         icon="add"
         label={t('common.increase', { label })}

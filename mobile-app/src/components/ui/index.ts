@@ -1,3 +1,4 @@
+export * from './AnnouncedText';
 export * from './Avatar';
 export * from './BannerHost';
 export * from './Button';
@@ -16,6 +17,7 @@ export * from './FieldFrame';
 export * from './Footer';
 export * from './FormControls';
 export * from './FormTextField';
+export * from './FullScreenModal';
 export * from './Header';
 export * from './Heading';
 export * from './Icon';

@@ -6,8 +6,9 @@ import { getApiUrl } from './client';
 
 /** Tells TanStack Query when the phone is online and when the app is in the foreground. */
 export function configureConnectivity(): void {
-  // NetInfo probes a third party's host by default.
+  // By default NetInfo probes a third party's host, and on Android it takes the system's probe.
   NetInfo.configure({
+    useNativeReachability: false,
     reachabilityUrl: `${getApiUrl()}/health`,
     reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.ok,
