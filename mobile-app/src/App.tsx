@@ -28,12 +28,12 @@ export function createRootComponent(deviceServices: DeviceServices, apiUrl: stri
     const [storedState, setStoredState] = useState<StoredState | null>(null);
 
     useEffect(() => {
-      void Promise.all([restoreStoredState(deviceServices), loadAsync(fontSources)]).then(
-        ([state]) => {
-          setStoredState(state);
-          SplashScreen.hide();
-        },
-      );
+      // If the fonts fail to load, the system's font shows instead.
+      const fontsLoaded = loadAsync(fontSources).catch(() => undefined);
+      void Promise.all([restoreStoredState(deviceServices), fontsLoaded]).then(([state]) => {
+        setStoredState(state);
+        SplashScreen.hide();
+      });
     }, []);
 
     if (!storedState) {
