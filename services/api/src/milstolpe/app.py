@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 
 from milstolpe.back_office.admin import mount_back_office
 from milstolpe.core.body_limit import register_body_limit
+from milstolpe.core.cache_control import DefaultNoStoreMiddleware
 from milstolpe.core.database import Database
 from milstolpe.core.error_handlers import register_error_handlers
 from milstolpe.core.errors import describe_errors
@@ -136,6 +137,7 @@ def create_app(
     register_error_handlers(app)
     register_body_limit(app)
     app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=3)
+    app.add_middleware(DefaultNoStoreMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     add_component_schemas(app, [*SOCKET_FRAME_MODELS, *CHAT_FRAME_MODELS])
