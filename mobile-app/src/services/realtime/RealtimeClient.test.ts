@@ -1,24 +1,8 @@
 import { RealtimeClient } from './RealtimeClient';
+import { type FakeWebSocket, mockWebSocket } from '../../../testing/FakeWebSocket';
 import { configureApiClient } from '../api/client';
 
-let sockets: FakeWebSocket[] = [];
-
-class FakeWebSocket {
-  static OPEN = 1;
-  readyState = 0;
-  send = jest.fn();
-  close = jest.fn();
-
-  constructor(readonly url: string) {
-    sockets.push(this);
-  }
-
-  completeHandshake() {
-    this.readyState = FakeWebSocket.OPEN;
-    this.onopen();
-    this.onmessage({ data: '{"type":"pong"}' });
-  }
-}
+let sockets: FakeWebSocket[];
 
 function createConnectedClient() {
   const client = new RealtimeClient('token');
@@ -28,8 +12,7 @@ function createConnectedClient() {
 }
 
 beforeEach(() => {
-  sockets = [];
-  globalThis.WebSocket = FakeWebSocket;
+  sockets = mockWebSocket();
   configureApiClient('https://api.example.com');
   jest.useFakeTimers();
   jest.spyOn(Math, 'random').mockReturnValue(0.999);
