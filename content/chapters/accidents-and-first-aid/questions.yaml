@@ -201,7 +201,7 @@
       - Stöder nacken och väntar på ambulans
       - Öppnar motorhuven och letar efter orsaken
       - Lägger en filt om föraren
-    explanation: Brand är ett livsfarligt läge och går före risken för nackskada. Utan branden hade det varit rätt att låta föraren sitta kvar.
+    explanation: Att sitta kvar i en brinnande bil är livsfarligt, och det går före risken för nackskada. Utan branden hade det varit rätt att låta föraren sitta kvar.
   en:
     text: The car has caught fire. The driver is still inside, has neck pain and cannot get out alone. You can reach the door without being hurt. What do you do?
     correct: Help the driver out of the car straight away
@@ -209,7 +209,7 @@
       - Support the neck and wait for the ambulance
       - Open the bonnet and look for the cause
       - Put a blanket around the driver
-    explanation: Fire is a life-threatening position and outweighs the risk of neck injury. Without the fire, it would be right to leave the driver seated.
+    explanation: Staying in a burning car is life-threatening, and that outweighs the risk of neck injury. Without the fire, it would be right to leave the driver seated.
 
 - key: accident-stay-seated
   learningPoint: life-threatening-position

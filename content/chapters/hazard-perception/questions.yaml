@@ -435,20 +435,20 @@
   image: scenes/hazard-before-cab
   source: driving technique
   sv:
-    text: Kön står stilla och du har kört in med A tätt framför lastbilen. Vilken är den särskilda risken?
-    correct: Föraren kan starta utan att ha sett mig
+    text: Kön står stilla och bil A har kört in tätt framför lastbilen. Vilken är den särskilda risken?
+    correct: Lastbilsföraren kan starta utan att ha sett A
     wrong:
-      - Lastbilen skymmer min sikt framåt
+      - Lastbilen skymmer sikten framåt för A
       - Lastbilens automatiska nödbroms löser ut
-      - Föraren kan bli bländad av mina bromsljus
+      - Lastbilsföraren kan bli bländad av A:s bromsljus
     explanation: Området tätt framför och snett till höger om en hög hytt är svårt att överblicka. Lämna så mycket plats att föraren ser dig genom vindrutan.
   en:
-    text: The queue is stationary and you have pulled A in just ahead of the truck. What is the particular risk?
-    correct: The driver may move off without seeing me
+    text: The queue is stationary and car A has pulled in just ahead of the truck. What is the particular risk?
+    correct: The truck driver may move off without seeing A
     wrong:
-      - The truck blocks my view ahead
+      - The truck blocks A's view ahead
       - The truck's automatic braking is triggered
-      - The driver may be dazzled by my brake lights
+      - The truck driver may be dazzled by A's brake lights
     explanation: The area just in front and to the right of a high cab is hard to see. Leave enough room for the driver to see you through the windscreen.
 
 - key: hazard-bus-opposite
@@ -829,20 +829,20 @@
   image: scenes/hazard-reversing-out
   source: driving technique
   sv:
-    text: Du kör A. Föraren i den röda bilen ser sig för men fortsätter ändå att backa. Vad är den troligaste orsaken?
-    correct: Skåpbilen döljer mig för föraren
+    text: Bil A närmar sig. Föraren i den röda bilen ser sig för men fortsätter ändå att backa. Vad är den troligaste orsaken?
+    correct: Skåpbilen döljer A för föraren
     wrong:
       - Den som har börjat backa får köra först
-      - Jag ska väja enligt högerregeln
-      - Föraren bländas av mitt halvljus
+      - A ska väja enligt högerregeln
+      - Föraren bländas av A:s halvljus
     explanation: Föraren ser inte förbi skåpbilen förrän halva bilen är ute. Den som backar ska vänta, men du behöver ändå stanna när du inte är sedd.
   en:
-    text: You are driving A. The driver of the red car looks around but still keeps reversing. What is the most likely reason?
-    correct: The van hides me from the driver
+    text: Car A is approaching. The driver of the red car looks around but still keeps reversing. What is the most likely reason?
+    correct: The van hides A from the driver
     wrong:
       - A driver who has begun reversing goes first
-      - I must give way under the right-hand rule
-      - My dipped beam is dazzling
+      - A must give way under the right-hand rule
+      - A's dipped beam is dazzling
     explanation: The driver cannot see past the van until half the car is out. A reversing driver must wait, but you still need to stop when you have not been seen.
 
 - key: hazard-escape-room

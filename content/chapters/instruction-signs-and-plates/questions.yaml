@@ -400,7 +400,7 @@
   image: signs/E6
   source: 2007:90 2 kap. 12 §
   sv:
-    text: Du kör i en miljözon och passerar det här märket. Vad händer med miljözonen?
+    text: Du kör i en miljözon och lämnar det tättbebyggda området vid det här märket. Inget annat märke står där. Vad händer med miljözonen?
     correct: Den slutar här
     wrong:
       - Den fortsätter till kommungränsen
@@ -408,7 +408,7 @@
       - Den fortsätter till sitt eget slutmärke
     explanation: En miljözon slutar där det tättbebyggda området upphör, även utan eget slutmärke. Inne i orten gäller den fram till slutmärket eller ett annat miljözonsmärke.
   en:
-    text: You are driving in a low emission zone and pass this sign. What happens to the zone?
+    text: You are driving in a low emission zone and leave the built-up area at this sign. No other sign stands there. What happens to the zone?
     correct: It ends here
     wrong:
       - It continues to the municipal boundary

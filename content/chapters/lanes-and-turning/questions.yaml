@@ -1099,7 +1099,7 @@
     text: Du kör fordon A längs en rad parkerade bilar och har inget möte. Hur placerar du dig?
     correct: Så långt ut att en bildörr kan öppnas
     wrong:
-      - Några decimeter från bilarna, så att andra lätt kan köra om
+      - Nära bilarna, så att andra lätt kan köra om
       - Intill gatans vänstra kant
       - In mot kanten i varje lucka mellan bilarna
     explanation: En dörr kan öppnas eller någon kan kliva ut mellan bilarna, så du behöver marginal i sidled. Att hålla till höger betyder inte att köra tätt intill hinder.
@@ -1107,7 +1107,7 @@
     text: You are driving vehicle A past a row of parked cars with nothing coming the other way. How do you position yourself?
     correct: Far enough out for a car door to open
     wrong:
-      - Almost touching the cars, so that others can overtake easily
+      - Close to the cars, so that others can overtake easily
       - Next to the left kerb
       - In towards the kerb in every gap between the cars
     explanation: A door may open or someone may step out between the cars, so you need a margin at the side. Keeping right does not mean driving close to obstacles.

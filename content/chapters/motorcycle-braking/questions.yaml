@@ -356,7 +356,7 @@
     wrong:
       - Laying the motorcycle down and letting it slide
       - Locking the rear wheel and skidding in sideways
-      - Using engine braking
+      - Changing down for engine braking
     explanation: Tyres brake far better than metal and plastic sliding on asphalt. While you are still on the motorcycle, you can also steer if a gap opens.
 
 - key: mc-brake-silent-slowing

@@ -142,7 +142,7 @@
     explanation: På ett krön viker vägen undan och däcken trycks lösare mot asfalten. Sänk därför farten före krönet. Det är i en svacka som fjädringen pressas ihop.
   en:
     text: A bend begins right on a crest. Why can the tyres do less there than on a level road?
-    correct: The motorcycle goes light, unloading them
+    correct: The motorcycle goes light, unloading the tyres
     wrong:
       - The suspension compresses and overloads the tyres
       - The tyre pressure falls on the crest
@@ -723,7 +723,7 @@
     explanation: En upprätt motorcykel behöver nästan inget sidgrepp. Styr in igen efter gruset. Broms, gas och lutning kan alla få däcken att släppa.
   en:
     text: You are riding A and can neither stop nor avoid the short patch of grit. What gives you the best chance?
-    correct: Straightening up and rolling over steadily
+    correct: Crossing upright on a steady throttle
     wrong:
       - Leaning further so that I get through sooner
       - Using the front brake across the whole patch

@@ -289,7 +289,7 @@
   source: driving technique
   sv:
     text: Du kör A och följer lastbilen genom korsningen. Vilken är den största risken?
-    correct: B svänger direkt bakom lastbilen
+    correct: B svänger vänster direkt bakom lastbilen
     wrong:
       - B svänger framför lastbilen och stannar
       - Lastbilen börjar backa i korsningen

@@ -24,10 +24,10 @@ blocks:
       en: The controls
     body:
       sv: |
-        Höger hand sköter gasen och frambromsen, och höger fot bakbromsen. Vänster hand sköter kopplingen och vänster fot växlarna. Ettan ligger oftast längst ner, med friläget mellan ettan och tvåan. En grön lampa med N visar friläge. Håll ändå in kopplingen när du startar. Det röda nödstoppet vid höger tumme stänger av motorn utan att du släpper styret. På en skoter med automatlåda är vänster handtag en broms.
+        Höger hand sköter gasen och frambromsen, och höger fot bakbromsen. Vänster hand sköter kopplingen och vänster fot växlarna. Ettan ligger oftast längst ner, med friläget mellan ettan och tvåan. En grön lampa med N visar friläge. Håll ändå in kopplingen när du startar. Det röda nödstoppet vid höger tumme stänger av motorn utan att du släpper styret. Fastnar gasen drar du in kopplingen och använder nödstoppet. På en skoter med automatlåda är vänster handtag en broms.
         Växla ner ett steg i taget och släpp kopplingen mjukt. En alltför låg växel motorbromsar så hårt att bakhjulet kan tappa greppet.
       en: |
-        Your right hand works the throttle and front brake, and your right foot the rear brake. Your left hand works the clutch and your left foot the gears. First is usually at the bottom, with neutral between first and second. A green N light shows neutral. Hold the clutch in when starting all the same. The red kill switch by your right thumb stops the engine without your letting go of the bars. On an automatic scooter, the left lever is a brake.
+        Your right hand works the throttle and front brake, and your right foot the rear brake. Your left hand works the clutch and your left foot the gears. First is usually at the bottom, with neutral between first and second. A green N light shows neutral. Hold the clutch in when starting all the same. The red kill switch by your right thumb stops the engine without your letting go of the bars. If the throttle sticks, pull in the clutch and use the kill switch. On an automatic scooter, the left lever is a brake.
         Change down one gear at a time and release the clutch gently. Too low a gear gives so much engine braking that the rear wheel can lose grip.
     image: diagrams/mc-steer-controls
     caption:

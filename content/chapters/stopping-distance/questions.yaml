@@ -1029,7 +1029,7 @@
       - The kinetic energy is greater beforehand
       - The reaction distance is longer
       - The force spreads over a larger area
-    explanation: The energy is the same, but the tree does not give way. The shorter the distance in which the speed is lost, the greater the forces on the body.
+    explanation: The energy is the same, but the tree does not yield. The shorter the distance in which the speed is lost, the greater the forces on the body.
 
 - key: stopping-loose-object
   learningPoint: kinetic-energy

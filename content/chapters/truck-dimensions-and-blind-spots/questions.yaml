@@ -434,7 +434,7 @@
   image: scenes/truck-cyclist-on-right
   source: 1998:1276 3 kap. 26 §
   sv:
-    text: Du ska svänga höger med lastbil A. Cyklist B stannar tätt intill lastbilens sida och vinkar att du kan köra. Vad gör du?
+    text: Du ska svänga höger med lastbil A. Cyklist B ska rakt fram men stannar tätt intill lastbilens sida och vinkar att du kan köra. Vad gör du?
     correct: Väntar tills B är borta från lastbilens sida
     wrong:
       - Svänger, eftersom B har avstått från att köra först
@@ -442,7 +442,7 @@
       - Svänger snabbt så att B slipper vänta
     explanation: Bakhjulen genar och kan gå över platsen där B står, även om B står helt stilla. En vinkning ändrar inte att du får svänga bara när det kan ske utan fara.
   en:
-    text: You are turning right in truck A. Cyclist B stops right beside the truck and waves you on. What do you do?
+    text: You are turning right in truck A. Cyclist B is going straight on but stops right beside the truck and waves you on. What do you do?
     correct: Wait until B is clear of the truck's side
     wrong:
       - Turn, since B has chosen not to go first after all
