@@ -8,6 +8,7 @@ from sqlalchemy.exc import OperationalError
 
 from milstolpe.back_office.commands import app as back_office_commands
 from milstolpe.core.commands import load_settings
+from milstolpe.core.garbage_collection import configure_garbage_collector
 from milstolpe.core.settings import DatabaseSettings, ProductionSettings, ProxySettings
 from milstolpe.migrations import upgrade_database
 from milstolpe.modules.content.commands import import_content
@@ -19,6 +20,7 @@ WORKER_HEALTHCHECK_TIMEOUT_SEC = 30
 
 app = typer.Typer(
     help="Run and administer the Milstolpe server.",
+    callback=configure_garbage_collector,
     no_args_is_help=True,
     add_completion=False,
     pretty_exceptions_enable=False,
