@@ -15,7 +15,7 @@ export const films: typeof en.films = {
   failed: 'Filmen kunde inte hämtas',
   continue: 'Fortsätt med',
   readChapter: 'Läs om det här i kapitlet',
-  transcript: 'Det här sägs',
+  transcript: 'Det här sägs i filmen',
   empty: {
     title: 'Inga filmer att visa',
     message: 'Här samlas filmerna från de kapitel som du kan öppna.',

@@ -45,7 +45,7 @@ export const tests: typeof en.tests = {
     resume: 'Fortsätt provet',
     title: 'Du har ett påbörjat prov',
     message: 'Om du startar ett nytt prov slängs de här svaren.',
-    discard: 'Släng och starta det nya',
+    discard: 'Släng och starta nytt',
   },
   question: {
     number: 'Fråga {{number}}',
@@ -100,7 +100,7 @@ export const tests: typeof en.tests = {
     passedBelowOfficialLevel:
       'Kunskapsprovets nivå är {{percent}}\u00A0%: sikta på {{officialScore}} rätt.',
     failedBelowOfficialLevel:
-      'Du blir godkänd med {{passScore}} rätt. Kunskapsprovets nivå på {{percent}}\u00A0% är {{officialScore}}.',
+      'Du blir godkänd med {{passScore}} rätt. Kunskapsprovets nivå på {{percent}}\u00A0% motsvarar {{officialScore}} rätt.',
     officialLevel: 'Kunskapsprovets nivå är {{percent}}\u00A0%.',
     wrongAnswers_one: '{{count}} felaktigt svar',
     wrongAnswers_other: '{{count}} felaktiga svar',
@@ -110,7 +110,7 @@ export const tests: typeof en.tests = {
     retry_one: 'Gör om {{count}} missad fråga',
     retry_other: 'Gör om {{count}} missade frågor',
     questionMissing: 'Den här frågan finns inte i telefonen än.',
-    pending: 'Sparat i telefonen. Resultatet skickas när du har anslutning.',
+    pending: 'Sparat i telefonen. Resultatet skickas när du är uppkopplad.',
     rejected:
       'Servern tog inte emot resultatet. Det finns kvar i telefonen, men din skola ser det inte.',
   },
@@ -133,7 +133,7 @@ export const tests: typeof en.tests = {
   readiness: {
     title: 'Kunskapsläge',
     heading: 'Redo för teoriprovet?',
-    status: { notStarted: 'Inte börjat', notYet: 'Inte än', almost: 'Nästan', ready: 'Redo' },
+    status: { notStarted: 'Ej påbörjat', notYet: 'Inte än', almost: 'Nästan', ready: 'Redo' },
     rule: 'Redo betyder {{streakLength}} slutprov i rad med minst {{officialScore}} av {{questionCount}}, kunskapsprovets nivå.',
     remaining_one: 'Det krävs ett slutprov till med minst {{officialScore}} rätt.',
     remaining_other: 'Det krävs {{count}} slutprov till i rad med minst {{officialScore}} rätt.',
@@ -147,7 +147,7 @@ export const tests: typeof en.tests = {
     byArea: 'Per ämnesområde',
     byChapter: 'Per kapitel, svagast först',
     weakestChapters: 'Svagaste kapitlen',
-    basis: 'Siffrorna bygger på det senaste svaret på varje fråga, utom nya försök.',
+    basis: 'Siffrorna bygger på det senaste svaret på varje fråga. Nya försök räknas inte.',
     nextStep: 'Nästa steg',
     actions: {
       takeQuickTest: 'Gör ett snabbprov',
