@@ -112,6 +112,15 @@ test('redeeming a code downloads the full course', async () => {
   expect(getCourseQuery().data.hasFullAccess).toBe(true);
 });
 
+test('a redeemed code is reported as awaited while the full course cannot be downloaded', async () => {
+  await renderCourse();
+  mockApi(() => 'connectionError');
+
+  await rerenderCourse({ hasFullAccess: true });
+
+  expect(getCourseQuery().isAwaitingFullAccess).toBe(true);
+});
+
 test("changing the category downloads that category's course", async () => {
   await renderCourse();
 
@@ -127,6 +136,20 @@ test('changing the language downloads the translation', async () => {
   await settleQueries();
 
   expect(getCourseQuery().data.locale).toBe('sv');
+});
+
+test('changing the language back while the translation is being saved restores it', async () => {
+  await renderCourse();
+  jest
+    .spyOn(device.fileStorage, 'writeText')
+    .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+  await act(async () => getSettings().updateSettings({ locale: 'sv' }));
+  await settleQueries();
+
+  await act(async () => getSettings().updateSettings({ locale: 'en' }));
+  await advanceTime(2000);
+
+  expect(getCourseQuery().data.locale).toBe('en');
 });
 
 test('an expired grant hides paid questions offline', async () => {

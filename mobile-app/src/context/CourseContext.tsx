@@ -10,6 +10,7 @@ import { useSettings } from './SettingsContext';
 import { lockPaidContent } from '../models/course';
 import { downloadBundle } from '../services/api/bundleDownload';
 import type { Category, ContentBundle, Locale } from '../services/api/generated';
+import { createSequentialRunner } from '../services/createSequentialRunner';
 import { MediaStore } from '../services/downloads/MediaStore';
 import { loadBundle, saveBundle, type StoredBundle } from '../services/storage/bundleStorage';
 import { assertSignedIn } from '../services/study/assertSignedIn';
@@ -26,7 +27,10 @@ interface CourseQuery {
   error: Error | null;
   /** `data` is only in memory, and the next start opens the previously saved content. */
   hasSaveFailed: boolean;
-  isFetching: boolean;
+  /** The student has a grant, but `data` is still the trial's bundle. */
+  isAwaitingFullAccess: boolean;
+  /** `data` is not yet in the chosen language. */
+  isAwaitingTranslation: boolean;
   refetch: () => Promise<unknown>;
 }
 
@@ -35,7 +39,7 @@ const [CourseContext, useCourseQuery] = createRequiredContext<CourseQuery>('Cour
 /** The active category's content as stored on the phone, in the shape that `QueryBoundary` takes. */
 export { useCourseQuery };
 
-/** The language of course texts. It lags behind the language setting while the phone is offline. */
+/** The language of course texts. It differs from the setting until the translation is downloaded. */
 export function useContentLocale(): Locale {
   const { locale } = useSettings().settings;
   return use(CourseContext)?.data?.locale ?? locale;
@@ -63,6 +67,8 @@ export function CourseProvider({
   const { locale } = useSettings().settings;
   const queryClient = useQueryClient();
   const [mediaStore] = useState(() => new MediaStore(deviceServices, authSession));
+  // An aborted update can still be saving its bundle, and the next one must send that ETag.
+  const [runSequentially] = useState(createSequentialRunner);
   const storedBundleKey = ['storedBundle', activeCategory];
 
   async function loadCourse(category: Category): Promise<CachedBundle | null> {
@@ -91,7 +97,7 @@ export function CourseProvider({
     }
   }
 
-  async function updateBundle(category: Category, signal: AbortSignal): Promise<null> {
+  async function updateBundle(category: Category, signal: AbortSignal): Promise<void> {
     const cached = queryClient.getQueryData<CachedBundle | null>(storedBundleKey);
     const downloaded = await downloadBundle({ category, locale, etag: cached?.etag, signal });
     if (downloaded) {
@@ -99,12 +105,13 @@ export function CourseProvider({
     } else if (cached?.hasSaveFailed) {
       await applyBundle(cached);
     }
-    return null;
   }
 
   const { error, isFetching, refetch } = useQuery({
     queryKey: ['bundleUpdate', activeCategory, locale, hasFullAccess],
-    queryFn: activeCategory ? ({ signal }) => updateBundle(activeCategory, signal) : skipToken,
+    queryFn: activeCategory
+      ? ({ signal }) => runSequentially(() => updateBundle(activeCategory, signal)).then(() => null)
+      : skipToken,
     enabled: !storedQuery.isPending,
     refetchOnReconnect: 'always',
     refetchInterval: getDownloadRetryInterval,
@@ -113,6 +120,9 @@ export function CourseProvider({
 
   const bundle = storedQuery.data?.bundle;
   const hasSaveFailed = storedQuery.data?.hasSaveFailed ?? false;
+  const isUpdatePending = bundle !== undefined && (isFetching || error !== null);
+  const isAwaitingFullAccess = isUpdatePending && hasFullAccess && !bundle.hasFullAccess;
+  const isAwaitingTranslation = isUpdatePending && bundle.locale !== locale;
   const data = useMemo(
     () => (bundle && !hasFullAccess ? lockPaidContent(bundle) : bundle),
     [bundle, hasFullAccess],
@@ -122,11 +132,12 @@ export function CourseProvider({
       data,
       error,
       hasSaveFailed,
-      isFetching,
+      isAwaitingFullAccess,
+      isAwaitingTranslation,
       // Cancelling would restart a slow download from its first byte.
       refetch: () => refetch({ cancelRefetch: false }),
     }),
-    [data, error, hasSaveFailed, isFetching, refetch],
+    [data, error, hasSaveFailed, isAwaitingFullAccess, isAwaitingTranslation, refetch],
   );
 
   return (

@@ -1,5 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { type PropsWithChildren, useEffect, useMemo, useRef } from 'react';
+import { type PropsWithChildren, useEffect, useMemo, useRef, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getDownloadRetryInterval, useCourseQuery } from './CourseContext';
@@ -24,15 +24,20 @@ export { useMediaSync };
 
 /** The media of the history's and the running test's questions, except `coursePaths`. */
 function useHistoryPaths(coursePaths: string[] | undefined): string[] {
-  const studyStore = useStudyStore();
-  const questionById = useObservable(studyStore.questionArchive.questionById);
-  const runningQuestions = useObservable(studyStore.runningTest)?.questions;
+  const { questionArchive, runningTest } = useStudyStore();
+  const questionById = useObservable(questionArchive.questionById);
+  const runningQuestions = useSyncExternalStore(
+    runningTest.subscribe,
+    () => runningTest.get()?.questions,
+  );
+  const archived = useMemo(() => collectMediaPaths([...questionById.values()]), [questionById]);
 
   return useMemo(() => {
-    const { image, audio } = collectMediaPaths([[...questionById.values()], runningQuestions]);
+    const running = collectMediaPaths(runningQuestions ?? []);
+    const paths = new Set([archived, running].flatMap(({ image, audio }) => [...image, ...audio]));
     const excludedPaths = new Set(coursePaths);
-    return [...image, ...audio].filter((path) => !excludedPaths.has(path));
-  }, [coursePaths, questionById, runningQuestions]);
+    return [...paths].filter((path) => !excludedPaths.has(path));
+  }, [archived, coursePaths, runningQuestions]);
 }
 
 /** The banner shows once, although the download fails again on each retry. */
@@ -49,7 +54,7 @@ function useStorageFullBanner(isStorageFull: boolean): void {
 }
 
 /**
- * Keeps the downloaded media in step with the course, the history and the selected films. It resumes
+ * Synchronises the downloaded media with the course, the history and the selected films. It resumes
  * at start, on foreground and on reconnect.
  */
 export function DownloadsProvider({ children }: PropsWithChildren) {

@@ -33,6 +33,8 @@ interface StudyQuery {
   data: Study | undefined;
   error: Error | null;
   refetch: () => Promise<unknown>;
+  /** The stored tests have been read. Unlike `data`, it does not depend on the course. */
+  isStoreLoaded: boolean;
   /** False on a new phone until the server's attempts have been downloaded. */
   isHistoryRestored: boolean;
   syncError: Error | null;
@@ -70,7 +72,7 @@ export function StudyProvider({ children }: PropsWithChildren) {
   const hasPendingAttempts = attempts.some(({ syncStatus }) => syncStatus === 'pending');
 
   const {
-    isSuccess: isLoaded,
+    isSuccess: isStoreLoaded,
     error: loadError,
     refetch: reload,
   } = useQuery({
@@ -87,7 +89,7 @@ export function StudyProvider({ children }: PropsWithChildren) {
   } = useQuery({
     queryKey: ['attemptSync'],
     queryFn: () => store.attemptStore.synchronize().then(() => null),
-    enabled: isLoaded,
+    enabled: isStoreLoaded,
     staleTime: 0,
     refetchInterval: (hasPendingAttempts || !isHistoryRestored) && SYNC_RETRY_INTERVAL_MS,
     gcTime: 0,
@@ -98,12 +100,13 @@ export function StudyProvider({ children }: PropsWithChildren) {
     queryFn: course
       ? () => store.questionArchive.addMissingQuestions(attempts, course).then(() => null)
       : skipToken,
-    enabled: isLoaded,
+    enabled: isStoreLoaded,
+    notifyOnChangeProps: [],
     gcTime: 0,
   });
 
   // A long history takes a moment to replay, so a new result is shown before the statistics follow.
-  const deferredAttempts = useDeferredValue(isLoaded ? attempts : undefined);
+  const deferredAttempts = useDeferredValue(isStoreLoaded ? attempts : undefined);
   const statistics = useMemo(
     () => course && deferredAttempts && computeStatistics(course, deferredAttempts),
     [course, deferredAttempts],
@@ -117,12 +120,13 @@ export function StudyProvider({ children }: PropsWithChildren) {
     () => ({
       data,
       error,
-      refetch: () => Promise.all([refetchCourse(), isLoaded ? synchronize() : reload()]),
+      refetch: () => Promise.all([refetchCourse(), isStoreLoaded ? synchronize() : reload()]),
+      isStoreLoaded,
       isHistoryRestored,
       syncError,
       synchronize,
     }),
-    [data, error, refetchCourse, isLoaded, synchronize, reload, isHistoryRestored, syncError],
+    [data, error, refetchCourse, isStoreLoaded, synchronize, reload, isHistoryRestored, syncError],
   );
 
   return (

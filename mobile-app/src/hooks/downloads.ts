@@ -1,13 +1,11 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { useValidGrant } from './grants';
 import { useConnection } from './useConnection';
 import { useAccount } from '../context/AccountContext';
 import { useCourseQuery } from '../context/CourseContext';
 import { useDeviceServices } from '../context/DeviceServicesContext';
 import { useMediaSync } from '../context/DownloadsContext';
 import { useMediaStore } from '../context/MediaStoreContext';
-import { useSettings } from '../context/SettingsContext';
 import { useObservable } from '../context/StudyContext';
 import { type FileProgress, getFileProgress } from '../models/downloads';
 import { showErrorBanner } from '../services/api/errors';
@@ -18,23 +16,13 @@ const STORAGE_USAGE_INTERVAL_MS = 3_000;
 export type DownloadStatus =
   'complete' | 'downloading' | 'offline' | 'storageFull' | 'downloadFailed' | 'updateFailed';
 
-/** True until the course has arrived in the chosen language and with what the grant unlocks. */
-function useIsAwaitingCourse(): boolean {
-  const { data: course, error, isFetching } = useCourseQuery();
-  const { locale } = useSettings().settings;
-  const hasGrant = useValidGrant() !== undefined;
-  if (!course) {
-    return true;
-  }
-  const isOutdated = course.locale !== locale || course.hasFullAccess !== hasGrant;
-  return isOutdated && (isFetching || error !== null);
-}
-
 export function useDownloadStatus(): DownloadStatus {
   const { isOnline } = useConnection();
   const courseQuery = useCourseQuery();
   const mediaSync = useMediaSync();
-  const isComplete = !useIsAwaitingCourse() && !mediaSync.isFetching && !mediaSync.isError;
+  const isAwaitingCourse =
+    !courseQuery.data || courseQuery.isAwaitingFullAccess || courseQuery.isAwaitingTranslation;
+  const isComplete = !isAwaitingCourse && !mediaSync.isFetching && !mediaSync.isError;
 
   if (mediaSync.isStorageFull) {
     return 'storageFull';

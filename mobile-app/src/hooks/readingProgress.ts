@@ -68,6 +68,7 @@ function useCompletionSync(isEnabled: boolean): void {
     },
     enabled: isEnabled,
     refetchOnReconnect: 'always',
+    notifyOnChangeProps: [],
   });
 }
 

@@ -1,8 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 
-import { useObservable, useStudyQuery, useStudyStore } from '../context/StudyContext';
+import { useStudyQuery, useStudyStore } from '../context/StudyContext';
 import { i18n } from '../i18n';
 import { isOverdue, type RunningTest } from '../models/runningTest';
 import { showBanner } from '../services/banners';
@@ -14,8 +21,28 @@ function showStorageError(): void {
   showBanner('danger', i18n.t('tests.running.saveFailed'));
 }
 
-export function useRunningTest(): RunningTest | null {
-  return useObservable(useStudyStore().runningTest);
+/** Null unless the running test has the id `attemptId`. Other tests' answers cause no render. */
+export function useRunningTest(attemptId: string): RunningTest | null {
+  const { runningTest } = useStudyStore();
+  return useSyncExternalStore(runningTest.subscribe, () => {
+    const test = runningTest.get();
+    return test?.id === attemptId ? test : null;
+  });
+}
+
+/** Updates only while the caller's screen has the focus, so a covered screen does not render. */
+export function useRunningTestWhileFocused(): RunningTest | null {
+  const { runningTest } = useStudyStore();
+  const [test, setTest] = useState(runningTest.get);
+
+  useFocusEffect(
+    useCallback(() => {
+      setTest(runningTest.get());
+      // The transition lets the screen of a test that has just started render first.
+      return runningTest.subscribe(() => startTransition(() => setTest(runningTest.get())));
+    }, [runningTest]),
+  );
+  return test;
 }
 
 /** Returns the function that replaces the running test; null discards it. */
@@ -40,7 +67,7 @@ export function useSubmitTest() {
 export function useFinalTestDeadline(): void {
   const navigation = useNavigation();
   const { runningTest } = useStudyStore();
-  const isLoaded = useStudyQuery().data !== undefined;
+  const { isStoreLoaded } = useStudyQuery();
   const { mutate: submitTest } = useSubmitTest();
   const deadline = useSyncExternalStore(
     runningTest.subscribe,
@@ -55,13 +82,13 @@ export function useFinalTestDeadline(): void {
   });
 
   useEffect(() => {
-    if (isLoaded) {
+    if (isStoreLoaded) {
       reopenFinalTest();
     }
-  }, [isLoaded]);
+  }, [isStoreLoaded]);
 
   useEffect(() => {
-    if (!isLoaded || !deadline) {
+    if (!deadline) {
       return undefined;
     }
     const unsubscribe = subscribeToClock(() => {
@@ -74,5 +101,5 @@ export function useFinalTestDeadline(): void {
       }
     }, DEADLINE_CHECK_INTERVAL_MS);
     return unsubscribe;
-  }, [isLoaded, deadline, runningTest, submitTest]);
+  }, [deadline, runningTest, submitTest]);
 }

@@ -43,7 +43,10 @@ export function useChapterNarration({
 
     void narration.play(passages.slice(startIndex), {
       speed,
-      onFinish,
+      onFinish() {
+        setPassageIndex(0);
+        onFinish();
+      },
       onPassageStart(startedPassage) {
         setPassageIndex(passages.indexOf(startedPassage));
         onSectionChange(startedPassage.sectionIndex);

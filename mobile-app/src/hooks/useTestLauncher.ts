@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveTest } from './runningTest';
+import { useCourseQuery } from '../context/CourseContext';
 import { type Study, useStudyStore } from '../context/StudyContext';
 import { selectQuestions, type TestRequest } from '../models/questionSelection';
 import { countAnswers, createRunningTest, type RunningTest } from '../models/runningTest';
@@ -11,14 +12,16 @@ import type { AttemptLimits } from '../services/api/generated';
 import { showBanner } from '../services/banners';
 
 /** What the student must see or decide before a test can start. */
-export type LaunchPrompt =
+type LaunchPrompt =
   | { kind: 'unlock' }
   | { kind: 'finalRules'; limits: AttemptLimits }
   | { kind: 'unfinishedTest'; test: RunningTest; onDiscard: () => void };
 
 export interface TestLauncher {
   prompt: LaunchPrompt | null;
-  setPrompt: (prompt: LaunchPrompt | null) => void;
+  closePrompt: () => void;
+  /** Asks for an access code, unless one is redeemed and the full course is downloading. */
+  requestUnlock: () => void;
   /** Starts the test, or sets the `prompt` that must come first. */
   requestTest: (request: TestRequest) => void;
   /** Starts the test without a prompt, replacing a running one. */
@@ -30,6 +33,7 @@ export interface TestLauncher {
 export function useTestLauncher({ course, schedule, readiness }: Study): TestLauncher {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const courseQuery = useCourseQuery();
   const store = useStudyStore();
   const saveTest = useSaveTest();
   const [prompt, setPrompt] = useState<LaunchPrompt | null>(null);
@@ -71,11 +75,20 @@ export function useTestLauncher({ course, schedule, readiness }: Study): TestLau
     }
   }
 
+  function requestUnlock(): void {
+    if (courseQuery.isAwaitingFullAccess) {
+      showBanner('info', t('downloads.awaitingFullAccess'));
+      void courseQuery.refetch();
+    } else {
+      setPrompt({ kind: 'unlock' });
+    }
+  }
+
   function requestTest(request: TestRequest): void {
     const test = store.runningTest.get();
     const requiresGrant = request.type === 'final' || request.type === 'custom';
     if (requiresGrant && !course.hasFullAccess) {
-      setPrompt({ kind: 'unlock' });
+      requestUnlock();
     } else if (test && countAnswers(test) > 0) {
       setPrompt({ kind: 'unfinishedTest', test, onDiscard: () => showRulesOrStart(request) });
     } else {
@@ -83,5 +96,12 @@ export function useTestLauncher({ course, schedule, readiness }: Study): TestLau
     }
   }
 
-  return { prompt, setPrompt, requestTest, startTest, openTest };
+  return {
+    prompt,
+    closePrompt: () => setPrompt(null),
+    requestUnlock,
+    requestTest,
+    startTest,
+    openTest,
+  };
 }

@@ -3,7 +3,7 @@ import { GAME_LEVELS } from './games';
 
 const ROUND = { surface: 'dry', hazardDistance: 25 } as const;
 
-function judge(speedKmh: number, reactionMs: number | null, hasFalseStart = false) {
+function judgeRound(speedKmh: number, reactionMs: number | null, hasFalseStart = false) {
   return judgeBraking(ROUND, { speedKmh, reactionMs, hasFalseStart });
 }
 
@@ -17,27 +17,27 @@ test.each([
 });
 
 test('the safe speed gives 100 points plus one for each 10 ms under a second', () => {
-  expect(judge(50, 400)).toMatchObject({ verdict: 'safeSpeed', points: 160 });
+  expect(judgeRound(50, 400)).toMatchObject({ verdict: 'safeSpeed', points: 160 });
 });
 
 test('a lower speed gives points in proportion', () => {
-  expect(judge(30, 1200)).toMatchObject({ verdict: 'belowSafeSpeed', points: 60 });
+  expect(judgeRound(30, 1200)).toMatchObject({ verdict: 'belowSafeSpeed', points: 60 });
 });
 
 test('a stop from above the safe speed gives only the reaction points', () => {
-  expect(judge(60, 400)).toMatchObject({ verdict: 'aboveSafeSpeed', points: 60 });
+  expect(judgeRound(60, 400)).toMatchObject({ verdict: 'aboveSafeSpeed', points: 60 });
 });
 
 test('a slow reaction at the safe speed is a collision without points', () => {
-  expect(judge(50, 1500)).toMatchObject({ verdict: 'collision', points: 0 });
+  expect(judgeRound(50, 1500)).toMatchObject({ verdict: 'collision', points: 0 });
 });
 
 test('without braking, the impact is at full speed', () => {
-  expect(judge(50, null).impactSpeedKmh).toBe(50);
+  expect(judgeRound(50, null).impactSpeedKmh).toBe(50);
 });
 
 test('a false start forfeits the reaction points', () => {
-  expect(judge(50, 400, true).points).toBe(100);
+  expect(judgeRound(50, 400, true).points).toBe(100);
 });
 
 test.each(GAME_LEVELS)('a normal reaction can win all five rounds of level %i', (level) => {

@@ -14,7 +14,7 @@ export interface SignSelection {
   filter: SignFilter;
 }
 
-export function selectSign({ id, group }: SignRead, searchText = ''): SignSelection {
+export function createSignSelection({ id, group }: SignRead, searchText = ''): SignSelection {
   return { signId: id, filter: { group, searchText } };
 }
 

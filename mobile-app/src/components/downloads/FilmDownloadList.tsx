@@ -43,7 +43,7 @@ export function FilmDownloadList({ films, header, onRefresh }: FilmDownloadListP
     if (getStatus(film) === 'stored') {
       requestRemoval([film]);
     } else {
-      selectFilms(toggleItem([...selectedFilmIds], film.id));
+      selectFilms(toggleItem(selectedFilmIds, film.id));
     }
   }
 

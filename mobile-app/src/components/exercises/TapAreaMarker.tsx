@@ -5,6 +5,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { ShakingView } from './ShakingView';
 import { useTheme } from '../../context/ThemeContext';
 import type { ExerciseRound } from '../../hooks/useExercise';
+import { useRoadUserName } from '../../hooks/useRoadUserName';
 import { getThird, PICTURE_ASPECT_RATIO } from '../../models/pictures';
 import type { TapArea } from '../../services/api/generated';
 import { motion } from '../../theme';
@@ -13,9 +14,7 @@ import { CheckMark, Column, Icon, NumberBadge } from '../ui';
 /** For example "Car A, top left". */
 function useTapAreaLabel({ kind, label, x, y }: TapArea): string {
   const { t } = useTranslation();
-  const kindNames: Record<string, string> = t('exercises.roadUsers', { returnObjects: true });
-  const kindName = kindNames[kind] ?? t('exercises.area');
-  const name = label ? `${kindName} ${label}` : kindName;
+  const name = useRoadUserName({ kind, label });
   return `${name}, ${t(`exercises.positions.${getThird(y)}.${getThird(x)}`)}`;
 }
 

@@ -25,7 +25,7 @@ export function RecommendationButton({ study, variant }: RecommendationButtonPro
       case 'takeFinalTest':
         return launcher.requestTest({ type: 'final' });
       case 'unlockCourse':
-        return launcher.setPrompt({ kind: 'unlock' });
+        return launcher.requestUnlock();
       case 'practiseChapter': {
         const { id, questionCount } = recommendation.chapter;
         return launcher.requestTest({

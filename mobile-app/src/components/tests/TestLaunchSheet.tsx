@@ -9,8 +9,7 @@ import { Button, Column, Notice, Sheet, Text } from '../ui';
 /** Shows the launcher's prompt. A change of prompt replaces the content of the same sheet. */
 export function TestLaunchSheet({ launcher }: { launcher: TestLauncher }) {
   const { t } = useTranslation();
-  const { prompt } = launcher;
-  const closeSheet = (): void => launcher.setPrompt(null);
+  const { prompt, closePrompt } = launcher;
 
   switch (prompt?.kind) {
     case undefined:
@@ -19,13 +18,13 @@ export function TestLaunchSheet({ launcher }: { launcher: TestLauncher }) {
       return (
         <Sheet
           isOpen
-          onClose={closeSheet}
+          onClose={closePrompt}
           overline={t('tests.locked')}
           title={t('access.unlockTitle')}
         >
           <Text color="secondary">{t('access.unlockMessage')}</Text>
           <Column gap="sm">
-            <UnlockActions onNavigate={closeSheet} />
+            <UnlockActions onNavigate={closePrompt} />
           </Column>
         </Sheet>
       );
@@ -33,7 +32,7 @@ export function TestLaunchSheet({ launcher }: { launcher: TestLauncher }) {
       return (
         <Sheet
           isOpen
-          onClose={closeSheet}
+          onClose={closePrompt}
           overline={t('tests.types.final')}
           title={t('tests.final.rulesTitle')}
         >
@@ -47,7 +46,7 @@ export function TestLaunchSheet({ launcher }: { launcher: TestLauncher }) {
       return (
         <Sheet
           isOpen
-          onClose={closeSheet}
+          onClose={closePrompt}
           overline={t(`tests.types.${prompt.test.type}`)}
           title={t('tests.unfinished.title')}
         >

@@ -7,7 +7,7 @@ import { TestLaunchSheet } from './TestLaunchSheet';
 import { TestTypeIcon } from './TestTypeIcon';
 import { UnfinishedTestCard } from './UnfinishedTestCard';
 import type { Study } from '../../context/StudyContext';
-import { useRunningTest } from '../../hooks/runningTest';
+import { useRunningTestWhileFocused } from '../../hooks/runningTest';
 import { type TestLauncher, useTestLauncher } from '../../hooks/useTestLauncher';
 import type { ContentBundle } from '../../services/api/generated';
 import { ListCard, ListItem, Tag } from '../ui';
@@ -22,7 +22,7 @@ export function TestMenu({ study }: { study: Study }) {
     if (hasFullAccess) {
       navigation.navigate('CustomTest');
     } else {
-      launcher.setPrompt({ kind: 'unlock' });
+      launcher.requestUnlock();
     }
   }
 
@@ -50,9 +50,8 @@ export function TestMenu({ study }: { study: Study }) {
   );
 }
 
-/** The only part of the menu that renders again on each answer of a running test. */
 function FeaturedTests({ course, launcher }: { course: ContentBundle; launcher: TestLauncher }) {
-  const test = useRunningTest();
+  const test = useRunningTestWhileFocused();
 
   return (
     <>

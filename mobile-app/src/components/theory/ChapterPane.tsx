@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { ChapterIllustration } from './ChapterIllustration';
 import { ChapterReader } from './ChapterReader';
-import { LockedChapter } from './LockedChapter';
+import { LockedContent } from './LockedContent';
 import { ReaderSkeleton } from './ReaderSkeleton';
 import { RemovedContent } from './RemovedContent';
 import { TextSizeButton } from './TextSizeButton';
-import { useCourseQuery } from '../../context/CourseContext';
-import { useValidGrant } from '../../hooks/grants';
 import { type Reading, useReadingQuery } from '../../hooks/readingProgress';
 import { QueryBoundary, Screen, StackHeader } from '../ui';
 
@@ -20,19 +19,24 @@ interface ChapterPaneProps {
 export function ChapterPane({ chapterId, ...readerProps }: ChapterPaneProps) {
   const { t } = useTranslation();
   const readingQuery = useReadingQuery();
-  const courseQuery = useCourseQuery();
-  const hasGrant = useValidGrant() !== undefined;
   const chapter = readingQuery.data?.chapters.find(({ id }) => id === chapterId);
-  // After a code is redeemed, the chapter stays locked until the full bundle has arrived.
-  const isAwaitingContent =
-    chapter?.isLocked && hasGrant && (courseQuery.isFetching || courseQuery.error !== null);
 
   function renderChapter(reading: Reading) {
     if (!chapter) {
       return <RemovedContent />;
     }
     if (chapter.isLocked) {
-      return <LockedChapter chapter={chapter} />;
+      return (
+        <LockedContent
+          illustration={
+            <ChapterIllustration
+              iconRef={chapter.iconRef}
+              badgeIcon="lock-closed"
+              badgeTone="accent"
+            />
+          }
+        />
+      );
     }
     return <ChapterReader key={chapter.id} chapter={chapter} reading={reading} {...readerProps} />;
   }
@@ -46,10 +50,7 @@ export function ChapterPane({ chapterId, ...readerProps }: ChapterPaneProps) {
         </StackHeader>
       }
     >
-      <QueryBoundary
-        query={isAwaitingContent ? { ...courseQuery, data: undefined } : readingQuery}
-        skeleton={<ReaderSkeleton />}
-      >
+      <QueryBoundary query={readingQuery} skeleton={<ReaderSkeleton />}>
         {renderChapter}
       </QueryBoundary>
     </Screen>

@@ -71,6 +71,16 @@ test('listening to the end finishes the chapter', async () => {
   expect(handleFinish).toHaveBeenCalledTimes(1);
 });
 
+test('listening again after the end starts at the first paragraph', async () => {
+  const audioOutput = await startListening(['One.', 'Two.']);
+  await audioOutput.endPlayback();
+  await audioOutput.endPlayback();
+
+  await pressButton('Listen to the chapter');
+
+  expect(audioOutput.listPlaying()).toEqual(['One.']);
+});
+
 test('pausing in the last paragraph does not finish the chapter', async () => {
   await startListening(['One.']);
 

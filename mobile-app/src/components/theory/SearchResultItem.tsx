@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { buildExcerpt, type SearchEntry } from '../../models/courseSearch';
-import { selectSign } from '../../models/signs';
+import { createSignSelection } from '../../models/signs';
 import { typography } from '../../theme';
 import { SignPicture } from '../signs/SignPicture';
 import { IconTile, ListItem, Text } from '../ui';
@@ -63,7 +63,7 @@ export function SearchResultItem({ entry: { target, title, body }, terms }: Sear
         return {
           subtitle: t(`signs.groups.${target.sign.group}.title`),
           leading: <SignPicture path={target.sign.imageRef} size={ICON_SIZE} />,
-          onPress: () => navigation.navigate('Sign', selectSign(target.sign)),
+          onPress: () => navigation.navigate('Sign', createSignSelection(target.sign)),
         };
     }
   }

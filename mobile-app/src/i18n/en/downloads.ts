@@ -9,6 +9,8 @@ export const downloads = {
   images: 'Pictures and road signs',
   recordings: 'Recordings',
   fileProgress: '{{stored}} of {{total}} · {{size}} in all',
+  awaitingFullAccess:
+    'You have full access. Everything opens once the course has downloaded, which needs a connection.',
   storageFullBanner: 'Your phone is full, so parts of the course could not be downloaded.',
   statuses: {
     complete: {

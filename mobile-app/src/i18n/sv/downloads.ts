@@ -11,7 +11,9 @@ export const downloads: typeof en.downloads = {
   images: 'Bilder och vägmärken',
   recordings: 'Inspelningar',
   fileProgress: '{{stored}} av {{total}} · totalt {{size}}',
-  storageFullBanner: 'Telefonen är full, så delar av kursen kunde inte laddas ner.',
+  awaitingFullAccess:
+    'Du har full tillgång. Allt öppnas när kursen har laddats ner, och det kräver uppkoppling.',
+  storageFullBanner: 'Utrymmet i telefonen är slut, så delar av kursen kunde inte laddas ner.',
   statuses: {
     complete: {
       title: 'Klar att använda offline',

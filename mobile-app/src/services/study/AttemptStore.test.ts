@@ -87,6 +87,17 @@ test.each([
   });
 });
 
+test('a sent attempt is published once, although the download returns it too', async () => {
+  const store = await openStore();
+  await enqueueAttempt(store);
+  const listener = jest.fn();
+  store.attempts.subscribe(listener);
+
+  await store.synchronize();
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
 test("a captive portal's 403 page is not a rejection", async () => {
   const store = await openStore();
   const id = await enqueueAttempt(store);

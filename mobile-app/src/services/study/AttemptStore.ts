@@ -75,9 +75,12 @@ export class AttemptStore {
     });
   }
 
+  private filterByStatus(status: StoredAttempt['syncStatus']): StoredAttempt[] {
+    return this.attempts.get().filter(({ syncStatus }) => syncStatus === status);
+  }
+
   private async sendQueue(): Promise<void> {
-    const queue = this.attempts.get().filter(({ syncStatus }) => syncStatus === 'pending');
-    for (const attempt of queue.reverse()) {
+    for (const attempt of this.filterByStatus('pending').reverse()) {
       try {
         await this.sendAttempt(attempt);
       } catch (error) {
@@ -109,8 +112,10 @@ export class AttemptStore {
     const attempts = await fetchAllPages((pageQuery) =>
       listAttempts({ auth: this.authSession.token, query: { ...pageQuery, receivedAfter } }),
     );
-    if (attempts.length > 0) {
-      await this.saveInHistory(attempts);
+    const synchronizedIds = new Set(this.filterByStatus('synchronized').map(({ id }) => id));
+    const newAttempts = attempts.filter(({ id }) => !synchronizedIds.has(id));
+    if (newAttempts.length > 0) {
+      await this.saveInHistory(newAttempts);
     }
     const checkpoint = { receivedAfter: findLatestReceivedAt(attempts) ?? receivedAfter };
     assertSignedIn(this.authSession);

@@ -51,12 +51,24 @@ test('a test whose result is already queued does not resume', async () => {
   expect((await openStore()).runningTest.get()).toBeNull();
 });
 
-test('two simultaneous submissions give one attempt', async () => {
+test('of two simultaneous submissions only the first is stored', async () => {
   const store = await openStoreWithTest();
 
-  await Promise.all([store.submitTest(START_TIME), store.submitTest(START_TIME)]);
+  await Promise.all([store.submitTest(START_TIME), store.submitTest(new Date('2027-02-01'))]);
 
-  expect((await openStore()).attemptStore.attempts.get()).toHaveLength(1);
+  expect((await openStore()).attemptStore.attempts.get()).toMatchObject([
+    { finishedAt: START_TIME.toISOString() },
+  ]);
+});
+
+test('a test that starts during the submission of another keeps running', async () => {
+  const store = await openStoreWithTest();
+  const nextTest = createTest('quick', questions);
+  store.attemptStore.attempts.subscribe(() => store.saveTest(nextTest));
+
+  await store.submitTest(START_TIME);
+
+  expect(store.runningTest.get()).toEqual(nextTest);
 });
 
 test('the test keeps running when its result cannot be stored', async () => {

@@ -3,6 +3,7 @@ import { QuestionArchive } from './QuestionArchive';
 import type { AuthSession } from '../../models/authSession';
 import { type RunningTest, scoreTest } from '../../models/runningTest';
 import { createObservable } from '../createObservable';
+import { createSequentialRunner } from '../createSequentialRunner';
 import type { DeviceServices } from '../device';
 import { loadRunningTest, saveRunningTest } from '../storage/unsentTestStorage';
 
@@ -11,6 +12,7 @@ export class StudyStore {
   readonly runningTest = createObservable<RunningTest | null>(null);
   readonly attemptStore: AttemptStore;
   readonly questionArchive: QuestionArchive;
+  private readonly runSequentially = createSequentialRunner();
 
   constructor(
     private readonly deviceServices: Pick<DeviceServices, 'keyValueStorage' | 'fileStorage'>,
@@ -38,14 +40,19 @@ export class StudyStore {
   }
 
   /** Queues the running test's result. If that fails, the test keeps running with its answers. */
-  async submitTest(now: Date): Promise<void> {
-    const test = this.runningTest.get();
-    if (!test) {
-      return;
-    }
-    // A failed write to the archive must not hold back the result; the server has the questions.
-    await Promise.allSettled([this.questionArchive.addQuestions(test.questions)]);
-    await this.attemptStore.enqueue(scoreTest(test, now));
-    await this.saveTest(null);
+  submitTest(now: Date): Promise<void> {
+    // The deadline and the student can submit at the same time.
+    return this.runSequentially(async () => {
+      const test = this.runningTest.get();
+      if (!test) {
+        return;
+      }
+      // A failed write to the archive must not block the result; the server has the questions.
+      await Promise.allSettled([this.questionArchive.addQuestions(test.questions)]);
+      await this.attemptStore.enqueue(scoreTest(test, now));
+      if (this.runningTest.get()?.id === test.id) {
+        await this.saveTest(null);
+      }
+    });
   }
 }

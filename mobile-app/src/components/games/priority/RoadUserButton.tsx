@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../../../context/ThemeContext';
 import type { ExerciseRound } from '../../../hooks/useExercise';
+import { useRoadUserName } from '../../../hooks/useRoadUserName';
 import type { RoadUser } from '../../../services/api/generated';
 import { spacing } from '../../../theme';
 import { MediaImage } from '../../media/MediaImage';
@@ -16,9 +16,8 @@ export function RoadUserButton({
   roadUser: RoadUser;
   answer: ExerciseRound;
 }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const kindNames: Record<string, string> = t('exercises.roadUsers', { returnObjects: true });
+  const name = useRoadUserName(roadUser);
   const position = answer.expectedChoices.indexOf(roadUser.id) + 1;
   const isAnswered = position <= answer.correctCount;
   const isWrong = roadUser.id === answer.wrongChoice;
@@ -38,7 +37,7 @@ export function RoadUserButton({
         style={[styles.sprite, { backgroundColor: colors.background.inset }]}
       />
       <Text variant="bodyStrong" fill>
-        {[kindNames[roadUser.kind], roadUser.label].join(' ')}
+        {name}
       </Text>
       {isAnswered && <NumberBadge tone="success" value={position} />}
       {isWrong && <Icon name="close-circle" size={26} color="danger" />}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { selectSign } from '../../../models/signs';
+import { createSignSelection } from '../../../models/signs';
 import type { SignRead } from '../../../services/api/generated';
 import { SignPicture } from '../../signs/SignPicture';
 import { ListCard, ListItem, Section } from '../../ui';
@@ -22,7 +22,7 @@ export function SignReview({ missedSigns }: { missedSigns: SignRead[] }) {
             title={sign.name}
             subtitle={sign.meaning}
             leading={<SignPicture path={sign.imageRef} />}
-            onPress={() => navigation.navigate('Sign', selectSign(sign))}
+            onPress={() => navigation.navigate('Sign', createSignSelection(sign))}
           />
         ))}
       </ListCard>

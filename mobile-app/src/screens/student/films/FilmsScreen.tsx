@@ -4,6 +4,7 @@ import { TrialBanner } from '../../../components/account/TrialBanner';
 import { FilmItem } from '../../../components/films/FilmItem';
 import {
   EmptyState,
+  Notice,
   QueryBoundary,
   Screen,
   StackHeader,
@@ -16,6 +17,11 @@ import type { ScreenProps } from '../../../navigation/routes';
 export function FilmsScreen({ navigation }: ScreenProps<'Films'>) {
   const { t } = useTranslation();
   const courseQuery = useCourseQuery();
+  const accessNotice = courseQuery.isAwaitingFullAccess ? (
+    <Notice icon="cloud-download-outline" message={t('downloads.awaitingFullAccess')} />
+  ) : (
+    <TrialBanner />
+  );
 
   return (
     <Screen hidesRetryBanner header={<StackHeader title={t('films.title')} />}>
@@ -31,7 +37,7 @@ export function FilmsScreen({ navigation }: ScreenProps<'Films'>) {
                 onPress={() => navigation.navigate('Film', { filmId: film.id })}
               />
             )}
-            header={!course.hasFullAccess && <TrialBanner />}
+            header={!course.hasFullAccess && accessNotice}
             emptyState={
               <EmptyState
                 icon="film"

@@ -16,7 +16,7 @@ import {
 import { useCourseQuery } from '../../../context/CourseContext';
 import { useIsTablet } from '../../../hooks/useIsTablet';
 import { useSearchText } from '../../../hooks/useSearchText';
-import { selectSign, type SignSelection } from '../../../models/signs';
+import { createSignSelection, type SignSelection } from '../../../models/signs';
 import type { ScreenProps } from '../../../navigation/routes';
 import type { SignGroup, SignRead } from '../../../services/api/generated';
 
@@ -31,13 +31,15 @@ export function SignsScreen({ navigation }: ScreenProps<'Signs'>) {
   const [chosenSelection, setChosenSelection] = useState<SignSelection>();
   const filter = useMemo(() => ({ group, searchText }), [group, searchText]);
   const signs = courseQuery.data?.signs ?? [];
-  const selection = isTablet ? (chosenSelection ?? (signs[0] && selectSign(signs[0]))) : undefined;
+  const selection = isTablet
+    ? (chosenSelection ?? (signs[0] && createSignSelection(signs[0])))
+    : undefined;
 
   function openSign(sign: SignRead): void {
     if (isTablet) {
-      setChosenSelection(selectSign(sign, searchText));
+      setChosenSelection(createSignSelection(sign, searchText));
     } else {
-      navigation.navigate('Sign', selectSign(sign, searchText));
+      navigation.navigate('Sign', createSignSelection(sign, searchText));
     }
   }
 

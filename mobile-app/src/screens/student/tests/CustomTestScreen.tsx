@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { CustomTestForm } from '../../../components/tests/CustomTestForm';
+import { LockedContent } from '../../../components/theory/LockedContent';
 import { QueryBoundary, Screen, StackHeader } from '../../../components/ui';
 import { useStudyQuery } from '../../../context/StudyContext';
 
@@ -11,7 +12,9 @@ export function CustomTestScreen() {
   return (
     <Screen hidesRetryBanner header={<StackHeader title={t('tests.types.custom')} />}>
       <QueryBoundary query={studyQuery}>
-        {(study) => <CustomTestForm study={study} />}
+        {(study) =>
+          study.course.hasFullAccess ? <CustomTestForm study={study} /> : <LockedContent />
+        }
       </QueryBoundary>
     </Screen>
   );

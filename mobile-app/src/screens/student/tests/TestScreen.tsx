@@ -1,21 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
 import { RunningTestView } from '../../../components/tests/RunningTestView';
 import { TestResultView } from '../../../components/tests/TestResultView';
+import { QueryBoundary, Screen, StackHeader } from '../../../components/ui';
 import { useStudyQuery } from '../../../context/StudyContext';
 import { useRunningTest } from '../../../hooks/runningTest';
 import type { ScreenProps } from '../../../navigation/routes';
 
 /** A test's questions while it runs and its result afterwards. `TestResult` opens an earlier one. */
 export function TestScreen({ route }: ScreenProps<'Test' | 'TestResult'>) {
+  const { t } = useTranslation();
   const { attemptId } = route.params;
-  const study = useStudyQuery().data;
-  const test = useRunningTest();
+  const studyQuery = useStudyQuery();
+  const study = studyQuery.data;
+  const test = useRunningTest(attemptId);
 
-  if (test?.id === attemptId) {
+  if (test) {
     return <RunningTestView key={attemptId} test={test} />;
   }
-  const attempt = study?.attempts.find(({ id }) => id === attemptId);
+  // A test can end before the course of a newly chosen category has been downloaded.
+  if (!study) {
+    return (
+      <Screen
+        hidesRetryBanner
+        header={<StackHeader title={t('common.tabs.Tests')} leadingAction="close" />}
+      >
+        <QueryBoundary query={studyQuery}>{() => null}</QueryBoundary>
+      </Screen>
+    );
+  }
+  const attempt = study.attempts.find(({ id }) => id === attemptId);
   // A discarded test has no attempt while its screen closes.
-  if (!study || !attempt) {
+  if (!attempt) {
     return null;
   }
   return <TestResultView study={study} attempt={attempt} isJustFinished={route.name === 'Test'} />;
