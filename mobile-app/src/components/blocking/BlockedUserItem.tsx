@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useUnblockUser } from '../../hooks/blocking';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowPhone } from '../../hooks/useIsNarrowPhone';
 import { getStockholmDate } from '../../models/time';
 import type { UserBlockRead } from '../../services/api/generated';
 import { showBanner } from '../../services/banners';
@@ -10,6 +11,7 @@ import { Avatar, Button, ListItem } from '../ui';
 export function BlockedUserItem({ block }: { block: UserBlockRead }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const isNarrow = useIsNarrowPhone();
   const unblockUser = useUnblockUser();
   const { blockedId, username: name, createdAt } = block;
 
@@ -24,7 +26,7 @@ export function BlockedUserItem({ block }: { block: UserBlockRead }) {
     <ListItem
       title={name}
       subtitle={t('blocking.since', { date: formatDate(getStockholmDate(createdAt), 'withYear') })}
-      leading={<Avatar name={name} />}
+      leading={isNarrow ? undefined : <Avatar name={name} />}
       trailing={
         <Button
           variant="secondary"
