@@ -12,25 +12,25 @@ const SHAPE_BY_CATEGORY: Record<
   { body: string; frame?: string; wheelXs: number[]; wheelRadius: number }
 > = {
   car: {
-    body: 'M2 35v-8l6-11h20l8 9 8 2q2 1 2 3v5h-3a7 7 0 0 0-14 0H19a7 7 0 0 0-14 0zM10 19l-3 6h11v-6zM21 19v6h11l-5-6z',
-    wheelXs: [12, 36],
-    wheelRadius: 3.5,
+    body: 'M3 36q-2 0-2-2v-6q0-1.5.8-2.6L6 18q1.2-2 3.5-2H26q2 0 3.4 1.4L36 24l7.5 1.6Q47 26.4 47 30v4q0 2-2 2h-1.1a7 7 0 1 0-13.8 0H17.9a7 7 0 1 0-13.8 0zM9.5 18.5L6.3 24H16v-5.5zM18.5 18.5V24h14l-5.5-5.5z',
+    wheelXs: [11, 37],
+    wheelRadius: 4,
   },
   truck: {
-    body: 'M2 8h28v18H2zM32 14h9l5 10v11h-1a7 7 0 0 0-14 0H19a7 7 0 0 0-14 0H2v-7h30zM35 17v7h8l-4-7z',
-    wheelXs: [12, 38],
-    wheelRadius: 3.5,
+    body: 'M3 8h26q2 0 2 2v16H1V10q0-2 2-2zM35 12h7q2 0 2.5 2L47 24v10q0 2-2 2h-1.1a7 7 0 1 0-13.8 0H17.9a7 7 0 1 0-13.8 0H3q-2 0-2-2v-6.5h32V14q0-2 2-2zM36 15v8h8l-2-8z',
+    wheelXs: [11, 37],
+    wheelRadius: 4,
   },
   motorcycle: {
-    body: 'M3 19l15 3q3-6 11-4l4 4-5 13h-9l-4-9-10-4z',
-    frame: 'M39 33L31 13h-5M9 33h12M35 18h1',
-    wheelXs: [9, 39],
+    body: 'M3 18q-1-2 1-2l8 1.5 5 2.5h2q2-4.5 7-4.5l5 1.5 1.5 4.5q-4 3.5-4 10.5 0 2-2 2H20q-2 0-2-2-.5-6-6.5-9.5zM21.5 24a1 1 0 0 0 0 2H26a1 1 0 0 0 0-2zM21.5 28a1 1 0 0 0 0 2H25a1 1 0 0 0 0-2zM32 13q7 0 8 5l-5.5 2z',
+    frame: 'M39.5 32.5l-8-21h-4M8.5 32.5H20',
+    wheelXs: [8.5, 39.5],
     wheelRadius: 6,
   },
   moped: {
-    body: 'M3 32q0-11 9-11h9v11h7l5-9 3 3-7 10H19v-4zM7 15h13v4H7z',
-    frame: 'M38 35L32 9h-5M35 13h1',
-    wheelXs: [11, 38],
+    body: 'M4 32q-1.5 0-1.5-1.5Q3 22 12 22h8q2 0 2 2v5q0 2 2 2h3q6-4 6-10l-1-6h3l4.5 9.5q4.5 0 7 3.5-9-2.5-13 2.5-1.5 2-1.5 4H19L17.5 32zM8 16.5h12a2 2 0 0 1 0 4H8a2 2 0 0 1 0-4zM32 9.5h5q1.5 2.5 0 5h-4z',
+    frame: 'M27 11h5.5l2 8',
+    wheelXs: [11, 39.5],
     wheelRadius: 4,
   },
 };
