@@ -1,9 +1,9 @@
 import {
+  closeSheet,
   getButton,
   getField,
   getHeading,
   getItem,
-  getSheet,
   getText,
   openApp,
   openTab,
@@ -65,7 +65,7 @@ test('profile screens', async ({ page, api, t, checkScreen }) => {
 
   await getItem(page, t('profile.appearance')).click();
   await checkScreen('profile-appearance');
-  await getButton(getSheet(page), t('common.close')).click();
+  await closeSheet(page, t('common.close'));
 
   for (const [name, label] of [
     ['edit-account', t('profile.edit.title')],

@@ -1,11 +1,11 @@
 import type { AccountRead } from 'mobile-app/src/services/api/generated';
 
 import {
+  closeSheet,
   getButton,
   getField,
   getHeading,
   getItem,
-  getSheet,
   getText,
   openApp,
   openTab,
@@ -25,7 +25,7 @@ test("the student's chat", async ({ page, api, t, checkScreen }) => {
   await getItem(page, t('photos.from', { name: 'Alva Lindqvist' })).click();
   await checkScreen('chat-photo-viewer');
 
-  await getButton(getSheet(page), t('common.close')).click();
+  await closeSheet(page, t('common.close'));
   await checkScreen('chat-conversation');
 
   await getField(page, t('chat.message')).fill('Tack! Vi ses på tisdag');

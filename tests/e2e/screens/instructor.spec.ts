@@ -1,4 +1,5 @@
 import {
+  closeSheet,
   getButton,
   getHeading,
   getItem,
@@ -52,7 +53,7 @@ test('student screens', async ({ page, api, t, checkScreen }) => {
   await getButton(page, /^3 · /).click();
   await checkScreen('staff-student-rating');
 
-  await getButton(getSheet(page), t('common.close')).click();
+  await closeSheet(page, t('common.close'));
   await getButton(page, t('lessons.book')).click();
   await checkScreen('staff-student-booking');
 });

@@ -1,4 +1,12 @@
-import { getButton, getField, getItem, getSheet, openApp, openTab } from '../support/app';
+import {
+  closeSheet,
+  getButton,
+  getField,
+  getItem,
+  getSheet,
+  openApp,
+  openTab,
+} from '../support/app';
 import { createBookedLesson } from '../support/lessons';
 import { createEmailAddress, createLinkRequest, readInvitationCode } from '../support/staff';
 import { expect, test } from '../support/test';
@@ -88,7 +96,7 @@ test('staff screens', async ({ page, api, t, checkScreen }) => {
   await getItem(page, email).click();
   await checkScreen('admin-invitation');
 
-  await getButton(getSheet(page), t('common.close')).click();
+  await closeSheet(page, t('common.close'));
   await getButton(page, t('admin.invitations.invite')).click();
   await checkScreen('admin-invitation-form');
 });

@@ -2,6 +2,7 @@ import type { Route } from '@playwright/test';
 
 import { API_URL } from '../support/addresses';
 import {
+  closeSheet,
   getButton,
   getHeading,
   getItem,
@@ -32,7 +33,7 @@ test('tests on the trial', async ({ page, api, t, checkScreen }) => {
   await expect(getHeading(getSheet(page), t('access.unlockTitle'))).toBeVisible();
   await checkScreen('tests-unlock');
 
-  await getButton(getSheet(page), t('common.close')).click();
+  await closeSheet(page, t('common.close'));
   await getButton(page, t('tests.history.title')).click();
   await expect(getHeading(page, t('tests.history.emptyTitle'))).toBeVisible();
   await checkScreen('tests-history-empty');

@@ -50,6 +50,11 @@ export function getSheet(page: Page) {
   return page.getByRole('dialog');
 }
 
+/** Presses a corner of the sheet's backdrop, since the panel may cover its centre. */
+export async function closeSheet(page: Page, closeLabel: string) {
+  await getButton(getSheet(page), closeLabel).click({ position: { x: 4, y: 4 } });
+}
+
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useIsTablet } from '../../hooks/useIsTablet';
-import { Column, Row } from '../ui';
+import { TwoColumns } from '../ui';
 
 interface HomeLayoutProps {
   progress: ReactNode;
@@ -37,18 +37,5 @@ export function HomeLayout({ progress, lesson, shortcuts, plan }: HomeLayoutProp
       {progress}
       {isTablet ? <TwoColumns left={lessonAndPlan} right={shortcuts} /> : actions}
     </>
-  );
-}
-
-function TwoColumns({ left, right }: { left: ReactNode; right: ReactNode }) {
-  return (
-    <Row align="flex-start" gap="md">
-      <Column fill gap="md">
-        {left}
-      </Column>
-      <Column fill gap="md">
-        {right}
-      </Column>
-    </Row>
   );
 }

@@ -1,12 +1,12 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from './Icon';
 import { useTheme } from '../../context/ThemeContext';
 import { type Banner, subscribeToBanners } from '../../services/banners';
-import { radii, spacing, typography } from '../../theme';
+import { radii, sizes, spacing, typography } from '../../theme';
 
 const PRESENTATION_BY_TONE: Record<Banner['tone'], { icon: IconName; durationMs: number }> = {
   success: { icon: 'checkmark-circle', durationMs: 2500 },
@@ -19,6 +19,8 @@ export function BannerHost() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const flashMessage = useRef<FlashMessage>(null);
+  const { width } = useWindowDimensions();
+  const sideMargin = Math.max(spacing.md, (width - sizes.overlayMaxWidth) / 2);
 
   useEffect(
     () =>
@@ -42,7 +44,7 @@ export function BannerHost() {
       floating
       position="top"
       statusBarHeight={insets.top}
-      style={styles.banner}
+      style={[styles.banner, { marginLeft: sideMargin, marginRight: sideMargin }]}
       titleStyle={styles.message}
       titleProps={{ role: 'alert' }}
     />

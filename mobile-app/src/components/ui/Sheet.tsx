@@ -2,12 +2,13 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FullScreenModal } from './FullScreenModal';
 import { Heading } from './Heading';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { motion, radii, sizes, spacing } from '../../theme';
 
 export interface SheetProps {
@@ -20,6 +21,7 @@ export interface SheetProps {
   footer?: ReactNode;
 }
 
+/** A bottom sheet on a phone and a centred dialog on a tablet. */
 export function Sheet({
   isOpen,
   onClose,
@@ -32,6 +34,7 @@ export function Sheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isTablet = useIsTablet();
 
   if (!isOpen) {
     return null;
@@ -40,20 +43,29 @@ export function Sheet({
     <FullScreenModal label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.overlay, { backgroundColor: colors.background.scrim }]}
+        style={[
+          styles.overlay,
+          isTablet && styles.dialogOverlay,
+          { backgroundColor: colors.background.scrim },
+        ]}
       >
         <Pressable
           role="button"
           aria-label={t('common.close')}
           onPress={onClose}
-          style={[styles.backdrop, { minHeight: insets.top + sizes.touchTarget }]}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
         <Animated.View
-          entering={SlideInDown.duration(motion.normalMs)}
+          entering={(isTablet ? FadeIn : SlideInDown).duration(motion.normalMs)}
           onAccessibilityEscape={onClose}
           style={[
             styles.panel,
-            { backgroundColor: colors.background.card, paddingBottom: insets.bottom },
+            {
+              backgroundColor: colors.background.card,
+              borderColor: colors.border.divider,
+              marginTop: insets.top + sizes.touchTarget,
+            },
+            isTablet ? styles.dialogPanel : { paddingBottom: insets.bottom },
           ]}
         >
           <ScrollView
@@ -74,15 +86,23 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  overlay: { flex: 1 },
-  backdrop: { flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  overlay: { flex: 1, justifyContent: 'flex-end' },
+  dialogOverlay: { justifyContent: 'center' },
+  backdrop: { outlineStyle: 'solid', outlineWidth: 0 },
   panel: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 560,
+    maxWidth: sizes.overlayMaxWidth,
     alignSelf: 'center',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
+  },
+  dialogPanel: {
+    marginBottom: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    paddingBottom: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radii.sheet,
   },
   content: { padding: spacing.lg, paddingTop: spacing.xxl, gap: spacing.md },
   footer: {

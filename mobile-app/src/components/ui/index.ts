@@ -52,4 +52,5 @@ export * from './TextField';
 export * from './TextInput';
 export * from './TimerBadge';
 export * from './Touchable';
+export * from './TwoColumns';
 export * from './VirtualList';

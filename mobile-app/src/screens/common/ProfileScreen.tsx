@@ -15,6 +15,7 @@ import {
   ScrollContent,
   TabHeader,
   Text,
+  TwoColumns,
 } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import { useAccountQuery } from '../../hooks/account';
@@ -29,30 +30,40 @@ export function ProfileScreen() {
     <Screen
       header={<TabHeader overline={t(`common.roles.${role}`)} title={t('common.tabs.Profile')} />}
     >
-      <ScrollContent onRefresh={refetch}>
-        <Card>
-          <Row gap="md">
-            <Avatar name={displayName} size={56} tone="accent" />
-            <Column fill>
-              <Text variant="heading">{displayName}</Text>
-              <Text variant="caption" color="secondary">
-                @{username}
-              </Text>
-              <Text variant="caption" color="tertiary" numberOfLines={1}>
-                {email}
-              </Text>
-            </Column>
-            <IconButton
-              icon="create-outline"
-              label={t('profile.edit.title')}
-              onPress={() => navigation.navigate('EditAccount')}
-            />
-          </Row>
-        </Card>
-        {role === 'student' && <LicenceSection />}
-        <PreferencesSection />
-        <AccountSection />
-        <AccountDataSection />
+      <ScrollContent isWide onRefresh={refetch}>
+        <TwoColumns
+          left={
+            <>
+              <Card>
+                <Row gap="md">
+                  <Avatar name={displayName} size={56} tone="accent" />
+                  <Column fill>
+                    <Text variant="heading">{displayName}</Text>
+                    <Text variant="caption" color="secondary">
+                      @{username}
+                    </Text>
+                    <Text variant="caption" color="tertiary" numberOfLines={1}>
+                      {email}
+                    </Text>
+                  </Column>
+                  <IconButton
+                    icon="create-outline"
+                    label={t('profile.edit.title')}
+                    onPress={() => navigation.navigate('EditAccount')}
+                  />
+                </Row>
+              </Card>
+              {role === 'student' && <LicenceSection />}
+              <PreferencesSection />
+            </>
+          }
+          right={
+            <>
+              <AccountSection />
+              <AccountDataSection />
+            </>
+          }
+        />
       </ScrollContent>
     </Screen>
   );

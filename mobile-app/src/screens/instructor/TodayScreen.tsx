@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { InboxButton } from '../../components/notifications/InboxButton';
 import { InstructorLessonCard } from '../../components/schedule/InstructorLessonCard';
@@ -7,7 +6,6 @@ import { PendingWorkCard } from '../../components/schedule/PendingWorkCard';
 import { TodayLessons } from '../../components/schedule/TodayLessons';
 import { OwnStudents } from '../../components/students/OwnStudents';
 import {
-  Column,
   QueryBoundary,
   Screen,
   ScrollContent,
@@ -15,6 +13,7 @@ import {
   SkeletonBlock,
   SkeletonList,
   TabHeader,
+  TwoColumns,
 } from '../../components/ui';
 import { useCurrentSchedule } from '../../hooks/schedule';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -23,7 +22,6 @@ import { useNow } from '../../hooks/useNow';
 import { useRefresh } from '../../hooks/useRefresh';
 import { findUpcomingBooking } from '../../models/lessons';
 import { getStockholmDate } from '../../models/time';
-import { spacing } from '../../theme';
 
 export function TodayScreen() {
   const { t } = useTranslation();
@@ -63,24 +61,24 @@ export function TodayScreen() {
       >
         {(slots) => (
           <ScrollContent isWide onRefresh={refresh}>
-            <Column gap="md" style={isTablet && styles.twoColumns}>
-              <Column gap="md" fill={isTablet}>
-                {nextLesson && <InstructorLessonCard lesson={nextLesson} now={now} />}
-                <PendingWorkCard />
-                {isTablet && <OwnStudents />}
-              </Column>
-              <Column gap="md" fill={isTablet}>
-                <TodayLessons slots={slots} now={now} />
-                {!isTablet && <OwnStudents />}
-              </Column>
-            </Column>
+            <TwoColumns
+              left={
+                <>
+                  {nextLesson && <InstructorLessonCard lesson={nextLesson} now={now} />}
+                  <PendingWorkCard />
+                  {isTablet && <OwnStudents />}
+                </>
+              }
+              right={
+                <>
+                  <TodayLessons slots={slots} now={now} />
+                  {!isTablet && <OwnStudents />}
+                </>
+              }
+            />
           </ScrollContent>
         )}
       </QueryBoundary>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  twoColumns: { flexDirection: 'row', gap: spacing.xxl },
-});

@@ -7,17 +7,16 @@ import { RecentAttempts } from '../../../components/tests/RecentAttempts';
 import { RecommendationButton } from '../../../components/tests/RecommendationButton';
 import { TestMenu } from '../../../components/tests/TestMenu';
 import {
-  Column,
   IconButton,
   Notice,
   QueryBoundary,
-  Row,
   Screen,
   ScrollContent,
   Skeleton,
   SkeletonBlock,
   SkeletonList,
   TabHeader,
+  TwoColumns,
 } from '../../../components/ui';
 import { useStudyQuery } from '../../../context/StudyContext';
 import { useActiveCategory } from '../../../hooks/account';
@@ -55,18 +54,20 @@ export function TestsScreen() {
               />
             )}
             {isTablet ? (
-              <Row align="flex-start" gap="lg">
-                <Column fill gap="md">
-                  <TestMenu study={study} />
-                  <RecentAttempts study={study} />
-                </Column>
-                <Column fill>
+              <TwoColumns
+                left={
+                  <>
+                    <TestMenu study={study} />
+                    <RecentAttempts study={study} />
+                  </>
+                }
+                right={
                   <ReadinessSummary
                     readiness={study.readiness}
                     action={<RecommendationButton study={study} variant="secondary" />}
                   />
-                </Column>
-              </Row>
+                }
+              />
             ) : (
               <>
                 <ReadinessCard
