@@ -8,7 +8,7 @@ import { getItemAt } from '../../models/arrays';
 import { splitDuration } from '../../models/attempts';
 import { getResumeIndex } from '../../models/battles';
 import type { BattleRoundRead } from '../../services/api/generated';
-import { QuestionView } from '../tests/QuestionView';
+import { QuestionContent } from '../tests/QuestionContent';
 import {
   Button,
   DiscardChangesGuard,
@@ -17,7 +17,6 @@ import {
   ProgressBar,
   Row,
   Screen,
-  ScrollContent,
   StackHeader,
   TimerBadge,
 } from '../ui';
@@ -63,13 +62,12 @@ export function RoundView({ battleId, round, isSubmitting, onSubmit }: RoundView
       }
     >
       <ProgressBar height={3} fraction={number / questionCount} label={position} />
-      <ScrollContent key={currentIndex}>
-        <QuestionView
-          question={getItemAt(round.questions, currentIndex)}
-          selectedIndex={getItemAt(answers, currentIndex)}
-          onSelect={selectOption}
-        />
-      </ScrollContent>
+      <QuestionContent
+        key={currentIndex}
+        question={getItemAt(round.questions, currentIndex)}
+        selectedIndex={getItemAt(answers, currentIndex)}
+        onSelect={selectOption}
+      />
       <Footer>
         <Row>
           <IconButton

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { spacing } from '../../theme';
 import { Column, ScrollContent } from '../ui';
 
@@ -12,8 +13,7 @@ interface GamePanesProps {
 
 /** A scrolling body with `scene` above `children`, or beside them in landscape. */
 export function GamePanes({ progress, scene, children }: PropsWithChildren<GamePanesProps>) {
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
 
   return (
     <ScrollContent isWide={isLandscape}>

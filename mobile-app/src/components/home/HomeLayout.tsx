@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { TwoColumns } from '../ui';
 
@@ -14,7 +14,7 @@ interface HomeLayoutProps {
 /** One column on a phone. A tablet has two, below `progress` in portrait and including it in landscape. */
 export function HomeLayout({ progress, lesson, shortcuts, plan }: HomeLayoutProps) {
   const isTablet = useIsTablet();
-  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const actions = (
     <>
       {lesson}
@@ -29,7 +29,7 @@ export function HomeLayout({ progress, lesson, shortcuts, plan }: HomeLayoutProp
     </>
   );
 
-  if (isTablet && width > height) {
+  if (isTablet && isLandscape) {
     return <TwoColumns left={progress} right={actions} />;
   }
   return (

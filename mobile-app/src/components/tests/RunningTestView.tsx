@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { AnswerExplanation } from './AnswerExplanation';
 import { LeaveTestGuard } from './LeaveTestGuard';
-import { QuestionView } from './QuestionView';
+import { QuestionContent } from './QuestionContent';
 import { TestControls } from './TestControls';
 import { type OverviewMode, TestOverviewSheet } from './TestOverviewSheet';
 import { TestTimer } from './TestTimer';
@@ -16,7 +16,7 @@ import {
   type RunningTest,
   setCurrentAnswer,
 } from '../../models/runningTest';
-import { ProgressBar, Screen, ScrollContent, StackHeader } from '../ui';
+import { ProgressBar, Screen, StackHeader } from '../ui';
 
 export function RunningTestView({ test }: { test: RunningTest }) {
   const { t } = useTranslation();
@@ -97,18 +97,18 @@ function CurrentQuestion({ test }: { test: RunningTest }) {
   }
 
   return (
-    <ScrollContent ref={scrollViewRef}>
-      <QuestionView
-        question={question}
-        selectedIndex={answer}
-        correctIndex={isRevealed ? question.correctIndex : undefined}
-        onSelect={isRevealed ? undefined : saveAnswer}
-      />
+    <QuestionContent
+      ref={scrollViewRef}
+      question={question}
+      selectedIndex={answer}
+      correctIndex={isRevealed ? question.correctIndex : undefined}
+      onSelect={isRevealed ? undefined : saveAnswer}
+    >
       {isRevealed && (
         <View key={question.id} onLayout={scrollToExplanation}>
           <AnswerExplanation question={question} answer={answer} />
         </View>
       )}
-    </ScrollContent>
+    </QuestionContent>
   );
 }
