@@ -8,7 +8,12 @@ import { radii } from '../../theme';
 import { MediaImage } from '../media/MediaImage';
 import { Column, ListItem } from '../ui';
 
-export function FilmItem({ film, chapter, onPress }: ChapterFilm & { onPress: () => void }) {
+interface FilmItemProps extends ChapterFilm {
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+export function FilmItem({ film, chapter, isSelected, onPress }: FilmItemProps) {
   const { t } = useTranslation();
   const seconds = Math.round(film.durationSec);
 
@@ -23,6 +28,7 @@ export function FilmItem({ film, chapter, onPress }: ChapterFilm & { onPress: ()
         </Column>
       }
       trailing={false}
+      titleColor={isSelected ? 'accent' : undefined}
       onPress={onPress}
     />
   );
