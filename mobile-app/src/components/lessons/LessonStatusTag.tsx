@@ -15,7 +15,7 @@ export function LessonStatusTag({ lesson }: { lesson: Pick<SlotRead, 'status' | 
   const { t } = useTranslation();
 
   if (lesson.isNoShow) {
-    return <Tag tone="warning" label={t('lessons.status.noShow')} />;
+    return <Tag tone="danger" label={t('lessons.status.noShow')} />;
   }
   return (
     <Tag tone={TONE_BY_SLOT_STATUS[lesson.status]} label={t(`lessons.status.${lesson.status}`)} />

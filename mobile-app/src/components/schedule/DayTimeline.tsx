@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowPhone } from '../../hooks/useIsNarrowPhone';
 import { getSlotPhase, type SlotPhase } from '../../models/schedule';
 import { getStockholmDate } from '../../models/time';
 import type { TimelineBlock, TimelineDay } from '../../models/weekTimeline';
@@ -11,6 +12,7 @@ import { type Colors, radii, spacing } from '../../theme';
 import { Card, Column, Text, Touchable } from '../ui';
 
 const TIMELINE_HEIGHT = 92;
+const NARROW_PHONE_TIMELINE_HEIGHT = 48;
 const MIN_BLOCK_HEIGHT = 3;
 
 /** An open slot is an outline and a finished one is muted, so hue is not the only signal. */
@@ -45,13 +47,14 @@ export function DayTimeline({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDate } = useFormatters();
+  const timelineHeight = useIsNarrowPhone() ? NARROW_PHONE_TIMELINE_HEIGHT : TIMELINE_HEIGHT;
   const isToday = date === getStockholmDate(now);
   const slotCountText = t('schedule.slotCount', { count: columns.flat().length });
 
   function renderBlock({ slot, offset, length }: TimelineBlock) {
     const position = {
-      top: offset * TIMELINE_HEIGHT,
-      height: Math.max(MIN_BLOCK_HEIGHT, length * TIMELINE_HEIGHT - 1),
+      top: offset * timelineHeight,
+      height: Math.max(MIN_BLOCK_HEIGHT, length * timelineHeight - 1),
     };
     return (
       <View
@@ -87,7 +90,7 @@ export function DayTimeline({
         <Text variant="smallNumber" align="center">
           {formatDate(date, 'day')}
         </Text>
-        <View style={styles.timeline}>
+        <View style={[styles.timeline, { height: timelineHeight }]}>
           {columns.map((blocks, index) => (
             <Column key={index} fill>
               {blocks.map(renderBlock)}
@@ -105,7 +108,6 @@ const styles = StyleSheet.create({
   timeline: {
     flexDirection: 'row',
     gap: 1,
-    height: TIMELINE_HEIGHT,
     margin: spacing.xs,
     marginBottom: 0,
   },

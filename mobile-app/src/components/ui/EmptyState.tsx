@@ -5,6 +5,7 @@ import type { IconName } from './Icon';
 import { Column } from './Layout';
 import { RoadsideIllustration } from './RoadsideIllustration';
 import { Text } from './Text';
+import { useIsNarrowPhone } from '../../hooks/useIsNarrowPhone';
 import { spacing, type Tone } from '../../theme';
 
 interface EmptyStateProps {
@@ -25,8 +26,15 @@ export function EmptyState({
   illustration,
   children,
 }: PropsWithChildren<EmptyStateProps>) {
+  const paddingVertical = useIsNarrowPhone() ? spacing.xs : spacing.xl;
+
   return (
-    <Column align="center" justify="center" gap="md" style={styles.container}>
+    <Column
+      align="center"
+      justify="center"
+      gap="md"
+      style={[styles.container, { paddingVertical }]}
+    >
       {illustration ?? <RoadsideIllustration icon={icon} tone={tone} />}
       <Text role="heading" variant="title" align="center">
         {title}
@@ -49,7 +57,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 400,
     alignSelf: 'center',
-    padding: spacing.xl,
+    paddingHorizontal: spacing.xl,
   },
   actions: { alignSelf: 'stretch', marginTop: spacing.xs },
 });

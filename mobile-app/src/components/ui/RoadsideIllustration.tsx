@@ -4,7 +4,12 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { Icon, type IconName } from './Icon';
 import { getSprucePath } from './sprucePath';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsNarrowPhone } from '../../hooks/useIsNarrowPhone';
 import type { Tone } from '../../theme';
+
+const WIDTH = 220;
+const HEIGHT = 140;
+const NARROW_PHONE_SCALE = 0.65;
 
 const SPRUCES = [
   getSprucePath(22, 84, 36),
@@ -16,9 +21,11 @@ const SPRUCES = [
 /** A road sign between spruces, with `icon` as its symbol. */
 export function RoadsideIllustration({ icon, tone }: { icon: IconName; tone: Tone }) {
   const { colors } = useTheme();
+  const scale = useIsNarrowPhone() ? NARROW_PHONE_SCALE : 1;
+
   return (
     <View aria-hidden>
-      <Svg width={220} height={140}>
+      <Svg width={WIDTH * scale} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <Path d="M8 120q40-42 84-22t66-8 54 30z" fill={colors[tone].tint} />
         <Path d={SPRUCES} fill={colors.border.divider} />
         <Path d="M110 80v40" stroke={colors.border.control} strokeWidth={5} />
@@ -32,8 +39,8 @@ export function RoadsideIllustration({ icon, tone }: { icon: IconName; tone: Ton
           strokeDasharray={[22, 16]}
         />
       </Svg>
-      <View style={styles.icon}>
-        <Icon name={icon} size={36} onFill={tone} />
+      <View style={[styles.icon, { height: 88 * scale }]}>
+        <Icon name={icon} size={36 * scale} onFill={tone} />
       </View>
     </View>
   );
@@ -42,8 +49,7 @@ export function RoadsideIllustration({ icon, tone }: { icon: IconName; tone: Ton
 const styles = StyleSheet.create({
   icon: {
     position: 'absolute',
-    width: 220,
-    height: 88,
+    width: '100%',
     alignItems: 'center',
     justifyContent: 'center',
   },
