@@ -1,5 +1,6 @@
 import { Stack } from './routes';
 import { StackContainer } from './StackContainer';
+import { SignedOutLayout } from '../components/account/SignedOutLayout';
 import { useAuth } from '../context/AuthContext';
 import { AcceptInvitationScreen } from '../screens/auth/AcceptInvitationScreen';
 import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
@@ -13,16 +14,18 @@ export function SignedOutNavigator() {
   const { endReason } = useAuth();
 
   return (
-    <StackContainer
-      initialRouteNames={endReason === 'tokenRejected' ? ['Welcome', 'SignIn'] : ['Welcome']}
-    >
-      <Stack.Screen name="Welcome" component={WelcomeScreen} />
-      <Stack.Screen name="SignIn" component={SignInScreen} />
-      <Stack.Screen name="SignUp" component={SignUpScreen} />
-      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
-      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
-      <Stack.Screen name="Invitation" component={InvitationScreen} />
-      <Stack.Screen name="AcceptInvitation" component={AcceptInvitationScreen} />
-    </StackContainer>
+    <SignedOutLayout>
+      <StackContainer
+        initialRouteNames={endReason === 'tokenRejected' ? ['Welcome', 'SignIn'] : ['Welcome']}
+      >
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="SignUp" component={SignUpScreen} />
+        <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+        <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+        <Stack.Screen name="Invitation" component={InvitationScreen} />
+        <Stack.Screen name="AcceptInvitation" component={AcceptInvitationScreen} />
+      </StackContainer>
+    </SignedOutLayout>
   );
 }

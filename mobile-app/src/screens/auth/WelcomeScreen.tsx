@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Logo } from '../../components/brand/Logo';
-import { RoadHero } from '../../components/brand/RoadHero';
+import { WelcomeHero } from '../../components/brand/WelcomeHero';
 import { Button, ChipGroup, Column, Row, Text } from '../../components/ui';
 import { useSettings } from '../../context/SettingsContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { LOCALE_OPTIONS } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
@@ -14,12 +15,15 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const { settings, updateSettings } = useSettings();
   const paddingBottom = useBottomInset();
+  const isLandscape = useIsLandscape();
 
   return (
-    <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1, paddingBottom }}>
-      <View style={styles.hero}>
-        <RoadHero category="car" framing="full" doneStepCount={1} stepCount={4} />
-      </View>
+    <ScrollView bounces={false} contentContainerStyle={[styles.container, { paddingBottom }]}>
+      {!isLandscape && (
+        <View style={styles.hero}>
+          <WelcomeHero />
+        </View>
+      )}
       <Column gap="xxl" style={styles.content}>
         <Column gap="md">
           <Row gap="md">
@@ -60,6 +64,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 }
 
 const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center' },
   hero: { flexGrow: 1, minHeight: 180 },
   content: { width: '100%', maxWidth: 480, alignSelf: 'center', padding: spacing.xxl },
   appName: { fontSize: 44, lineHeight: 50 },
