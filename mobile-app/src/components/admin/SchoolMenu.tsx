@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { usePendingLinks } from '../../hooks/membership';
-import type { TextColor } from '../../theme';
 import { CountBadge, IconTile, ListCard, ListItem } from '../ui';
 
 export type SchoolSection = 'SchoolLinks' | 'StaffMembers' | 'AccessCodes';
@@ -19,9 +18,9 @@ export function SchoolMenu({ instructorCount, selectedSection, onSelectSection }
   const navigation = useNavigation();
   const pendingLinkCount = usePendingLinks().data?.length;
 
-  function getSectionProps(section: SchoolSection): { titleColor: TextColor; onPress: () => void } {
+  function getSectionProps(section: SchoolSection): { isSelected: boolean; onPress: () => void } {
     return {
-      titleColor: section === selectedSection ? 'accent' : 'primary',
+      isSelected: section === selectedSection,
       onPress: () => onSelectSection(section),
     };
   }

@@ -24,7 +24,7 @@ export function ChatPartnerItem({
   return (
     <ListItem
       title={displayName}
-      titleColor={isSelected ? 'accent' : undefined}
+      isSelected={isSelected}
       subtitle={conversation ? undefined : t('chat.writeMessage')}
       leading={<Avatar name={displayName} size={44} tone={isSelected ? 'accent' : 'neutral'} />}
       trailing={conversation && <ConversationStatus conversation={conversation} />}

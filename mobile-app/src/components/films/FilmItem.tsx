@@ -28,7 +28,7 @@ export function FilmItem({ film, chapter, isSelected, onPress }: FilmItemProps) 
         </Column>
       }
       trailing={false}
-      titleColor={isSelected ? 'accent' : undefined}
+      isSelected={isSelected}
       onPress={onPress}
     />
   );

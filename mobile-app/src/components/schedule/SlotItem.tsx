@@ -42,7 +42,7 @@ export function SlotItem({
   return (
     <ListItem
       title={slot.status === 'open' ? t('schedule.openSlot') : studentName}
-      titleColor={color}
+      isSelected={isSelected}
       subtitle={details.filter(Boolean).join(' · ')}
       leading={
         <Text variant="smallNumber" color={color} style={styles.time}>

@@ -25,7 +25,7 @@ export function StudentItem({ student, onPress, isSelected = false }: StudentIte
   return (
     <ListItem
       title={displayName}
-      titleColor={isSelected ? 'accent' : 'primary'}
+      isSelected={isSelected}
       subtitle={`${categoryName} · ${t('lessons.calendar.lessonCount', { count: completedLessonCount })}`}
       leading={<Avatar name={displayName} tone={isSelected ? 'accent' : 'neutral'} />}
       trailing={

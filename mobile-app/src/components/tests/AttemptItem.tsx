@@ -28,7 +28,7 @@ export function AttemptItem({ attempt, course, today, isSelected, onPress }: Att
     <ListItem
       leading={<TestTypeIcon type={type} />}
       title={t(`tests.types.${type}`)}
-      titleColor={isSelected ? 'accent' : undefined}
+      isSelected={isSelected}
       subtitle={
         category === course.category ? time : `${time} · ${t(`common.categories.${category}`)}`
       }

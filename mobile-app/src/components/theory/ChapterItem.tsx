@@ -38,7 +38,7 @@ export function ChapterItem({ chapter, progress, isSelected, onPress }: ChapterI
     <ListItem
       aria-label={`${chapter.title}, ${t(`theory.statuses.${status}`)}, ${summary}`}
       title={chapter.title}
-      titleColor={isSelected ? 'accent' : 'primary'}
+      isSelected={isSelected}
       subtitle={status === 'started' ? undefined : summary}
       leading={<SignPicture path={chapter.iconRef} />}
       trailing={trailingByStatus[status]}

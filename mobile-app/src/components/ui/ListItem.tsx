@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useTheme } from '../../context/ThemeContext';
 import { spacing, type TextColor } from '../../theme';
 
 interface ListItemProps extends Pick<
@@ -17,6 +18,8 @@ interface ListItemProps extends Pick<
   leading?: ReactNode;
   /** Replaces the chevron of a pressable item. */
   trailing?: ReactNode;
+  /** Marks the item that a tablet's detail pane shows. */
+  isSelected?: boolean;
   onPress?: () => void;
 }
 
@@ -27,15 +30,20 @@ export function ListItem({
   subtitle,
   leading,
   trailing,
+  isSelected = false,
   onPress,
   children,
   ...touchableProps
 }: PropsWithChildren<ListItemProps>) {
+  const { colors } = useTheme();
   const content = (
     <>
+      {isSelected && (
+        <View style={[styles.selectionMarker, { backgroundColor: colors.progress.fill }]} />
+      )}
       {leading}
       <Column fill>
-        <Text variant="bodyStrong" color={titleColor}>
+        <Text variant="bodyStrong" color={isSelected ? 'accent' : titleColor}>
           {title}
         </Text>
         {subtitle ? (
@@ -66,5 +74,12 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: 56,
     paddingVertical: 11,
+  },
+  selectionMarker: {
+    position: 'absolute',
+    left: -spacing.lg,
+    top: spacing.md,
+    bottom: spacing.md,
+    width: 4,
   },
 });

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from './Button';
 import { contentStyles } from './contentStyles';
@@ -51,6 +52,8 @@ export function VirtualList<Item>({
 }: VirtualListProps<Item>) {
   const refreshControl = useRefreshControl(onRefresh);
   const paddingBottom = useBottomInset() + spacing.lg;
+  // The keyboard would cover a centred empty state.
+  const centresEmptyState = !useKeyboardState(({ isVisible }) => isVisible) && items.length === 0;
 
   function loadNextPage(): void {
     if (pagination?.hasNextPage && !pagination.isFetching) {
@@ -90,7 +93,11 @@ export function VirtualList<Item>({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={{ padding: spacing.lg, paddingBottom }}
+        contentContainerStyle={{
+          flexGrow: centresEmptyState ? 1 : 0,
+          padding: spacing.lg,
+          paddingBottom,
+        }}
       />
     </Column>
   );
