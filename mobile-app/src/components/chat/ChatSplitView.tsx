@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { PartnerSelection } from './ChatPartnerItem';
 import { ConversationView } from './ConversationView';
 import { useIsTablet } from '../../hooks/useIsTablet';
-import { EmptyState, SplitView } from '../ui';
+import { NoSelectionState, SplitView } from '../ui';
 
 /** Opens the selected conversation beside the list on a tablet, and on top of it on a phone. */
 export function ChatSplitView({
@@ -32,8 +32,8 @@ export function ChatSplitView({
         selectedPartnerId ? (
           <ConversationView target={{ partnerId: selectedPartnerId }} />
         ) : (
-          <EmptyState
-            icon="chatbubbles"
+          <NoSelectionState
+            icon="chatbubbles-outline"
             title={t('chat.noSelection.title')}
             message={t('chat.noSelection.message')}
           />

@@ -29,6 +29,7 @@ export * from './ListCard';
 export * from './ListItem';
 export * from './ListToolbar';
 export * from './MetricRow';
+export * from './NoSelectionState';
 export * from './Notice';
 export * from './NumberBadge';
 export * from './ProgressBar';

@@ -8,7 +8,7 @@ import { SlotDetailPane } from '../../components/schedule/SlotDetailPane';
 import { WeekOverview } from '../../components/schedule/WeekOverview';
 import {
   Button,
-  EmptyState,
+  NoSelectionState,
   Footer,
   IconButton,
   QueryBoundary,
@@ -137,8 +137,8 @@ export function ScheduleScreen({ navigation, route }: StaffTabScreenProps<'Sched
       onDeleted={() => setSelectedSlotId(null)}
     />
   ) : (
-    <EmptyState
-      icon="calendar"
+    <NoSelectionState
+      icon="calendar-outline"
       title={t('schedule.detail.selectTitle')}
       message={t('schedule.detail.selectMessage')}
     />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StudentDetailPane } from './StudentDetailScreen';
 import { StudentList } from '../../components/students/StudentList';
-import { ChipGroup, EmptyState, Screen, SplitView, TabHeader } from '../../components/ui';
+import { ChipGroup, NoSelectionState, Screen, SplitView, TabHeader } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import type { StaffTabScreenProps } from '../../navigation/routes';
@@ -58,8 +58,8 @@ export function StudentsScreen({ navigation }: StaffTabScreenProps<'Students'>) 
       onLinkEnded={() => setSelectedStudentId(null)}
     />
   ) : (
-    <EmptyState
-      icon="people"
+    <NoSelectionState
+      icon="people-outline"
       title={t('students.selectTitle')}
       message={t('students.selectMessage')}
     />

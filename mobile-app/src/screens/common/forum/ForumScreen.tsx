@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ThreadList } from '../../../components/forum/ThreadList';
 import { ThreadView } from '../../../components/forum/ThreadView';
-import { EmptyState, SplitView } from '../../../components/ui';
+import { NoSelectionState, SplitView } from '../../../components/ui';
 import { useIsTablet } from '../../../hooks/useIsTablet';
 
 export function ForumScreen() {
@@ -37,8 +37,8 @@ export function ForumScreen() {
             onLeave={() => setSelectedThreadId(null)}
           />
         ) : (
-          <EmptyState
-            icon="chatbubbles"
+          <NoSelectionState
+            icon="chatbubbles-outline"
             title={t('forum.noSelection.title')}
             message={t('forum.noSelection.message')}
           />

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BookingButton, BookingEmptyState } from '../../../components/lessons/BookingPrompt';
+import { BookingButton, BookingNoSelectionState } from '../../../components/lessons/BookingPrompt';
 import { LessonCard } from '../../../components/lessons/LessonCard';
 import { LessonDetailPane } from '../../../components/lessons/LessonDetailPane';
 import { LessonListView } from '../../../components/lessons/LessonListView';
 import { LessonMonthView } from '../../../components/lessons/LessonMonthView';
 import {
   ChipGroup,
-  EmptyState,
+  NoSelectionState,
   Footer,
   QueryBoundary,
   Skeleton,
@@ -44,7 +44,7 @@ export function LessonCalendarScreen(screenProps: DrivingScreenProps<'Lessons'>)
         lessons.length > 0 ? (
           <LessonCalendar {...screenProps} lessons={lessons} />
         ) : (
-          <BookingEmptyState />
+          <BookingNoSelectionState />
         )
       }
     </QueryBoundary>
@@ -124,8 +124,8 @@ function LessonCalendar({ navigation, route, lessons }: LessonCalendarProps) {
             onCancelled={() => navigation.setParams({ slotId: undefined })}
           />
         ) : (
-          <EmptyState
-            icon="calendar"
+          <NoSelectionState
+            icon="calendar-outline"
             title={t('lessons.calendar.selectTitle')}
             message={t('lessons.calendar.selectMessage')}
           />
