@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { RatingBar } from './RatingBar';
 import { useAuthSession } from '../../context/AuthContext';
@@ -17,7 +18,7 @@ export function AssessmentCard({ assessment, isFocusStep, onPress }: AssessmentC
   const { role } = useAuthSession();
 
   return (
-    <Card onPress={onPress}>
+    <Card onPress={onPress} style={styles.card}>
       <Column gap="xs">
         <Row wrap gap="xs" justify="space-between">
           <Text variant="bodyStrong">{`${assessment.order} · ${assessment.title}`}</Text>
@@ -42,3 +43,7 @@ export function AssessmentCard({ assessment, isFocusStep, onPress }: AssessmentC
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+});
