@@ -9,7 +9,7 @@ export const sizes = {
   button: 52,
   tabletMinWidth: 768,
   tabletMinHeight: 500,
-  overlayMaxWidth: 560,
+  overlayMaxWidth: 580,
   contentMaxWidth: 680,
   wideContentMaxWidth: 1080,
 };

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useIsNarrowPhone } from '../../hooks/useIsNarrowPhone';
 import { LICENCE_BY_CATEGORY } from '../../models/categories';
 import type { Category } from '../../services/api/generated';
 import { playSelectionHaptic } from '../../services/haptics';
@@ -18,6 +19,7 @@ interface CategoryCardProps {
 export function CategoryCard({ category, isSelected, onSelect }: CategoryCardProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const iconSize = useIsNarrowPhone() ? 68 : 88;
   const { code, minimumAge } = LICENCE_BY_CATEGORY[category];
   const name = t(`common.categories.${category}`);
 
@@ -39,8 +41,12 @@ export function CategoryCard({ category, isSelected, onSelect }: CategoryCardPro
           <Tag tone="info" label={code} />
           <CheckMark isChecked={isSelected} />
         </Row>
-        <Column align="center" justify="flex-end" style={styles.illustration}>
-          <CategoryIcon category={category} size={88} color={isSelected ? 'accent' : 'secondary'} />
+        <Column align="center" style={styles.illustration}>
+          <CategoryIcon
+            category={category}
+            size={iconSize}
+            color={isSelected ? 'accent' : 'secondary'}
+          />
           <Svg aria-hidden width="100%" height={3} style={styles.roadLine}>
             <Line
               x1={0}
@@ -69,7 +75,7 @@ export function CategoryCard({ category, isSelected, onSelect }: CategoryCardPro
 const styles = StyleSheet.create({
   cell: { flexGrow: 1, flexBasis: '40%' },
   card: { flexGrow: 1 },
-  illustration: { height: 84 },
+  illustration: { marginTop: -8 },
   roadLine: { marginTop: -8 },
   name: { fontSize: 22, lineHeight: 28 },
 });

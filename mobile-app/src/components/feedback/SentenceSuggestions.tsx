@@ -1,18 +1,35 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { radii, spacing } from '../../theme';
-import { Icon, Text, Touchable } from '../ui';
+import { Icon, Row, Text, Touchable } from '../ui';
 
 interface SentenceSuggestionsProps {
   sentences: string[];
   onSelect: (sentence: string) => void;
 }
 
-/** One scrolling line of sentences that a tap adds to a text. */
+/** Sentences that a tap adds to a text. They wrap on a tablet and scroll sideways on a phone. */
 export function SentenceSuggestions({ sentences, onSelect }: SentenceSuggestionsProps) {
   const { colors } = useTheme();
+  const isTablet = useIsTablet();
+  const suggestions = sentences.map((sentence) => (
+    <Touchable
+      key={sentence}
+      onPress={() => onSelect(sentence)}
+      style={[styles.suggestion, { backgroundColor: colors.background.inset }]}
+    >
+      <Icon name="add" size={16} color="accent" />
+      <Text variant="caption" color="secondary">
+        {sentence}
+      </Text>
+    </Touchable>
+  ));
 
+  if (isTablet) {
+    return <Row wrap>{suggestions}</Row>;
+  }
   return (
     <ScrollView
       horizontal
@@ -21,18 +38,7 @@ export function SentenceSuggestions({ sentences, onSelect }: SentenceSuggestions
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
-      {sentences.map((sentence) => (
-        <Touchable
-          key={sentence}
-          onPress={() => onSelect(sentence)}
-          style={[styles.suggestion, { backgroundColor: colors.background.inset }]}
-        >
-          <Icon name="add" size={16} color="accent" />
-          <Text variant="caption" color="secondary">
-            {sentence}
-          </Text>
-        </Touchable>
-      ))}
+      {suggestions}
     </ScrollView>
   );
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { FilmDetails } from './FilmDetails';
-import { ReaderSkeleton } from '../theory/ReaderSkeleton';
-import { QueryBoundary, Screen, StackHeader } from '../ui';
 import { useCourseQuery } from '../../context/CourseContext';
 import { listFilms } from '../../models/films';
+import { ReaderSkeleton } from '../theory/ReaderSkeleton';
+import { QueryBoundary, Screen, StackHeader } from '../ui';
 
 interface FilmPaneProps {
   filmId: string;

@@ -92,6 +92,6 @@ export function QuestionView({
 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row', gap: spacing.xxl, paddingTop: spacing.lg },
-  sidePicture: { flex: 1 },
+  sidePicture: { flex: 1.3 },
   picture: { width: '100%', alignSelf: 'center' },
 });

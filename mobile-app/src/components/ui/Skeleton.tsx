@@ -52,7 +52,7 @@ export function SectionSkeleton({ rowCount = 4 }: { rowCount?: number }) {
 }
 
 /** A screen's loading state: pulsing blocks in the shape of its content. */
-export function Skeleton({ children }: PropsWithChildren) {
+export function Skeleton({ isWide, children }: PropsWithChildren<{ isWide?: boolean }>) {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -67,7 +67,13 @@ export function Skeleton({ children }: PropsWithChildren) {
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      style={[contentStyles.column, contentStyles.padded, styles.screen, pulseStyle]}
+      style={[
+        contentStyles.column,
+        isWide && contentStyles.wideColumn,
+        contentStyles.padded,
+        styles.screen,
+        pulseStyle,
+      ]}
     >
       {children ?? <SkeletonList />}
     </Animated.View>

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { AnnouncedText } from './AnnouncedText';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { useTheme } from '../../context/ThemeContext';
 import { playSelectionHaptic } from '../../services/haptics';
+import { radii } from '../../theme';
 
 interface StepperProps {
   /** Read by screen readers. */
@@ -18,6 +20,7 @@ interface StepperProps {
 
 export function Stepper({ label, value, valueText, min, max, step = 1, onChange }: StepperProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
 
   function changeValue(difference: number): void {
     playSelectionHaptic();
@@ -25,7 +28,7 @@ export function Stepper({ label, value, valueText, min, max, step = 1, onChange 
   }
 
   return (
-    <Row>
+    <Row style={{ backgroundColor: colors.background.inset, borderRadius: radii.control }}>
       <IconButton
         icon="remove"
         label={t('common.decrease', { label })}

@@ -52,10 +52,16 @@ export function TodayScreen() {
       <QueryBoundary
         query={scheduleQuery}
         skeleton={
-          <Skeleton>
-            <SkeletonBlock height={200} />
-            <SkeletonBlock height={90} />
-            <SkeletonList rowCount={4} />
+          <Skeleton isWide>
+            <TwoColumns
+              left={
+                <>
+                  <SkeletonBlock height={200} />
+                  <SkeletonBlock height={90} />
+                </>
+              }
+              right={<SkeletonList rowCount={4} />}
+            />
           </Skeleton>
         }
       >

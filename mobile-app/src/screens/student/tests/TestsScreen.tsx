@@ -86,10 +86,16 @@ export function TestsScreen() {
 
 function TestsSkeleton() {
   return (
-    <Skeleton>
-      <SkeletonBlock height={236} />
-      <SkeletonBlock height={142} />
-      <SkeletonList rowCount={3} />
+    <Skeleton isWide>
+      <TwoColumns
+        left={
+          <>
+            <SkeletonBlock height={236} />
+            <SkeletonBlock height={142} />
+          </>
+        }
+        right={<SkeletonList rowCount={3} />}
+      />
     </Skeleton>
   );
 }
