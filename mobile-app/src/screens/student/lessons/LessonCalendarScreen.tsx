@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BookingButton, BookingNoSelectionState } from '../../../components/lessons/BookingPrompt';
+import { BookingButton, BookingEmptyState } from '../../../components/lessons/BookingPrompt';
 import { LessonCard } from '../../../components/lessons/LessonCard';
 import { LessonDetailPane } from '../../../components/lessons/LessonDetailPane';
 import { LessonListView } from '../../../components/lessons/LessonListView';
@@ -44,7 +44,7 @@ export function LessonCalendarScreen(screenProps: DrivingScreenProps<'Lessons'>)
         lessons.length > 0 ? (
           <LessonCalendar {...screenProps} lessons={lessons} />
         ) : (
-          <BookingNoSelectionState />
+          <BookingEmptyState />
         )
       }
     </QueryBoundary>
