@@ -25,7 +25,7 @@ export function AnswerExplanation({ question, answer }: AnswerExplanationProps) 
     <Card>
       <Row>
         <Icon name={isCorrect ? 'checkmark-circle' : 'close-circle'} color={tone} />
-        <Text aria-live="polite" variant="heading" color={tone} fill>
+        <Text variant="heading" color={tone} fill>
           {isCorrect ? t('tests.explanation.correct') : wrongLabel}
         </Text>
         <AudioButton texts={[question.explanation]} label={t('tests.explanation.readAloud')} />

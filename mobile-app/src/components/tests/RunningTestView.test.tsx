@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { QuestionView } from './QuestionView';
 import { RunningTestView } from './RunningTestView';
@@ -28,4 +29,20 @@ test("the timer's tick does not render the question again", async () => {
 
   expect(screen.getByText('49:57')).toBeOnTheScreen();
   expect(QuestionView).not.toHaveBeenCalled();
+});
+
+test.each([
+  { type: 'review', expectedCalls: [['Correct']] },
+  { type: 'final', expectedCalls: [] },
+])('only a revealed verdict is announced ($type)', async ({ type, expectedCalls }) => {
+  jest.useFakeTimers({ now: START_TIME });
+  await renderWithProviders(
+    <NavigationContainer>
+      <RunningTestView test={createTest(type, createQuestions(70))} />
+    </NavigationContainer>,
+  );
+
+  jest.mocked(QuestionView).mock.lastCall[0].onSelect(0);
+
+  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual(expectedCalls);
 });

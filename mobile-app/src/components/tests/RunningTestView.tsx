@@ -1,6 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutChangeEvent, type ScrollView, useWindowDimensions, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  type LayoutChangeEvent,
+  type ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AnswerExplanation } from './AnswerExplanation';
@@ -75,6 +81,7 @@ export function RunningTestView({ test }: { test: RunningTest }) {
 }
 
 function CurrentQuestion({ test }: { test: RunningTest }) {
+  const { t } = useTranslation();
   const saveTest = useSaveTest();
   const scrollViewRef = useRef<ScrollView>(null);
   const windowHeight = useWindowDimensions().height;
@@ -88,7 +95,12 @@ function CurrentQuestion({ test }: { test: RunningTest }) {
   }, [question.id]);
 
   function saveAnswer(optionIndex: number): void {
-    saveTest(setCurrentAnswer(test, optionIndex, new Date()));
+    const answeredTest = setCurrentAnswer(test, optionIndex, new Date());
+    saveTest(answeredTest);
+    if (isCurrentAnswerRevealed(answeredTest)) {
+      const verdict = optionIndex === question.correctIndex ? 'correct' : 'wrong';
+      AccessibilityInfo.announceForAccessibility(t(`tests.explanation.${verdict}`));
+    }
   }
 
   function scrollToExplanation({ nativeEvent }: LayoutChangeEvent): void {
