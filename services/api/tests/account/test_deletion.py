@@ -41,7 +41,7 @@ async def test_database_keeps_nothing_about_a_student(
     await delete_account(student_client)
 
     dump = await run_in_transaction(dump_database)
-    assert [text for text in identifiers + personal_texts if text in dump] == []
+    assert [text for text in identifiers + personal_texts if text.lower() in dump.lower()] == []
 
 
 @pytest.mark.usefixtures("personal_texts")
@@ -53,7 +53,7 @@ async def test_database_keeps_nothing_that_identifies_an_instructor(
     await delete_account(instructor_client)
 
     dump = await run_in_transaction(dump_database)
-    assert [text for text in identifiers if text in dump] == []
+    assert [text for text in identifiers if text.lower() in dump.lower()] == []
 
 
 async def test_photo_file_is_deleted(

@@ -9,7 +9,7 @@ from milstolpe.core.mail import OutboxMail
 from milstolpe.modules.auth import service as auth_service
 from milstolpe.modules.battles import closing_service
 from milstolpe.modules.chat.models import ChatConversation
-from milstolpe.modules.grants.models import AccessGrant
+from milstolpe.modules.grants import service as grant_service
 from milstolpe.modules.lessons import cancellation_service
 from milstolpe.modules.lessons.models import LessonFeedback, LessonSlot
 from milstolpe.modules.media.models import MediaAsset
@@ -48,7 +48,9 @@ async def anonymize_school_records(db_session: AsyncSession, *, user_id: UUID) -
         update(LessonSlot).filter_by(student_id=user_id).values(student_request="")
     )
     await db_session.execute(delete(LessonFeedback).where(LessonFeedback.slot_id.in_(lesson_ids)))
-    await db_session.execute(update(AccessGrant).filter_by(user_id=user_id).values(buyer_note=""))
+    # A bulk UPDATE would bypass the ORM event that also removes the note from `search_text`.
+    for grant in await grant_service.list_user_grants(db_session, user_id=user_id):
+        grant.buyer_note = ""
 
 
 async def delete_account(db_session: AsyncSession, *, user: User) -> list[str]:
