@@ -3,7 +3,9 @@ import asyncio
 import pytest
 
 from milstolpe.modules.chat.models import ChatConversation
+from milstolpe.modules.membership.staff_service import add_staff_member
 from milstolpe.modules.schools.models import LinkStatus
+from milstolpe.modules.users.models import Role, User
 from tests.helpers import list_notification_kinds, list_values
 
 
@@ -13,6 +15,20 @@ def open_conversation(client, partner):
 
 async def get_unread_count(client):
     return (await client.get("/chats")).json()["unreadCount"]
+
+
+@pytest.fixture
+def reemploy_instructor(admin_client, instructor, database, create_client):
+    """Remove `instructor`, add them to the staff of `school` and return their new client."""
+
+    async def reemploy_instructor(school):
+        await admin_client.delete(f"/staff/{instructor.id}")
+        async with database.begin_transaction() as db_session:
+            user = await db_session.get_one(User, instructor.id)
+            await add_staff_member(db_session, user=user, school_id=school.id, role=Role.INSTRUCTOR)
+        return await create_client(user)
+
+    return reemploy_instructor
 
 
 @pytest.fixture
@@ -148,3 +164,31 @@ async def test_removed_instructor_loses_the_conversation(
 
     client = await create_client(instructor)
     assert (await client.get(f"/chats/{conversation.id}/messages")).status_code == 404
+
+
+async def test_employment_at_another_school_does_not_restore_the_conversation(
+    conversation, other_school, reemploy_instructor
+):
+    client = await reemploy_instructor(other_school)
+
+    assert list_values(await client.get("/chats"), "id") == []
+    assert (await client.get(f"/chats/{conversation.id}/messages")).status_code == 404
+
+
+async def test_employment_at_another_school_does_not_restore_a_students_photo(
+    student, student_client, create_upload, send_message, other_school, reemploy_instructor
+):
+    photo_path = await create_upload(student_client)
+    await send_message(student, photo_path=photo_path)
+
+    client = await reemploy_instructor(other_school)
+
+    assert (await client.get(photo_path)).status_code == 403
+
+
+async def test_return_to_the_students_school_restores_the_conversation(
+    conversation, school, reemploy_instructor
+):
+    client = await reemploy_instructor(school)
+
+    assert list_values(await client.get("/chats"), "id") == [str(conversation.id)]

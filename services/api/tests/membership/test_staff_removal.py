@@ -18,6 +18,17 @@ async def test_removed_instructor_keeps_a_student_account(admin_client, instruct
     assert (account["role"], account["schoolId"]) == ("student", None)
 
 
+async def test_removed_instructor_keeps_no_notification_that_names_a_student(
+    admin_client, student_client, student, instructor, create_slot, send_message, create_client
+):
+    await student_client.post(f"/slots/{(await create_slot()).id}/book")
+    await send_message(student)
+
+    await admin_client.delete(f"/staff/{instructor.id}")
+
+    assert await list_notification_kinds(await create_client(instructor)) == []
+
+
 async def test_booked_student_is_told_in_the_app_and_by_mail(
     admin_client, student_client, student, instructor, create_booking, list_sent_mail
 ):

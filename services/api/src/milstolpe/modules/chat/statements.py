@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from functools import cached_property
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, and_, func, or_, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from milstolpe.core.pagination import ColumnSelect
@@ -26,6 +26,13 @@ INSTRUCTOR_SCHOOL_ID = (
 # Two index lookups. For an EXISTS, PostgreSQL may join all links to all staff instead.
 IS_READ_ONLY = (STUDENT_SCHOOL_ID == INSTRUCTOR_SCHOOL_ID).is_not(True)
 
+EMPLOYMENT_START = (
+    select(StaffMember.created_at)
+    .filter_by(user_id=ChatConversation.instructor_id)
+    .scalar_subquery()
+)
+# A read-only conversation gets no activity, so its last activity identifies the employment.
+IS_OF_CURRENT_EMPLOYMENT = or_(ChatConversation.last_activity_at >= EMPLOYMENT_START, ~IS_READ_ONLY)
 IS_LAST_MESSAGE = and_(
     ChatMessage.conversation_id == ChatConversation.id,
     ChatMessage.sequence == ChatConversation.last_sequence,
@@ -88,5 +95,7 @@ def get_participant_columns(user: User) -> ParticipantColumns:
 
 
 def match_participant(user: User) -> ColumnElement[bool]:
-    """The current role decides, so a removed instructor loses access to the students' messages."""
-    return get_participant_columns(user).user_id == user.id
+    """A removed instructor loses the students' messages, also after joining another school."""
+    if user.is_staff:
+        return and_(ChatConversation.instructor_id == user.id, IS_OF_CURRENT_EMPLOYMENT)
+    return ChatConversation.student_id == user.id

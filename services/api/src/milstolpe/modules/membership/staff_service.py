@@ -9,6 +9,7 @@ from milstolpe.core.errors import ConflictError, ErrorReason
 from milstolpe.modules.auth import service as auth_service
 from milstolpe.modules.lessons import cancellation_service
 from milstolpe.modules.membership import link_service
+from milstolpe.modules.notifications import service as notification_service
 from milstolpe.modules.schools import service as school_service
 from milstolpe.modules.schools.dependencies import StaffCaller
 from milstolpe.modules.schools.models import StaffMember
@@ -35,6 +36,7 @@ async def end_employment(db_session: AsyncSession, *, user: User, actor: User) -
     """Cancel the future lessons and leave a student account. The caller holds the user's lock."""
     await cancellation_service.clear_future_schedule(db_session, instructor_id=user.id, actor=actor)
     await db_session.execute(delete(StaffMember).where(StaffMember.user_id == user.id))
+    await notification_service.delete_school_notifications(db_session, user_id=user.id)
     user.role = Role.STUDENT
     await auth_service.revoke_all_auth_sessions(db_session, user_id=user.id)
 

@@ -21,7 +21,7 @@ NOTIFICATION_TOPIC = "notification"
 NOTIFICATION_RETENTION = timedelta(days=180)
 
 # Real names are shared only within a school. All other kinds show the actor's username.
-KINDS_WITH_DISPLAY_NAME = (
+SCHOOL_KINDS = (
     NotificationKind.LINK_REQUESTED,
     NotificationKind.LINK_APPROVED,
     NotificationKind.LINK_REJECTED,
@@ -33,13 +33,12 @@ KINDS_WITH_DISPLAY_NAME = (
     NotificationKind.CHAT_MESSAGE,
 )
 
+ACTOR_NAME = case((Notification.kind.in_(SCHOOL_KINDS), User.display_name), else_=User.username)
 NOTIFICATION_READ_STATEMENT = select(
     Notification.id,
     Notification.kind,
     Notification.subject_id,
-    case(
-        (Notification.kind.in_(KINDS_WITH_DISPLAY_NAME), User.display_name), else_=User.username
-    ).label("actor_name"),
+    ACTOR_NAME.label("actor_name"),
     Notification.school_name,
     Notification.starts_at,
     Notification.previous_starts_at,
@@ -118,6 +117,12 @@ async def delete_subject_notifications(
     db_session: AsyncSession, *, user_id: UUID, subject_id: UUID
 ) -> None:
     await db_session.execute(delete(Notification).filter_by(user_id=user_id, subject_id=subject_id))
+
+
+async def delete_school_notifications(db_session: AsyncSession, *, user_id: UUID) -> None:
+    await db_session.execute(
+        delete(Notification).filter_by(user_id=user_id).where(Notification.kind.in_(SCHOOL_KINDS))
+    )
 
 
 async def load_notification_frame(
