@@ -119,6 +119,19 @@ async def test_forum_requires_a_token(anonymous_client):
     assert (await anonymous_client.get("/threads?category=car")).status_code == 401
 
 
+async def test_revoked_token_cannot_exhaust_the_rate_limit(
+    student, student_client, create_client, database
+):
+    limit = build_write_limit(student.id)
+    await count_attempt(database, [limit] * (limit.max_count - 1))
+    revoked_client = await create_client(student)
+    await revoked_client.post("/auth/signout")
+
+    await revoked_client.post("/threads", json=DRAFT)
+
+    assert (await student_client.post("/threads", json=DRAFT)).status_code == 201
+
+
 async def test_posting_is_rate_limited(student, student_client, database):
     limit = build_write_limit(student.id)
     await count_attempt(database, [limit] * limit.max_count)

@@ -167,6 +167,32 @@ async def test_freed_slot_alerts_no_other_students(
     assert await list_notification_kinds(await create_client(other_student)) == []
 
 
+async def test_repeatedly_freed_slot_sends_a_subscriber_one_mail(
+    student_client, classmate_client, classmate, create_booking, list_sent_mail
+):
+    slot = await create_booking()
+    await classmate_client.patch("/me", json={"openSlotAlertsEnabled": True})
+
+    for action in ("cancel", "book", "cancel"):
+        (await student_client.post(f"/slots/{slot.id}/{action}")).raise_for_status()
+
+    assert len(await list_sent_mail(classmate.email)) == 1
+
+
+async def test_subscriber_who_has_read_the_alert_is_alerted_again(
+    student_client, classmate_client, create_booking
+):
+    slot = await create_booking()
+    await classmate_client.patch("/me", json={"openSlotAlertsEnabled": True})
+    await student_client.post(f"/slots/{slot.id}/cancel")
+    await student_client.post(f"/slots/{slot.id}/book")
+    await classmate_client.post("/notifications/read", json={})
+
+    await student_client.post(f"/slots/{slot.id}/cancel")
+
+    assert await list_notification_kinds(classmate_client) == ["slot_opened", "slot_opened"]
+
+
 async def test_freed_slot_does_not_alert_its_own_student(student_client, create_booking):
     slot = await create_booking()
     await student_client.patch("/me", json={"openSlotAlertsEnabled": True})

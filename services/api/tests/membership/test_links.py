@@ -3,6 +3,8 @@ from datetime import timedelta
 
 import pytest
 
+from milstolpe.core.throttle import count_attempt
+from milstolpe.modules.membership import link_service
 from tests.helpers import get_error, list_notification_kinds, list_values
 
 
@@ -148,3 +150,10 @@ async def test_bookings_during_a_school_change_do_not_outlive_the_link(
     await asyncio.gather(*bookings, request_link(student_client, other_school))
 
     assert list_values(await student_client.get("/slots"), "id") == []
+
+
+async def test_link_requests_are_rate_limited(trial_student, trial_client, school, database):
+    limit = link_service.build_request_limit(trial_student.id)
+    await count_attempt(database, [limit] * limit.max_count)
+
+    assert get_error(await request_link(trial_client, school)) == (429, "throttled")

@@ -8,7 +8,7 @@ from milstolpe.core.database import AppDatabase, DbSession
 from milstolpe.core.enums import Locale
 from milstolpe.core.errors import describe_errors
 from milstolpe.core.throttle import RateLimit, count_attempt
-from milstolpe.modules.auth.dependencies import CurrentClaims, CurrentStudent
+from milstolpe.modules.auth.dependencies import CurrentStudent, DetachedUser
 from milstolpe.modules.battles import invitation_service, query_service, round_service
 from milstolpe.modules.battles.schemas import (
     BattleAnswers,
@@ -27,8 +27,8 @@ def build_invitation_limit(user_id: UUID) -> RateLimit:
     return RateLimit(f"battle-invitation:{user_id}", max_count=60, window=timedelta(hours=1))
 
 
-async def throttle_invitation(claims: CurrentClaims, database: AppDatabase) -> None:
-    await count_attempt(database, [build_invitation_limit(claims.user_id)])
+async def throttle_invitation(user: DetachedUser, database: AppDatabase) -> None:
+    await count_attempt(database, [build_invitation_limit(user.id)])
 
 
 @router.get("/battles")

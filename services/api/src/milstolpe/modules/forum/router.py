@@ -8,7 +8,7 @@ from milstolpe.core.database import AppDatabase, DbSession
 from milstolpe.core.errors import describe_errors
 from milstolpe.core.pagination import PageQuery
 from milstolpe.core.throttle import RateLimit, count_attempt
-from milstolpe.modules.auth.dependencies import CurrentClaims, CurrentUser
+from milstolpe.modules.auth.dependencies import CurrentUser, DetachedUser
 from milstolpe.modules.forum import moderation_service, post_service, query_service
 from milstolpe.modules.forum.schemas import (
     ReplyCreate,
@@ -29,8 +29,8 @@ def build_write_limit(user_id: UUID) -> RateLimit:
     return RateLimit(f"forum:{user_id}", max_count=120, window=timedelta(hours=1))
 
 
-async def throttle_write(claims: CurrentClaims, database: AppDatabase) -> None:
-    await count_attempt(database, [build_write_limit(claims.user_id)])
+async def throttle_write(user: DetachedUser, database: AppDatabase) -> None:
+    await count_attempt(database, [build_write_limit(user.id)])
 
 
 @router.get("/threads")

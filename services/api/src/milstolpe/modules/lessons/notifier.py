@@ -1,22 +1,25 @@
 """Notifications and e-mail about lessons. The user who makes a change receives neither."""
 
 from collections.abc import Collection
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from milstolpe.core.clock import STOCKHOLM
+from milstolpe.core.clock import STOCKHOLM, get_now
 from milstolpe.core.enums import Locale
 from milstolpe.core.mail import MailTemplate, enqueue_mail
 from milstolpe.modules.lessons import mail_templates
 from milstolpe.modules.lessons.models import LessonSlot
 from milstolpe.modules.notifications import service as notification_service
-from milstolpe.modules.notifications.models import NotificationKind
+from milstolpe.modules.notifications.models import Notification, NotificationKind
 from milstolpe.modules.schools import service as school_service
 from milstolpe.modules.schools.models import LinkStatus, SchoolLink
 from milstolpe.modules.users.models import User
+
+# Within this window, an unread alert suppresses further ones for the same slot.
+DUPLICATE_ALERT_WINDOW = timedelta(hours=1)
 
 
 def format_lesson_time(starts_at: datetime, locale: Locale) -> str:
@@ -109,6 +112,13 @@ async def notify_move(
 
 async def notify_slot_opened(db_session: AsyncSession, *, slot: LessonSlot) -> None:
     """Alert the school's subscribed students in the slot's category, except its own student."""
+    has_unread_alert = exists().where(
+        Notification.user_id == User.id,
+        Notification.kind == NotificationKind.SLOT_OPENED,
+        Notification.subject_id == slot.id,
+        Notification.read_at.is_(None),
+        Notification.created_at > get_now() - DUPLICATE_ALERT_WINDOW,
+    )
     subscriber_ids = await db_session.scalars(
         select(User.id)
         .join(SchoolLink)
@@ -118,6 +128,7 @@ async def notify_slot_opened(db_session: AsyncSession, *, slot: LessonSlot) -> N
             User.open_slot_alerts_enabled,
             User.active_category == slot.category,
             User.id != slot.student_id,
+            ~has_unread_alert,
         )
     )
     user_ids = subscriber_ids.all()

@@ -19,7 +19,7 @@ from milstolpe.modules.schools.service import build_link_read
 router = APIRouter()
 
 
-@router.post("/school-links", status_code=201, responses=describe_errors(403, 404))
+@router.post("/school-links", status_code=201, responses=describe_errors(403, 404, 429))
 async def create_school_link(
     body: SchoolLinkCreate, student: CurrentStudent, db_session: DbSession
 ) -> SchoolLinkRead:

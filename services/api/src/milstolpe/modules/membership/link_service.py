@@ -1,5 +1,6 @@
 """Changes to school links. Each one locks the student's user row first."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
@@ -9,6 +10,7 @@ from sqlalchemy.orm import joinedload
 from milstolpe.core.errors import ConflictError, ErrorReason, NotFoundError
 from milstolpe.core.pagination import fetch_page
 from milstolpe.core.search import match_search_terms
+from milstolpe.core.throttle import RateLimit, count_attempt_in_transaction
 from milstolpe.modules.lessons import cancellation_service
 from milstolpe.modules.membership.schemas import StudentLinkPage, StudentLinkQuery
 from milstolpe.modules.notifications import service as notification_service
@@ -23,6 +25,10 @@ from milstolpe.modules.users.models import Role, User
 class LinkNotPendingError(ConflictError):
     def __init__(self, link: SchoolLink) -> None:
         super().__init__(ErrorReason.LINK_NOT_PENDING, f"School link {link.id} is {link.status}")
+
+
+def build_request_limit(student_id: UUID) -> RateLimit:
+    return RateLimit(f"link-request:{student_id}", max_count=20, window=timedelta(hours=1))
 
 
 async def list_links(
@@ -106,6 +112,7 @@ async def request_link(db_session: AsyncSession, *, student: User, school_id: UU
         return current_link
 
     school = await school_service.get_member_school(db_session, school_id=school_id)
+    await count_attempt_in_transaction(db_session, [build_request_limit(student.id)])
     if current_link is not None:
         await end_locked_link(db_session, link=current_link, actor=student)
     link = SchoolLink(user_id=student.id, school=school, status=LinkStatus.PENDING)

@@ -9,7 +9,7 @@ from milstolpe.core.errors import describe_errors
 from milstolpe.core.pagination import PageQuery
 from milstolpe.core.settings import AppSettings
 from milstolpe.core.throttle import ClientAddress, RateLimit, count_attempt
-from milstolpe.modules.auth.dependencies import AppPasswordHasher, CurrentClaims
+from milstolpe.modules.auth.dependencies import AppPasswordHasher, DetachedUser
 from milstolpe.modules.auth.schemas import TokenRead
 from milstolpe.modules.membership import invitation_service, staff_service
 from milstolpe.modules.membership.schemas import (
@@ -28,8 +28,8 @@ from milstolpe.modules.schools.dependencies import CurrentAdmin
 router = APIRouter()
 
 
-async def throttle_invitation_mail(claims: CurrentClaims, database: AppDatabase) -> None:
-    limit = RateLimit(f"invite:{claims.user_id}", max_count=50, window=timedelta(hours=1))
+async def throttle_invitation_mail(user: DetachedUser, database: AppDatabase) -> None:
+    limit = RateLimit(f"invite:{user.id}", max_count=50, window=timedelta(hours=1))
     await count_attempt(database, [limit])
 
 
