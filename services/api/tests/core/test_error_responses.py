@@ -1,11 +1,14 @@
 import pytest
 from httpx import ASGITransport, AsyncClient
+from sqlalchemy import delete
 
 from dev.api.settings import DevelopmentSettings
 from milstolpe.app import create_app
 from milstolpe.core.body_limit import DEFAULT_MAX_BODY_BYTES
 from milstolpe.core.database import create_database_engine
 from milstolpe.core.events import PostgresEventBus
+from milstolpe.modules.auth import service as auth_service
+from milstolpe.modules.users.models import User
 from tests.helpers import get_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -53,5 +56,23 @@ async def test_unreachable_database_is_503(settings, mailer, unused_tcp_port):
 
     async with AsyncClient(transport=ASGITransport(app), base_url="http://testserver") as client:
         response = await client.get("/health")
+
+    assert get_error(response) == (503, "service_unavailable")
+
+
+async def test_account_deletion_during_a_request_is_503(
+    student_client, student, classmate, database, monkeypatch
+):
+    authenticate_user = auth_service.authenticate_user
+
+    async def authenticate_and_delete_user(db_session, *, claims):
+        user = await authenticate_user(db_session, claims=claims)
+        async with database.begin_transaction() as other_db_session:
+            await other_db_session.execute(delete(User).filter_by(id=student.id))
+        return user
+
+    monkeypatch.setattr(auth_service, "authenticate_user", authenticate_and_delete_user)
+
+    response = await student_client.put(f"/blocks/{classmate.id}")
 
     assert get_error(response) == (503, "service_unavailable")

@@ -7,10 +7,11 @@ from contextlib import asynccontextmanager
 from typing import Annotated, cast
 
 from fastapi import Depends
+from psycopg.errors import ForeignKeyViolation
 from pydantic_core import from_json
 from sqlalchemy import URL, QueuePool, event, make_url
 from sqlalchemy.engine.interfaces import DBAPIConnection
-from sqlalchemy.exc import InterfaceError, OperationalError
+from sqlalchemy.exc import IntegrityError, InterfaceError, OperationalError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -79,7 +80,8 @@ class Database:
     async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
         """Commit on exit, or roll back on an exception.
 
-        Raise ServiceUnavailableError when the database is unreachable or overloaded.
+        Raise ServiceUnavailableError when the database is unreachable or overloaded, or when a
+        concurrent transaction, such as an account deletion, has deleted a referenced row.
         """
         try:
             async with asyncio.timeout(POOL_TIMEOUT_SEC):
@@ -94,6 +96,11 @@ class Database:
         except (OperationalError, InterfaceError) as error:
             logger.warning("Database operation failed: %s", error.orig)
             raise ServiceUnavailableError("The database is unavailable") from error
+        except IntegrityError as error:
+            if not isinstance(error.orig, ForeignKeyViolation):
+                raise
+            logger.warning("Foreign key %s was violated", error.orig.diag.constraint_name)
+            raise ServiceUnavailableError("A referenced row was deleted concurrently") from error
         finally:
             self._semaphore.release()
 

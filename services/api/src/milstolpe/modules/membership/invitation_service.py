@@ -165,7 +165,10 @@ async def accept_invitation(
             database, user=existing_user, password=acceptance.password, hasher=hasher
         )
         async with database.begin_transaction() as db_session:
-            user = await db_session.get_one(User, existing_user.id)
+            await user_service.lock_users(db_session, user_ids=[existing_user.id])
+            user = await db_session.get(User, existing_user.id)
+            if user is None:
+                raise InvalidInvitationError
             return await consume_invitation(
                 db_session, invitation=invitation, user=user, settings=settings
             )
