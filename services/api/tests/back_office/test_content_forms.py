@@ -91,7 +91,30 @@ async def test_new_sign_needs_an_unused_code(editor_client, sign_values):
     assert list_field_errors(response) == {"code": "Another sign has this code."}
 
 
-async def test_unknown_file_is_refused(editor_client, chapter):
-    response = await editor_client.submit_form("chapters", chapter, icon_path="/media/course/0.svg")
+@pytest.mark.parametrize("path", ["/media/course/0.svg", "\0"])
+async def test_unknown_file_is_refused(editor_client, chapter, path):
+    response = await editor_client.submit_form("chapters", chapter, icon_path=path)
 
-    assert "a file that does not exist" in response.text
+    assert list_field_errors(response) == {"icon_path": "Choose or upload a picture."}
+
+
+@pytest.mark.parametrize("field_name", ["audio_path_sv", "pairs.1.image_path"])
+async def test_media_field_refuses_a_file_of_another_kind(editor_client, find_row, field_name):
+    exercise = await find_row(models.Exercise, key="match-pairs")
+    film = await find_row(models.Film, key="joining")
+
+    response = await editor_client.submit_form(
+        "exercises", exercise, **{field_name: film.video_path}
+    )
+
+    assert list(list_field_errors(response)) == [field_name]
+
+
+async def test_media_field_refuses_a_users_photo(
+    editor_client, chapter, student_client, create_upload
+):
+    photo_path = await create_upload(student_client)
+
+    response = await editor_client.submit_form("chapters", chapter, icon_path=photo_path)
+
+    assert list_field_errors(response) == {"icon_path": "Choose or upload a picture."}

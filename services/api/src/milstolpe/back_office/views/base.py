@@ -15,6 +15,7 @@ from starlette_admin.filters import FilterGroup, FilterRegistry
 from starlette_admin.widgets import normalize_widget
 
 from milstolpe.back_office.context import get_db_session
+from milstolpe.back_office.inputs.media_paths import check_media_paths
 from milstolpe.back_office.inputs.validation import (
     InvalidInputError,
     assign_values,
@@ -185,12 +186,13 @@ class TableView(ModelView, Generic[RowT]):
     async def submit_form(self, request: Request, row: RowT | None, data: Values) -> RowT:
         try:
             values = parse_input(self.get_input_model(data), normalize_input(data)).model_dump()
+            await check_media_paths(get_db_session(request), values)
             async with get_db_session(request).begin_nested():
                 return await self.save_row(request, row, values)
         except InvalidInputError as error:
             raise FormValidationError(nest_errors(error.message_by_field)) from error
         except IntegrityError as error:
-            message = "It refers to a chapter or a file that does not exist."
+            message = "It refers to a chapter that does not exist."
             raise FormValidationError({"form": message}) from error
 
     def get_input_model(self, data: Values) -> type[BaseModel]:

@@ -1,14 +1,13 @@
+from sqlalchemy import select
 from starlette.requests import Request
 
 from milstolpe.back_office.context import get_db_session
 from milstolpe.back_office.inputs.items import FilmInput
-from milstolpe.back_office.inputs.validation import InvalidInputError
 from milstolpe.back_office.views import fields
 from milstolpe.back_office.views.base import Values, create_section
 from milstolpe.back_office.views.content import ContentView
 from milstolpe.modules.content.models import Film
-from milstolpe.modules.media.models import MediaKind
-from milstolpe.modules.media.service import find_asset
+from milstolpe.modules.media.models import MediaAsset, MediaKind
 
 COLUMNS = (
     fields.MediaField("poster_path", "Poster"),
@@ -51,7 +50,7 @@ class FilmView(ContentView[Film]):
     fields_default_sort = ("key",)
 
     async def save_row(self, request: Request, row: Film | None, values: Values) -> Film:
-        video = await find_asset(get_db_session(request), path=str(values["video_path"]))
-        if video is None or video.kind is not MediaKind.VIDEO:
-            raise InvalidInputError({"video_path": "Choose or upload a film."})
-        return await super().save_row(request, row, values | {"duration_sec": video.duration_sec})
+        duration_sec = await get_db_session(request).scalar(
+            select(MediaAsset.duration_sec).filter_by(path=values["video_path"])
+        )
+        return await super().save_row(request, row, values | {"duration_sec": duration_sec})
