@@ -6,12 +6,12 @@ from milstolpe.modules.content.models import Question
 
 
 @pytest.fixture
-def find_row(database):
-    async def find_row(model, **columns):
+def get_row(database):
+    async def get_row(model, **columns):
         async with database.begin_transaction() as db_session:
             return (await db_session.scalars(select(model).filter_by(**columns))).one()
 
-    return find_row
+    return get_row
 
 
 @pytest.fixture

@@ -7,9 +7,9 @@ from milstolpe.modules.media.service import CourseFile, store_course_files
 
 
 @pytest.fixture
-async def question(import_sample_course, find_row):
+async def question(import_sample_course, get_row):
     await import_sample_course()
-    return await find_row(Question, key="junctions-0")
+    return await get_row(Question, key="junctions-0")
 
 
 @pytest.fixture
@@ -34,10 +34,10 @@ async def test_change_that_affects_attempts_creates_a_version(question, edit_que
     assert (await edit_question(question.id, **changes)).version == 2
 
 
-async def test_changed_answer_retires_the_row_unchanged(question, edit_question, find_row):
+async def test_changed_answer_retires_the_row_unchanged(question, edit_question, get_row):
     await edit_question(question.id, correct_index=(question.correct_index + 1) % 3)
 
-    old_version = await find_row(Question, id=question.id)
+    old_version = await get_row(Question, id=question.id)
 
     assert (old_version.is_retired, old_version.correct_index) == (True, question.correct_index)
 

@@ -58,12 +58,12 @@ async def test_changed_answer_replaces_the_question(bundle, course_files, reimpo
     assert other_questions == bundle["questions"][1:]
 
 
-async def test_removed_question_is_retired(course_files, import_sample_course, find_row):
+async def test_removed_question_is_retired(course_files, import_sample_course, get_row):
     del course_files[QUESTIONS][0]
 
     await import_sample_course()
 
-    assert (await find_row(Question, key="junctions-0")).is_retired
+    assert (await get_row(Question, key="junctions-0")).is_retired
 
 
 async def test_restored_question_keeps_its_id(bundle, course_files, reimport_course):
@@ -109,7 +109,7 @@ async def test_edited_chapter_keeps_its_blocks(bundle, update_item, course_files
 
 
 async def test_only_a_changed_item_loses_its_review(
-    update_item, course_files, import_sample_course, find_row
+    update_item, course_files, import_sample_course, get_row
 ):
     await update_item(Question, "junctions-0", review_status=ReviewStatus.APPROVED)
     await update_item(Question, "junctions-1", review_status=ReviewStatus.APPROVED)
@@ -117,7 +117,7 @@ async def test_only_a_changed_item_loses_its_review(
 
     await import_sample_course()
 
-    assert (await find_row(Question, review_status=ReviewStatus.APPROVED)).key == "junctions-1"
+    assert (await get_row(Question, review_status=ReviewStatus.APPROVED)).key == "junctions-1"
 
 
 async def test_changed_picture_gets_a_new_path(bundle, course_files, reimport_course):

@@ -92,11 +92,11 @@ async def test_questions_of_a_locked_chapter_are_a_403(trial_client, locked_chap
     assert get_error(response) == (403, "content_locked")
 
 
-async def test_repeated_report_is_stored_once(student_client, student, reports_url, find_row):
+async def test_repeated_report_is_stored_once(student_client, student, reports_url, get_row):
     for _ in range(2):
         await student_client.post(reports_url, json={"reason": "Two answers fit."})
 
-    report = await find_row(QuestionReport)
+    report = await get_row(QuestionReport)
 
     assert (report.reporter_id, report.reason) == (student.id, "Two answers fit.")
 
