@@ -20,6 +20,12 @@ test('a still is built for a referenced second', (context) => {
   assert.ok(buildScene(context, STREET, 'scenes/one@1.5').has('scenes/one@1.5.svg'));
 });
 
+test('a referenced sign variant is built', (context) => {
+  const directory = createContentDirectory(context, { 'questions.yaml': [{ image: 'signs/C31-70' }] });
+
+  assert.ok(buildMedia(directory).has('signs/C31-70.svg'));
+});
+
 test('the same scene gives the same picture', (context) => {
   assert.equal(buildScene(context, STREET).get('scenes/one.svg'), buildScene(context, STREET).get('scenes/one.svg'));
 });

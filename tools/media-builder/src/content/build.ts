@@ -16,7 +16,7 @@ export function buildMedia(contentDirectory: string): Map<string, string> {
   if (course.errors.length > 0) {throw new Error(course.errors.join('\n'));}
 
   const errors = findUnusedMedia(course);
-  const pictures = buildSignImages({ contentDirectory, references: [] });
+  const pictures = buildSignImages(contentDirectory);
   for (const { reference, file } of course.pictureUses) {
     if (pictures.has(reference)) {continue;}
     collectError(errors, () => pictures.set(reference, runWithContext(file, () => library.renderPicture(reference))));

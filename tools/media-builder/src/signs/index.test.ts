@@ -14,17 +14,17 @@ const chapterDirectory = path.join(contentDirectory, 'chapters', 'parking');
 mkdirSync(chapterDirectory, { recursive: true });
 after(() => rmSync(contentDirectory, { recursive: true }));
 
-function buildImages(signpostsYaml: string, references: string[] = []) {
+function buildImages(signpostsYaml: string) {
   writeFileSync(path.join(chapterDirectory, 'signposts.yaml'), signpostsYaml);
-  return buildSignImages({ contentDirectory, references });
+  return buildSignImages(contentDirectory);
 }
 
-test('builds the catalogue and the referenced variants', () => {
-  const images = buildImages('', ['signs/B1', 'signs/C31-70', 'scenes/junction']);
+test('builds every sign of the catalogue', () => {
+  const images = buildImages('');
 
   assert.deepEqual(
     [...images.keys()],
-    [...listSignCodes(), 'C31-70'].map((sign) => `signs/${sign}`),
+    listSignCodes().map((sign) => `signs/${sign}`),
   );
 });
 

@@ -4,26 +4,11 @@ import { loadSignposts } from './signposts/load';
 
 export { renderSign } from './catalogue';
 
-const SIGN_PREFIX = 'signs/';
-
-interface SignImageOptions {
-  contentDirectory: string;
-  /** The course's picture references. Only those under `signs/` are read. */
-  references: Iterable<string>;
-}
-
-/** Returns SVG documents by reference: all catalogue signs, referenced variants and signposts. */
-export function buildSignImages({
-  contentDirectory,
-  references,
-}: SignImageOptions): Map<string, string> {
-  const referencedSigns = [...references]
-    .filter((reference) => reference.startsWith(SIGN_PREFIX))
-    .map((reference) => reference.slice(SIGN_PREFIX.length));
-
+/** Returns the SVG documents of all catalogue signs and signposts, by reference. */
+export function buildSignImages(contentDirectory: string): Map<string, string> {
   const images = new Map<string, string>();
-  for (const sign of new Set([...listSignCodes(), ...referencedSigns])) {
-    images.set(SIGN_PREFIX + sign, serializeDrawing(renderSign(sign)));
+  for (const code of listSignCodes()) {
+    images.set(`signs/${code}`, serializeDrawing(renderSign(code)));
   }
   for (const [key, drawing] of loadSignposts(contentDirectory)) {
     images.set(`signposts/${key}`, serializeDrawing(drawing));
