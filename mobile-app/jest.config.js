@@ -7,15 +7,18 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
-module.exports = {
-  testTimeout: 30_000,
-  projects: ['ios', 'android'].map((platform) => ({
-    displayName: platform,
-    preset: `jest-expo/${platform}`,
-    resolver: 'react-native-worklets/jest/resolver',
-    testMatch: ['<rootDir>/index.test.ts', '<rootDir>/src/**/*.test.{ts,tsx}'],
-    setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
-    transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
-    clearMocks: true,
-  })),
-};
+const platformProjects = ['ios', 'android'].map((platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver',
+  testMatch: ['<rootDir>/index.test.ts', '<rootDir>/src/**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: ['<rootDir>/src/models/'],
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+  transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  clearMocks: true,
+}));
+
+/** The models import nothing from React Native, so they run once and without its mocks. */
+const modelsProject = { displayName: 'models', testMatch: ['<rootDir>/src/models/**/*.test.ts'] };
+
+module.exports = { testTimeout: 30_000, projects: [...platformProjects, modelsProject] };
