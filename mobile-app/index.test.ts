@@ -5,7 +5,8 @@ import './index';
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-// On import, these two modify native classes that jest-expo does not provide.
+// On import, these need native modules or classes that jest-expo does not provide.
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-video', () => ({}));
 jest.mock('./src/config/apiUrl', () => ({ resolveApiUrl: () => 'http://localhost:8000' }));
