@@ -54,7 +54,7 @@ export function DownloadSummary({ course }: { course: ContentBundle }) {
       <Column gap="sm" align="center">
         <ProgressDial width={190} fraction={fraction} tone={tone}>
           <Text variant="number" maxFontSizeMultiplier={1.1}>
-            {t('downloads.percent', { percent: Math.floor(fraction * 100) })}
+            {t('common.percent', { percent: Math.floor(fraction * 100) })}
           </Text>
           <Text variant="tag" color="secondary" maxFontSizeMultiplier={1.2}>
             {t('downloads.downloaded')}

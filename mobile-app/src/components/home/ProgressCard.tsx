@@ -32,7 +32,7 @@ export function ProgressCard({ onPress }: { onPress: () => void }) {
       <Row wrap gap={isNarrow ? 'md' : 'lg'} justify="center" style={styles.figures}>
         <ProgressDial width={isNarrow ? 114 : 156} fraction={progressPercent / 100}>
           <Text variant={isNarrow ? 'title' : 'display'} maxFontSizeMultiplier={1.1}>
-            {checklist ? t('training.checklist.percent', { percent: progressPercent }) : '–'}
+            {checklist ? t('common.percent', { percent: progressPercent }) : '–'}
           </Text>
           <Text variant="tag" color="secondary" maxFontSizeMultiplier={1.2}>
             {checklist

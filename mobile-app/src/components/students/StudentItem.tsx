@@ -31,7 +31,7 @@ export function StudentItem({ student, onPress, isSelected = false }: StudentIte
       trailing={
         <Column gap="xs" style={styles.progress}>
           <Text variant="chip" align="right" color="secondary" maxFontSizeMultiplier={1.3}>
-            {t('training.checklist.percent', { percent: progressPercent })}
+            {t('common.percent', { percent: progressPercent })}
           </Text>
           <ProgressBar
             height={4}

@@ -35,7 +35,7 @@ export function StudentSummaryCard({
       <Row wrap gap="lg" justify="center">
         <ProgressDial width={140} fraction={percent / 100}>
           <Text variant="title" maxFontSizeMultiplier={1.1}>
-            {t('training.checklist.percent', { percent })}
+            {t('common.percent', { percent })}
           </Text>
           <Text variant="tag" color="secondary" maxFontSizeMultiplier={1.2}>
             {t('training.checklist.stepCount', { done, total })}

@@ -30,7 +30,7 @@ export function ReadinessSummary({
 
   function renderAccuracy(key: string, label: string, accuracy: Accuracy) {
     const percent = roundDownToPercent(accuracy.correctCount, accuracy.answerCount);
-    const valueText = t('tests.percent', { percent });
+    const valueText = t('common.percent', { percent });
     return (
       <AccuracyBar
         key={key}

@@ -45,7 +45,7 @@ export function TrendChart({ scores, limits }: { scores: number[]; limits: Attem
           </Svg>
         </View>
         <Text variant="chip" color="info" maxFontSizeMultiplier={1.2}>
-          {t('tests.percent', { percent: getOfficialLevelPercent(limits) })}
+          {t('common.percent', { percent: getOfficialLevelPercent(limits) })}
         </Text>
       </Row>
       {scores.length === 0 && (

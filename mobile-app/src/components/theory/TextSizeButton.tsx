@@ -22,7 +22,7 @@ export function TextSizeButton() {
           {...PERCENT_RANGE}
           label={title}
           value={settings.readerTextPercent}
-          valueText={t('theory.reader.percent', { percent: settings.readerTextPercent })}
+          valueText={t('common.percent', { percent: settings.readerTextPercent })}
           onChange={(readerTextPercent) => updateSettings({ readerTextPercent })}
         />
         <Button label={t('common.done')} onPress={sheet.close} />

@@ -20,7 +20,7 @@ export function ChecklistSummary({ checklist }: { checklist: ChecklistPage }) {
   return (
     <Card>
       <Row wrap align="baseline" justify="space-between">
-        <Text variant="number">{t('training.checklist.percent', { percent })}</Text>
+        <Text variant="number">{t('common.percent', { percent })}</Text>
         <Text variant="label" color={nextStep ? 'secondary' : 'success'}>
           {nextStep
             ? t('training.checklist.stepCount', { done, total })

@@ -25,6 +25,7 @@ export const common = {
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
   minutes: '{{minutes}} min',
+  percent: '{{percent}}\u00A0%',
   hours: '{{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
   licence: '{{category}} · Licence {{code}}',

@@ -1,5 +1,4 @@
 export const downloads = {
-  percent: '{{percent}} %',
   downloaded: 'Downloaded',
   usedSpace: 'Space used',
   availableSpace: 'Free space',

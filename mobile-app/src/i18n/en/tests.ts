@@ -9,7 +9,6 @@ export const tests = {
   start: 'Start',
   unlock: 'Unlock',
   locked: 'Locked',
-  percent: '{{percent}}\u00A0%',
   questionCount_one: '{{count}} question',
   questionCount_other: '{{count}} questions',
   tooFewQuestions: 'There are not enough questions for this test yet.',

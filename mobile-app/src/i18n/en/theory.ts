@@ -33,7 +33,6 @@ export const theory = {
     speed: 'Reading speed {{speed}}',
     textSize: 'Text size',
     textSizeSample: 'Look far ahead and keep your eyes moving.',
-    percent: '{{percent}} %',
     styles: { tip: 'Tip', warning: 'Watch out' },
   },
   finished: {

@@ -23,7 +23,6 @@ export const training = {
     instructorRating: 'Your instructor’s rating',
   },
   checklist: {
-    percent: '{{percent}}\u00a0%',
     stepCount: '{{done}} of {{total}} steps',
     next: 'Next step',
     complete: 'Every step is done',

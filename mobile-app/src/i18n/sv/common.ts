@@ -27,6 +27,7 @@ export const common: typeof en.common = {
   tomorrow: 'I morgon',
   yesterday: 'I går',
   minutes: '{{minutes}} min',
+  percent: '{{percent}}\u00A0%',
   hours: '{{hours}} tim',
   hoursAndMinutes: '{{hours}} tim {{minutes}} min',
   licence: '{{category}} · Behörighet {{code}}',

@@ -1,7 +1,6 @@
 import type * as en from '../en';
 
 export const downloads: typeof en.downloads = {
-  percent: '{{percent}} %',
   downloaded: 'Nedladdat',
   usedSpace: 'Använt utrymme',
   availableSpace: 'Ledigt utrymme',

@@ -11,7 +11,6 @@ export const tests: typeof en.tests = {
   start: 'Starta',
   unlock: 'Lås upp',
   locked: 'Låst',
-  percent: '{{percent}}\u00A0%',
   questionCount_one: '{{count}} fråga',
   questionCount_other: '{{count}} frågor',
   tooFewQuestions: 'Det finns inte tillräckligt många frågor för det här provet än.',

@@ -35,7 +35,6 @@ export const theory: typeof en.theory = {
     speed: 'Uppläsningshastighet {{speed}}',
     textSize: 'Textstorlek',
     textSizeSample: 'Titta långt fram och håll blicken rörlig.',
-    percent: '{{percent}} %',
     styles: { tip: 'Tips', warning: 'Se upp' },
   },
   finished: {

@@ -26,7 +26,6 @@ export const training: typeof en.training = {
     instructorRating: 'Trafiklärarens bedömning',
   },
   checklist: {
-    percent: '{{percent}}\u00a0%',
     stepCount: '{{done}} av {{total}} steg',
     next: 'Nästa steg',
     complete: 'Alla steg är klara',
