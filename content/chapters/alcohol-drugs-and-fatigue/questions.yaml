@@ -1191,7 +1191,7 @@
   categories: [car, truck, motorcycle, moped]
   source: physiology
   sv:
-    text: Du ska köra i sex timmar. Vilket upplägg ger minst risk för trötthet?
+    text: Du ska köra en långtur på flera timmar. Vilket upplägg ger minst risk för trötthet?
     correct: Starta utsövd på morgonen och ta paus minst varannan timme
     wrong:
       - Starta direkt efter jobbet och ta paus när jag blir sömnig
@@ -1199,7 +1199,7 @@
       - Äta ett stort mål först och sedan köra utan paus
     explanation: God sömn, körning på dagen och regelbundna pauser förebygger trötthet. Väntar du med pausen tills du är sömnig har du redan kört sämre en bra stund.
   en:
-    text: You are going to drive for six hours. Which plan gives the lowest risk of fatigue?
+    text: You are planning a journey of several hours. Which plan gives the lowest risk of fatigue?
     correct: Start rested in the morning and break at least every two hours
     wrong:
       - Start straight after work and take a break once I become sleepy

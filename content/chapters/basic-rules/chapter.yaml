@@ -46,6 +46,12 @@ blocks:
       sv: Många delar på gatan. Alla har ansvar för att undvika olyckor.
       en: Many people share the street. Everyone is responsible for avoiding accidents.
     source: 1998:1276 2 kap. 1 §
+  - type: text
+    style: tip
+    categories: [truck, motorcycle, moped]
+    body:
+      sv: I kursens bilder kör du det gula fordonet A. När samma sak gäller alla förare är det ritat som en bil.
+      en: In the course's pictures you drive the yellow vehicle A. It is drawn as a car when the same applies to all drivers.
   - type: videoRef
     film: basic-rules-others-mistakes
   - type: text

@@ -965,7 +965,7 @@
     correct: De blir kvar eller springer längs vägen
     wrong:
       - De flyr direkt långt in i skogen
-      - De står stilla tills jag har passerat
+      - De går ner i diket och väntar där
       - De lämnar vägen åt samma håll om jag tutar
     explanation: Renar är inte särskilt skygga och följer flocken åt oväntade håll. Kör mycket sakta eller stanna.
   en:
@@ -973,7 +973,7 @@
     correct: They stay put or run along the road
     wrong:
       - They flee deep into the forest at once
-      - They stand still until I have passed
+      - They step into the ditch and wait there
       - They all leave the same way if I hoot
     explanation: Reindeer are not very shy and follow the herd in unexpected directions. Drive very slowly or stop.
 

@@ -250,7 +250,7 @@
     explanation: I ett nödläge hinner du inte titta först, så du behöver redan ha bilden klar. Döda vinkeln måste du ändå kontrollera före en sidoförflyttning.
   en:
     text: Why should you check the mirrors often even when just driving straight on?
-    correct: To know already where it is clear if something happens
+    correct: To know where there is room if something happens
     wrong:
       - To avoid having to check the blind spot when changing lanes
       - To match the speed of the driver behind

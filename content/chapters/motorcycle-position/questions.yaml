@@ -414,7 +414,7 @@
 - key: mc-position-showing-in-mirrors
   learningPoint: lane
   categories: [motorcycle]
-  image: diagrams/mc-position-tracks
+  image: diagrams/mc-position-tracks-behind-car
   source: driving technique
   sv:
     text: Du följer en personbil på rak väg. Vad vinner du på att ligga i spår 1 i stället för spår 3?

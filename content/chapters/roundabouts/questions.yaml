@@ -356,7 +356,7 @@
   source: 1998:1276 3 kap. 43 §; 1998:1276 3 kap. 66 §
   sv:
     text: A kör i det inre körfältet och vill ta nästa utfart. B kör i det yttre och ska fortsätta runt. Vad gäller?
-    correct: A får köra ut först när det går utan att hindra B
+    correct: A får köra ut när det går utan att hindra B
     wrong:
       - B måste stanna, eftersom den som ska ut kör först
       - B måste ta samma utfart som A
@@ -364,7 +364,7 @@
     explanation: A måste korsa B:s körfält, och det är ett körfältsbyte. Det får ske bara utan fara eller onödigt hinder, oavsett tecken.
   en:
     text: A is in the inner lane and wants the next exit. B is in the outer lane and is continuing round. What applies?
-    correct: A may leave only when it does not obstruct B
+    correct: A may leave once that will not obstruct B
     wrong:
       - B must stop, because the driver leaving goes first
       - B must take the same exit as A

@@ -704,7 +704,7 @@
     explanation: Luftkonditioneringen torkar luften som blåser mot rutan. Återcirkulation håller kvar fukten och gör imman värre.
   en:
     text: The windscreen mists up on the inside on a rainy day. What helps most?
-    correct: Fan on the screen and air conditioning
+    correct: The demister and air conditioning
     wrong:
       - Recirculating the cabin air
       - Wipers at top speed

@@ -942,7 +942,7 @@
   categories: [car, truck, motorcycle, moped]
   source: 1998:1276 3 kap. 49 a §
   sv:
-    text: Du vill stå på en oskyltad villagata från lördag klockan 9 till söndag klockan 20. Hindrar 24-timmarsregeln det?
+    text: Du vill parkera på en oskyltad villagata från lördag klockan 9 till söndag klockan 20. Hindrar 24-timmarsregeln det?
     correct: Nej, den gäller inte lördagar och söndagar
     wrong:
       - Nej, den gäller bara där det finns ett P-märke
@@ -950,7 +950,7 @@
       - Ja, eftersom lördagen räknas
     explanation: Regeln gäller vardagar, utom vardag före sön- och helgdag. En vanlig helg räknas därför inte. Under veckan gäller regeln även utan skylt.
   en:
-    text: You want to stay on an unsigned residential street from Saturday at 09:00 to Sunday at 20:00. Does the 24-hour rule prevent that?
+    text: You want to park on an unsigned residential street from Saturday at 09:00 to Sunday at 20:00. Does the 24-hour rule prevent that?
     correct: No, it does not apply on Saturdays and Sundays
     wrong:
       - No, it applies only where there is a P sign

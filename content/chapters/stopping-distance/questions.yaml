@@ -1122,19 +1122,17 @@
   source: physics
   sv:
     text: Du kör A och behöver sänka farten för kurvan. Var bör du bromsa?
-    correct: Vid 1
+    correct: Vid punkt 1
     wrong:
-      - Vid 2
-      - Vid 3
-      - Jämnt från 1 till 3
+      - Vid punkt 2
+      - Vid punkt 3
     explanation: Bromsa medan vägen är rak, så att greppet kan användas till att styra i kurvan. Mitt i kurvan finns minst grepp över.
   en:
     text: You are driving A and need to slow down for the bend. Where should you brake?
-    correct: At 1
+    correct: At point 1
     wrong:
-      - At 2
-      - At 3
-      - Evenly from 1 to 3
+      - At point 2
+      - At point 3
     explanation: Brake while the road is straight, so that the grip can be used for steering in the bend. In the middle of the bend there is least grip to spare.
 
 - key: stopping-throttle-in-bend

@@ -768,7 +768,7 @@
   image: scenes/trains-bus-60
   source: 1998:1276 3 kap. 45 §; 1998:1276 3 kap. 43 §
   sv:
-    text: Du kör fordon A i 40 km/h. Se på vägmärket. Bussen blinkar för att köra ut. Vem ska vänta?
+    text: Du kör fordon A i 40 km/h. Bussen blinkar för att köra ut. Vem ska vänta?
     correct: Bussen, eftersom gränsen är över 50 km/h
     wrong:
       - Jag, eftersom jag kör under 50 km/h
@@ -776,7 +776,7 @@
       - Jag, eftersom det är tättbebyggt
     explanation: Det är vägens hastighetsgräns som avgör, inte din fart. Vid 60 km/h ska bussföraren vänta, men var beredd om bussen ändå kör ut.
   en:
-    text: You are driving vehicle A at 40 km/h. Look at the sign. The bus indicates to pull out. Who must wait?
+    text: You are driving vehicle A at 40 km/h. The bus indicates to pull out. Who must wait?
     correct: The bus, as the limit is above 50 km/h
     wrong:
       - I must, as I am going below 50 km/h

@@ -63,8 +63,8 @@ truck-car-in-side-street:
   layout: { type: tJunction, south: { laneWidth: 2.6 } }
   view: { width: 42, x: -3, y: 5 }
   roadUsers:
-    A: { type: truck, from: west, to: south }
-    B: { from: south, to: east, at: 11 }
+    A: { type: truck, from: west, to: south, exitLane: oncoming, route: 9 }
+    B: { from: south, to: east, at: 13, route: false }
 truck-tail-swing-in-yard:
   layout: yard
   view: { width: 26 }

@@ -282,7 +282,7 @@
 - key: tyres-date-code
   learningPoint: damage
   categories: [car, truck, motorcycle, moped]
-  image: diagrams/tyres-sidewall
+  image: diagrams/tyres-date-code
   source: vehicle technology
   sv:
     text: Vad betyder siffrorna 2321 på däcket?

@@ -613,7 +613,7 @@
   image: scenes/vulnerable-walker-ahead
   source: 1998:1276 2 kap. 1 §
   sv:
-    text: Du kör A på en smal gata. Personen framför går vidare utan att reagera på ditt fordon. Vad bör du anta?
+    text: Du kör A på en smal väg. Personen framför går vidare utan att reagera på ditt fordon. Vad bör du anta?
     correct: Personen kanske inte hör mig
     wrong:
       - Personen har hört mig och håller sin kurs
@@ -621,7 +621,7 @@
       - Personen flyttar sig om jag kör närmare
     explanation: Nedsatt hörsel syns inte utanpå. Håll avstånd och passera först när det finns gott om plats, för personen kan ta ett steg åt sidan.
   en:
-    text: You are driving A in a narrow street. The person ahead walks on without reacting to your vehicle. What should you assume?
+    text: You are driving A on a narrow road. The person ahead walks on without reacting to your vehicle. What should you assume?
     correct: They may not hear me
     wrong:
       - They have heard me and will hold their course
@@ -700,7 +700,7 @@
   source: traffic psychology
   sv:
     text: Sent en kväll ser du en person som går ostadigt längs vägkanten. Hur passerar du?
-    correct: Sakta och med så stor lucka att personen kan falla
+    correct: Sakta och med god marginal ifall personen faller
     wrong:
       - I vanlig fart med en meters lucka
       - Snabbt, medan personen håller sig vid kanten
@@ -708,7 +708,7 @@
     explanation: En berusad eller sjuk person kan falla rakt ut utan förvarning. Marginalen måste räcka även då.
   en:
     text: Late one evening you see someone walking unsteadily along the roadside. How do you pass?
-    correct: Slowly, with room for the person to fall
+    correct: Slowly, leaving room in case the person falls
     wrong:
       - At normal speed with a one-metre gap
       - Quickly, while the person is still at the edge
