@@ -4,7 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { useMediaFailure, useMediaSource } from '../../hooks/useMediaSource';
-import { Button, Column, Icon, Text } from '../ui';
+import { Button, Column, Icon, IconButton, Text } from '../ui';
 
 interface MediaImageProps {
   /** A `/media/…` path from the API. */
@@ -18,9 +18,11 @@ interface MediaImageProps {
   onLoad?: (size: { width: number; height: number }) => void;
   /** A failed thumbnail shows an icon and no Retry button, since it stands inside a button. */
   isThumbnail?: boolean;
+  /** Shows Retry as an icon, for a frame that is too small for the labelled button. */
+  isCompact?: boolean;
 }
 
-interface ResolvedImageProps extends Omit<MediaImageProps, 'style' | 'isThumbnail'> {
+interface ResolvedImageProps extends Omit<MediaImageProps, 'style' | 'isThumbnail' | 'isCompact'> {
   onError: (uri: string) => void;
 }
 
@@ -47,8 +49,35 @@ function ResolvedImage({
   );
 }
 
-export function MediaImage({ style, isThumbnail = false, ...imageProps }: MediaImageProps) {
+interface FailureMessageProps {
+  isCompact: boolean;
+  onRetry: () => void;
+}
+
+function FailureMessage({ isCompact, onRetry }: FailureMessageProps) {
   const { t } = useTranslation();
+  const retryProps = { icon: 'refresh', label: t('common.retry'), onPress: onRetry } as const;
+
+  return (
+    <>
+      <Text variant="caption" color="secondary" align="center">
+        {t('common.imageFailed')}
+      </Text>
+      {isCompact ? (
+        <IconButton {...retryProps} />
+      ) : (
+        <Button variant="text" size="small" {...retryProps} />
+      )}
+    </>
+  );
+}
+
+export function MediaImage({
+  style,
+  isThumbnail = false,
+  isCompact = false,
+  ...imageProps
+}: MediaImageProps) {
   const { colors } = useTheme();
   const { hasFailed, failedUri, setFailedUri } = useMediaFailure(imageProps.path);
 
@@ -62,20 +91,9 @@ export function MediaImage({ style, isThumbnail = false, ...imageProps }: MediaI
           justify="center"
           style={{ backgroundColor: colors.background.inset }}
         >
-          <Icon name="image-outline" color="tertiary" />
+          {!isCompact && <Icon name="image-outline" color="tertiary" />}
           {!isThumbnail && (
-            <>
-              <Text variant="caption" color="secondary" align="center">
-                {t('common.imageFailed')}
-              </Text>
-              <Button
-                variant="text"
-                size="small"
-                icon="refresh"
-                label={t('common.retry')}
-                onPress={() => setFailedUri(null)}
-              />
-            </>
+            <FailureMessage isCompact={isCompact} onRetry={() => setFailedUri(null)} />
           )}
         </Column>
       ) : (

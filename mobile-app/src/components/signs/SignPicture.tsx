@@ -5,6 +5,7 @@ import { MediaImage } from '../media/MediaImage';
 
 const PADDING_FRACTION = 0.12;
 const RADIUS_FRACTION = 0.18;
+const COMPACT_MAX_SIZE = 200;
 
 interface SignPictureProps {
   path: string;
@@ -31,6 +32,7 @@ export function SignPicture({ path, size = 48, label = '', onLoad }: SignPicture
     >
       <MediaImage
         isThumbnail={label === ''}
+        isCompact={label !== '' && size <= COMPACT_MAX_SIZE}
         path={path}
         label={label}
         onLoad={onLoad}

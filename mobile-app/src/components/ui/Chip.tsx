@@ -4,6 +4,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsNarrowPhone } from '../../hooks/useIsNarrowPhone';
 import { playSelectionHaptic } from '../../services/haptics';
 import { radii, spacing } from '../../theme';
 
@@ -16,6 +17,7 @@ interface ChipProps {
 
 export function Chip({ label, isSelected, onPress, role = 'radio' }: ChipProps) {
   const { colors } = useTheme();
+  const paddingHorizontal = useIsNarrowPhone() ? spacing.sm : spacing.md;
   const selectedStyle = { backgroundColor: colors.accent.tint, borderColor: colors.accent.stroke };
 
   function handlePress(): void {
@@ -28,7 +30,11 @@ export function Chip({ label, isSelected, onPress, role = 'radio' }: ChipProps) 
       role={role}
       aria-checked={isSelected}
       onPress={handlePress}
-      style={[styles.chip, isSelected ? selectedStyle : { borderColor: colors.border.control }]}
+      style={[
+        styles.chip,
+        { paddingHorizontal },
+        isSelected ? selectedStyle : { borderColor: colors.border.control },
+      ]}
     >
       {role === 'checkbox' && isSelected && <Icon name="checkmark" size={16} color="accent" />}
       <Text variant="chip" color={isSelected ? 'accent' : 'secondary'}>
@@ -45,7 +51,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     maxWidth: '100%',
-    paddingHorizontal: spacing.md,
     borderRadius: radii.chip,
     borderWidth: 1,
   },

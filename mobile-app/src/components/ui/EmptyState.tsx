@@ -26,15 +26,10 @@ export function EmptyState({
   illustration,
   children,
 }: PropsWithChildren<EmptyStateProps>) {
-  const paddingVertical = useIsNarrowPhone() ? spacing.xs : spacing.xl;
+  const padding = useIsNarrowPhone() ? spacing.xs : spacing.xl;
 
   return (
-    <Column
-      align="center"
-      justify="center"
-      gap="md"
-      style={[styles.container, { paddingVertical }]}
-    >
+    <Column align="center" justify="center" gap="md" style={[styles.container, { padding }]}>
       {illustration ?? <RoadsideIllustration icon={icon} tone={tone} />}
       <Text role="heading" variant="title" align="center">
         {title}
@@ -57,7 +52,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 400,
     alignSelf: 'center',
-    paddingHorizontal: spacing.xl,
   },
   actions: { alignSelf: 'stretch', marginTop: spacing.xs },
 });

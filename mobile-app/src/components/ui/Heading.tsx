@@ -1,5 +1,8 @@
+import { StyleSheet } from 'react-native';
+
 import { Column } from './Layout';
 import { Text } from './Text';
+import { useIsNarrowPhone } from '../../hooks/useIsNarrowPhone';
 
 interface HeadingProps {
   title: string;
@@ -9,11 +12,13 @@ interface HeadingProps {
 }
 
 export function Heading({ title, overline, subtitle, variant = 'title' }: HeadingProps) {
+  const isNarrow = useIsNarrowPhone();
+
   return (
     <Column gap="xs">
       <Column>
         {overline ? (
-          <Text variant="label" color="accent">
+          <Text variant="label" color="accent" style={isNarrow && styles.narrowOverline}>
             {overline}
           </Text>
         ) : null}
@@ -25,3 +30,7 @@ export function Heading({ title, overline, subtitle, variant = 'title' }: Headin
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  narrowOverline: { letterSpacing: 1 },
+});
