@@ -6,7 +6,7 @@ import { useLessonsWithoutFeedback } from '../../hooks/schedule';
 import { listSlotsOnDate } from '../../models/schedule';
 import { getStockholmDate } from '../../models/time';
 import type { SlotRead } from '../../services/api/generated';
-import { Button, EmptyState, ListCard, Section } from '../ui';
+import { Button, Card, EmptyState, ListCard, Section } from '../ui';
 
 const MAX_EARLIER_LESSON_COUNT = 3;
 
@@ -43,9 +43,10 @@ export function TodayLessons({ slots, now }: { slots: SlotRead[]; now: Date }) {
         detail={t('common.tabs.Schedule')}
         onPressDetail={openSchedule}
       >
-        <ListCard>
-          {todaySlots.map(renderSlot)}
-          {todaySlots.length === 0 && (
+        {todaySlots.length > 0 ? (
+          <ListCard>{todaySlots.map(renderSlot)}</ListCard>
+        ) : (
+          <Card>
             <EmptyState
               icon="cafe"
               title={t('schedule.today.emptyTitle')}
@@ -58,8 +59,8 @@ export function TodayLessons({ slots, now }: { slots: SlotRead[]; now: Date }) {
                 onPress={openSchedule}
               />
             </EmptyState>
-          )}
-        </ListCard>
+          </Card>
+        )}
       </Section>
       {earlierLessons.length > 0 && (
         <Section
