@@ -4,6 +4,7 @@ import Svg, { Line } from 'react-native-svg';
 
 import { useTheme } from '../../context/ThemeContext';
 import { useIsNarrowPhone } from '../../hooks/useIsNarrowPhone';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { LICENCE_BY_CATEGORY } from '../../models/categories';
 import type { Category } from '../../services/api/generated';
 import { playSelectionHaptic } from '../../services/haptics';
@@ -19,7 +20,8 @@ interface CategoryCardProps {
 export function CategoryCard({ category, isSelected, onSelect }: CategoryCardProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const iconSize = useIsNarrowPhone() ? 68 : 88;
+  const phoneIconSize = useIsNarrowPhone() ? 68 : 88;
+  const iconSize = useIsTablet() ? 136 : phoneIconSize;
   const { code, minimumAge } = LICENCE_BY_CATEGORY[category];
   const name = t(`common.categories.${category}`);
 
