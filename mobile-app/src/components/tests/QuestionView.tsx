@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AnswerOption, type OptionState } from './AnswerOption';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { PICTURE_ASPECT_RATIO } from '../../models/pictures';
 import type { QuestionRead } from '../../services/api/generated';
 import { playSelectionHaptic } from '../../services/haptics';
@@ -34,6 +35,7 @@ export function QuestionView({
 }: QuestionViewProps) {
   const { t } = useTranslation();
   const maxPictureHeight = useWindowDimensions().height * MAX_PICTURE_HEIGHT_FRACTION;
+  const maxPictureWidth = useIsTablet() ? undefined : maxPictureHeight * PICTURE_ASPECT_RATIO;
   const spokenOptions = question.options.map((option, index) =>
     t('tests.question.spokenOption', { number: index + 1, option }),
   );
@@ -56,13 +58,7 @@ export function QuestionView({
   return (
     <Column gap="lg" style={isWide && styles.sideBySide}>
       {question.imageRef !== null && (
-        <View
-          style={
-            isWide
-              ? styles.sidePicture
-              : [styles.picture, { maxWidth: maxPictureHeight * PICTURE_ASPECT_RATIO }]
-          }
-        >
+        <View style={isWide ? styles.sidePicture : [styles.picture, { maxWidth: maxPictureWidth }]}>
           <ContentPicture path={question.imageRef} label={t('tests.question.picture')} />
         </View>
       )}
