@@ -103,6 +103,20 @@ async def test_change_signs_out_only_other_devices(
     assert (await other_device_client.get("/me")).status_code == 401
 
 
+async def test_change_is_refused_when_the_token_is_revoked_during_hashing(
+    app, monkeypatch, student_client, change_password
+):
+    hash_password = app.state.password_hasher.hash_password
+
+    async def revoke_token_and_hash_password(password):
+        await student_client.post("/auth/signout")
+        return await hash_password(password)
+
+    monkeypatch.setattr(app.state.password_hasher, "hash_password", revoke_token_and_hash_password)
+
+    assert (await change_password()).status_code == 401
+
+
 async def test_characters_after_72_bytes_are_significant(change_password, sign_in):
     await change_password(newPassword="x" * 80 + "a")
 

@@ -6,6 +6,7 @@ from dev.api.settings import DevelopmentSettings
 from milstolpe.app import create_app
 from milstolpe.core.body_limit import DEFAULT_MAX_BODY_BYTES
 from milstolpe.core.database import create_database_engine
+from milstolpe.core.errors import ServiceUnavailableError
 from milstolpe.core.events import PostgresEventBus
 from milstolpe.modules.auth import service as auth_service
 from milstolpe.modules.users.models import User
@@ -76,3 +77,15 @@ async def test_account_deletion_during_a_request_is_503(
     response = await student_client.put(f"/blocks/{classmate.id}")
 
     assert get_error(response) == (503, "service_unavailable")
+
+
+async def test_updating_a_concurrently_deleted_row_is_unavailable(student, database):
+    async def rename_deleted_user():
+        async with database.begin_transaction() as db_session:
+            user = await db_session.get_one(User, student.id)
+            async with database.begin_transaction() as other_db_session:
+                await other_db_session.execute(delete(User).filter_by(id=student.id))
+            user.display_name = "New Name"
+
+    with pytest.raises(ServiceUnavailableError):
+        await rename_deleted_user()

@@ -18,6 +18,7 @@ from sqlalchemy.ext.asyncio import (
     async_sessionmaker,
     create_async_engine,
 )
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.requests import HTTPConnection
 
 from milstolpe.core.errors import ServiceUnavailableError
@@ -81,7 +82,7 @@ class Database:
         """Commit on exit, or roll back on an exception.
 
         Raise ServiceUnavailableError when the database is unreachable or overloaded, or when a
-        concurrent transaction, such as an account deletion, has deleted a referenced row.
+        concurrent transaction, such as an account deletion, has deleted a row that this one uses.
         """
         try:
             async with asyncio.timeout(POOL_TIMEOUT_SEC):
@@ -101,6 +102,8 @@ class Database:
                 raise
             logger.warning("Foreign key %s was violated", error.orig.diag.constraint_name)
             raise ServiceUnavailableError("A referenced row was deleted concurrently") from error
+        except StaleDataError as error:
+            raise ServiceUnavailableError("An updated row was deleted concurrently") from error
         finally:
             self._semaphore.release()
 

@@ -94,9 +94,9 @@ async def get_student_detail(
         select_student_summaries(school_id).where(User.id == student_id)
     )
     row = result.one_or_none()
-    if row is None:
+    student = await db_session.get(User, student_id)
+    if row is None or student is None:
         raise NotFoundError("Student", student_id)
-    student = await db_session.get_one(User, student_id)
     unlocked_categories = await grant_service.get_unlocked_categories(db_session, user=student)
     return StudentDetail(
         **dict(StudentSummary.model_validate(row)),
