@@ -79,6 +79,13 @@ test('profile screens', async ({ page, api, t, checkScreen }) => {
   }
 });
 
+test('an inbox with notifications', async ({ page, api, t, checkScreen }) => {
+  await openApp(page, await api.getSeededLogin('student'));
+  await getItem(page, t('notifications.title')).click();
+  await expect(getHeading(page, t('notifications.title'))).toBeVisible();
+  await checkScreen('inbox');
+});
+
 test('loading, error and offline states', async ({ page, api, t, checkScreen }) => {
   const setNetworkMode = await interceptNetwork(page);
   await openApp(page, await api.createStudent());

@@ -16,6 +16,7 @@ export const theory = {
     title: 'No chapters yet',
     message: 'The course for this licence has not been published. Pull down to check again.',
   },
+  noSelection: { title: 'Choose a chapter', message: 'Its text, films and exercises appear here.' },
   removed: {
     title: 'No longer available',
     message: 'This is not part of your course right now. Choose something else in the list.',

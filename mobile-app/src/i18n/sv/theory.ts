@@ -18,6 +18,7 @@ export const theory: typeof en.theory = {
     title: 'Inga kapitel ännu',
     message: 'Kursen för den här behörigheten är inte publicerad. Dra nedåt för att uppdatera.',
   },
+  noSelection: { title: 'Välj ett kapitel', message: 'Text, filmer och övningar visas här.' },
   removed: {
     title: 'Finns inte längre',
     message: 'Det här ingår inte i din kurs just nu. Välj något annat i listan.',

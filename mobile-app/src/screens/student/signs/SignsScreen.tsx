@@ -16,7 +16,7 @@ import {
 import { useCourseQuery } from '../../../context/CourseContext';
 import { useIsTablet } from '../../../hooks/useIsTablet';
 import { useSearchText } from '../../../hooks/useSearchText';
-import { createSignSelection, type SignSelection } from '../../../models/signs';
+import { createSignSelection, filterSigns, type SignSelection } from '../../../models/signs';
 import type { ScreenProps } from '../../../navigation/routes';
 import type { SignGroup, SignRead } from '../../../services/api/generated';
 
@@ -31,9 +31,8 @@ export function SignsScreen({ navigation }: ScreenProps<'Signs'>) {
   const [chosenSelection, setChosenSelection] = useState<SignSelection>();
   const filter = useMemo(() => ({ group, searchText }), [group, searchText]);
   const signs = courseQuery.data?.signs ?? [];
-  const selection = isTablet
-    ? (chosenSelection ?? (signs[0] && createSignSelection(signs[0])))
-    : undefined;
+  const firstSign = isTablet ? filterSigns(signs, filter)[0] : undefined;
+  const selection = chosenSelection ?? (firstSign && createSignSelection(firstSign, searchText));
 
   function openSign(sign: SignRead): void {
     if (isTablet) {

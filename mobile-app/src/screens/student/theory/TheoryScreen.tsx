@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ChapterListPane } from '../../../components/theory/ChapterListPane';
 import { ChapterPane } from '../../../components/theory/ChapterPane';
-import { SplitView } from '../../../components/ui';
+import { NoSelectionState, SplitView } from '../../../components/ui';
 import { useReadingQuery } from '../../../hooks/readingProgress';
 import { useIsTablet } from '../../../hooks/useIsTablet';
 import { findChapterToContinue } from '../../../models/readingProgress';
 
 function TabletTheoryScreen() {
+  const { t } = useTranslation();
   const reading = useReadingQuery().data;
   const [chapterId, setChapterId] = useState<string>();
 
@@ -24,7 +26,17 @@ function TabletTheoryScreen() {
   return (
     <SplitView
       list={<ChapterListPane selectedChapterId={chapterId} onOpenChapter={setChapterId} />}
-      detail={chapterId && <ChapterPane chapterId={chapterId} onOpenChapter={setChapterId} />}
+      detail={
+        chapterId ? (
+          <ChapterPane chapterId={chapterId} onOpenChapter={setChapterId} />
+        ) : (
+          <NoSelectionState
+            icon="book-outline"
+            title={t('theory.noSelection.title')}
+            message={t('theory.noSelection.message')}
+          />
+        )
+      }
     />
   );
 }
