@@ -13,6 +13,7 @@ import {
   openTab,
 } from './support/app';
 import { expect, test } from './support/test';
+import { installEndlessVoices } from './support/theory';
 
 async function openDrivingTab(page: Page, student: Login, name: string) {
   await openApp(page, student);
@@ -50,6 +51,25 @@ test('only the student’s own checklist steps are checkboxes', async ({ page, a
   await openDrivingTab(page, student, 'Checklist');
 
   await expect(page.getByRole('checkbox')).toHaveCount(ownSteps.length);
+});
+
+test('the remaining checklist steps can be read aloud', async ({ page, api }) => {
+  await installEndlessVoices(page);
+  await openDrivingTab(page, await api.createStudent(), 'Checklist');
+
+  await getButton(page, 'Read the remaining steps aloud').click();
+
+  await expect(getButton(page, 'Stop reading')).toBeVisible();
+});
+
+test('a driving step can be read aloud', async ({ page, api }) => {
+  await installEndlessVoices(page);
+  await openDrivingTab(page, await api.createStudent(), 'Skills');
+  await getButton(page, /^1 · /).click();
+
+  await getButton(page, 'Read aloud').click();
+
+  await expect(getButton(page, 'Stop reading')).toBeVisible();
 });
 
 test('a saved self-assessment appears on its driving step', async ({ page, api }) => {

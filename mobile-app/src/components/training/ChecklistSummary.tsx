@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { findNextStep } from '../../models/checklist';
 import type { ChecklistPage, ChecklistStepRead } from '../../services/api/generated';
 import type { Tone } from '../../theme';
+import { AudioButton } from '../audio/AudioButton';
 import { Card, Row, SegmentedBar, Text } from '../ui';
 
 export function ChecklistSummary({ checklist }: { checklist: ChecklistPage }) {
   const { t } = useTranslation();
   const { doneStepCount: done, stepCount: total, progressPercent: percent } = checklist;
   const nextStep = findNextStep(checklist);
+  const remainingSteps = checklist.items.filter((step) => !step.done);
 
   function getStepTone(step: ChecklistStepRead): Tone | null {
     if (step.done) {
@@ -29,9 +31,15 @@ export function ChecklistSummary({ checklist }: { checklist: ChecklistPage }) {
       </Row>
       <SegmentedBar height={8} tones={checklist.items.map(getStepTone)} />
       {nextStep && (
-        <Text variant="bodyStrong" color="info">
-          {t('home.nextStep', { title: nextStep.title })}
-        </Text>
+        <Row gap="md">
+          <Text variant="bodyStrong" color="info" fill>
+            {t('home.nextStep', { title: nextStep.title })}
+          </Text>
+          <AudioButton
+            texts={remainingSteps.flatMap(({ title, help }) => [title, help])}
+            label={t('training.checklist.readAloud')}
+          />
+        </Row>
       )}
     </Card>
   );

@@ -29,6 +29,7 @@ export const training = {
     congratulations: 'Congratulations!',
     doneOn: 'Done {{date}}',
     signedOff: 'Signed off by {{name}}, {{date}}',
+    readAloud: 'Read the remaining steps aloud',
     instructorStep: 'The school signs this off',
   },
   private: {

@@ -32,6 +32,7 @@ export const training: typeof en.training = {
     congratulations: 'Grattis!',
     doneOn: 'Klart {{date}}',
     signedOff: 'Godkänt av {{name}}, {{date}}',
+    readAloud: 'Läs upp stegen som är kvar',
     instructorStep: 'Trafikskolan bockar av',
   },
   private: {

@@ -8,7 +8,8 @@ import {
   NORMAL_REACTION_MS,
 } from '../../../models/brakingGame';
 import { calculateStop } from '../../../models/stoppingDistance';
-import { Text } from '../../ui';
+import { AudioButton } from '../../audio/AudioButton';
+import { Row, Text } from '../../ui';
 import { RoundVerdict, type VerdictTone } from '../RoundVerdict';
 
 export const TONE_BY_VERDICT: Record<BrakingVerdict, VerdictTone> = {
@@ -23,6 +24,11 @@ export function BrakingVerdictCard({ outcome }: { outcome: BrakingOutcome }) {
   const { describeOutcome, formatDistance } = useBrakingTexts();
   const { round, stop, verdict, points } = outcome;
   const normalStop = calculateStop(stop.speedKmh, round.surface, NORMAL_REACTION_MS);
+  const description = describeOutcome(outcome);
+  const explanation = t('games.braking.lesson', {
+    distance: formatDistance(normalStop.stoppingDistance),
+    speed: getSafeSpeedKmh(round),
+  });
 
   return (
     <RoundVerdict
@@ -30,13 +36,11 @@ export function BrakingVerdictCard({ outcome }: { outcome: BrakingOutcome }) {
       title={t(`games.braking.verdicts.${verdict}`)}
       points={points}
     >
-      <Text>{describeOutcome(outcome)}</Text>
-      <Text color="secondary">
-        {t('games.braking.lesson', {
-          distance: formatDistance(normalStop.stoppingDistance),
-          speed: getSafeSpeedKmh(round),
-        })}
-      </Text>
+      <Row align="flex-start" gap="md">
+        <Text fill>{description}</Text>
+        <AudioButton texts={[description, explanation]} label={t('exercises.readExplanation')} />
+      </Row>
+      <Text color="secondary">{explanation}</Text>
     </RoundVerdict>
   );
 }

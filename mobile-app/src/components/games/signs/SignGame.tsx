@@ -4,8 +4,9 @@ import { SignPrompt } from './SignPrompt';
 import { useTimeout } from '../../../hooks/gameTimers';
 import { useSignGame } from '../../../hooks/useSignGame';
 import { isSignGameOver, SIGN_GAME_DURATION_MS } from '../../../models/signGame';
+import { AudioButton } from '../../audio/AudioButton';
 import { AnswerOption, type OptionState } from '../../tests/AnswerOption';
-import { Button, Column, Notice, ProgressBar, Text, TimerBadge } from '../../ui';
+import { Button, Column, Notice, ProgressBar, Row, Text, TimerBadge } from '../../ui';
 import { GameFrame } from '../GameFrame';
 import type { GameProps } from '../gameProps';
 
@@ -86,7 +87,18 @@ export function SignGame({ course, level, controls, onFinish }: GameProps) {
           ))}
         </Column>
       )}
-      {isWrong && <Notice icon="bulb" message={sign.meaning} />}
+      {isWrong && (
+        <Notice icon="bulb">
+          <Row align="flex-start" gap="md">
+            <Text fill>{sign.meaning}</Text>
+            <AudioButton
+              texts={[sign.name, sign.meaning]}
+              audioRef={sign.audioRef}
+              label={t('exercises.readExplanation')}
+            />
+          </Row>
+        </Notice>
+      )}
     </GameFrame>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { AudioButton } from '../../../components/audio/AudioButton';
 import { MissingRecordState } from '../../../components/training/MissingRecordState';
 import { RatingBar } from '../../../components/training/RatingBar';
 import { RatingInput } from '../../../components/training/RatingInput';
@@ -15,8 +16,10 @@ import {
   FormTextField,
   Heading,
   QueryBoundary,
+  Row,
   Screen,
   StackHeader,
+  Text,
 } from '../../../components/ui';
 import { useSelfAssessments, useUpdateSelfAssessment } from '../../../hooks/training';
 import { useApiForm } from '../../../hooks/useApiForm';
@@ -64,8 +67,13 @@ function SelfAssessmentForm({ assessment }: { assessment: SelfAssessmentRead }) 
         <Heading
           overline={t('training.assessment.step', { number: assessment.order })}
           title={assessment.title}
-          subtitle={assessment.help}
         />
+        <Row align="flex-start" gap="md">
+          <Text color="secondary" fill>
+            {assessment.help}
+          </Text>
+          <AudioButton texts={[assessment.title, assessment.help]} />
+        </Row>
         <FieldFrame label={t('training.assessment.rating')}>
           <Controller
             control={control}
