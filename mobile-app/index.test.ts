@@ -8,6 +8,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 // On import, these need native modules or classes that jest-expo does not provide.
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-audio', () => ({}));
+jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 jest.mock('expo-video', () => ({}));
 jest.mock('./src/config/apiUrl', () => ({ resolveApiUrl: () => 'http://localhost:8000' }));
 

@@ -8,8 +8,6 @@ import { SETTINGS_KEY } from './services/storage/storageKeys';
 
 jest.mock('expo-font', () => ({ loadAsync: jest.fn(async () => undefined), isLoaded: () => true }));
 jest.mock('expo-splash-screen');
-// With an empty cache, the first render also transforms React Native's lazily loaded modules.
-jest.setTimeout(90_000);
 
 const STAFF_TABS = ['Today', 'Schedule', 'Students', 'Messages', 'Forum', 'Profile'];
 const TABS_BY_ROLE = {

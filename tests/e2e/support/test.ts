@@ -24,7 +24,8 @@ interface Fixtures {
 }
 
 /** The browser itself logs these for refusals and lost connections, which tests cause on purpose. */
-const NETWORK_MESSAGE = /^(Failed to load resource|WebSocket connection to)/;
+const NETWORK_MESSAGE =
+  /^(Failed to load resource|WebSocket (connection to|is already in CLOSING))/;
 
 function collectProblems(context: BrowserContext, problems: string[]) {
   context.on('weberror', (webError) => problems.push(String(webError.error().stack)));
