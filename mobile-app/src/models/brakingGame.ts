@@ -41,7 +41,7 @@ export function drawBrakingRounds(level: GameLevel, random: RandomSource): Braki
 
 export function drawHazardDelayMs(random: RandomSource): number {
   const { min, max } = HAZARD_DELAY_RANGE_MS;
-  return min + random() * (max - min);
+  return Math.round(min + random() * (max - min));
 }
 
 /** The highest selectable speed from which a normal reaction stops the car in time. */
