@@ -10,13 +10,14 @@ from fastapi import FastAPI
 from sqlalchemy import AsyncAdaptedQueuePool, Connection
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.event import listens_for
-from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncSession, create_async_engine
 
 from dev.api.mailers import ConsoleMailer
 from dev.api.server import ALL_INTERFACES, run_until_signal, serve_app
 from dev.api.settings import DevelopmentSettings, build_app_settings
 from milstolpe.app import create_app
 from milstolpe.core.commands import load_settings
+from milstolpe.core.engines import Engines
 from milstolpe.core.events import Event, EventSubscriber
 from milstolpe.core.models import Base
 
@@ -43,7 +44,7 @@ class InMemoryEventBus:
             self._subscribers.remove(subscriber)
 
 
-def create_in_memory_engine() -> AsyncEngine:
+def create_in_memory_engines() -> Engines:
     """A pool of one connection serialises transactions, in place of PostgreSQL's row locks."""
     engine = create_async_engine(
         f"sqlite+aiosqlite:///{SQLITE_URI}&uri=true",
@@ -62,21 +63,21 @@ def create_in_memory_engine() -> AsyncEngine:
     def begin_transaction(connection: Connection) -> None:
         connection.exec_driver_sql("BEGIN")
 
-    return engine
+    return Engines(transactional=engine, read_only=engine)
 
 
 @asynccontextmanager
 async def create_in_memory_app() -> AsyncIterator[FastAPI]:
     # SQLite discards the database with its last connection, so one stays open outside the pool.
     with closing(sqlite3.connect(SQLITE_URI, uri=True)), TemporaryDirectory() as media_directory:
-        engine = create_in_memory_engine()
+        engines = create_in_memory_engines()
         try:
-            async with engine.begin() as connection:
+            async with engines.transactional.begin() as connection:
                 await connection.run_sync(Base.metadata.create_all)
             settings = build_app_settings(Path(media_directory))
-            yield create_app(settings, engine, InMemoryEventBus(), ConsoleMailer())
+            yield create_app(settings, engines, InMemoryEventBus(), ConsoleMailer())
         finally:
-            await engine.dispose()
+            await engines.dispose()
 
 
 async def serve_in_memory_app() -> None:

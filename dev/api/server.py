@@ -14,7 +14,8 @@ from dev.api.seed import seed_database
 from dev.api.settings import CONTENT_DIRECTORY
 from dev.api.startup_summary import print_startup_summary
 from milstolpe.app import create_app
-from milstolpe.core.database import Database, create_database_engine
+from milstolpe.core.database import Database
+from milstolpe.core.engines import create_engines
 from milstolpe.core.events import PostgresEventBus
 from milstolpe.core.mail import Mailer
 from milstolpe.core.settings import DatabaseSettings, Settings
@@ -31,8 +32,8 @@ def create_migrated_app(
     settings: Settings, database_settings: DatabaseSettings, mailer: Mailer
 ) -> FastAPI:
     upgrade_database(database_settings.database_url)
-    engine = create_database_engine(database_settings)
-    return create_app(settings, engine, PostgresEventBus(engine.url), mailer)
+    engines = create_engines(database_settings)
+    return create_app(settings, engines, PostgresEventBus(engines.url), mailer)
 
 
 async def load_development_data(app: FastAPI) -> None:

@@ -16,7 +16,7 @@ MIN_BCRYPT_ROUNDS = 4
 
 class DevelopmentSettings(DatabaseSettings, env_file=REPOSITORY_DIRECTORY / ".env"):
     database_url: DatabaseUrl = "postgresql://localhost/milstolpe_dev"
-    database_pool_size: int = 5
+    database_pool_size: int = 8
     api_port: int = 8000
 
 

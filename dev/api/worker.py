@@ -11,7 +11,7 @@ from dev.api.server import create_server, run_until_signal
 from dev.api.settings import DevelopmentSettings, build_app_settings
 from milstolpe.app import create_app
 from milstolpe.core.commands import load_settings
-from milstolpe.core.database import create_database_engine
+from milstolpe.core.engines import create_engines
 from milstolpe.core.events import PostgresEventBus
 from milstolpe.core.settings import MediaSettings
 
@@ -21,9 +21,9 @@ HOST = "127.0.0.1"
 async def serve_worker() -> None:
     settings = load_settings(DevelopmentSettings)
     app_settings = build_app_settings(load_settings(MediaSettings).media_directory)
-    engine = create_database_engine(settings)
-    event_bus = PostgresEventBus(engine.url)
-    app = create_app(app_settings, engine, event_bus, InMemoryMailer())
+    engines = create_engines(settings)
+    event_bus = PostgresEventBus(engines.url)
+    app = create_app(app_settings, engines, event_bus, InMemoryMailer())
     # The lifespan would start the periodic jobs, which would take the main server's mail.
     server = create_server(app, host=HOST, port=settings.api_port, lifespan="off")
 

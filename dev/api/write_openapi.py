@@ -2,7 +2,7 @@
 
 import json
 
-from dev.api.in_memory import InMemoryEventBus, create_in_memory_engine
+from dev.api.in_memory import InMemoryEventBus, create_in_memory_engines
 from dev.api.mailers import ConsoleMailer
 from dev.api.settings import DATA_DIRECTORY, REPOSITORY_DIRECTORY, build_app_settings
 from milstolpe.app import create_app
@@ -12,7 +12,7 @@ OUTPUT_PATH = REPOSITORY_DIRECTORY / "services" / "api" / "openapi.json"
 
 def main() -> None:
     settings = build_app_settings(DATA_DIRECTORY)
-    app = create_app(settings, create_in_memory_engine(), InMemoryEventBus(), ConsoleMailer())
+    app = create_app(settings, create_in_memory_engines(), InMemoryEventBus(), ConsoleMailer())
     document = json.dumps(app.openapi(), indent=2, ensure_ascii=False)
     OUTPUT_PATH.write_text(f"{document}\n", encoding="utf-8")
 

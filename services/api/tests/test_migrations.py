@@ -5,7 +5,7 @@ from alembic import command
 from sqlalchemy import NullPool, create_engine, inspect
 
 from dev.api.postgres import create_temporary_database
-from milstolpe.core.database import build_engine_url
+from milstolpe.core.engines import build_engine_url
 from milstolpe.migrations import build_alembic_config, upgrade_database
 
 

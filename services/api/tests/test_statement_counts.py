@@ -1,4 +1,4 @@
-"""Pins the number of SQL statements per request, of which authentication is one."""
+"""Pins the number of SQL statements per request, including authentication."""
 
 from datetime import timedelta
 
@@ -30,8 +30,8 @@ def count_statements(record_statements):
     ("path", "expected_count"),
     [
         ("/schools?q=centrum", 1),
-        ("/slots", 2),
-        ("/slots?open=1", 2),
+        ("/slots", 1),
+        ("/slots?open=1", 1),
         ("/open-days", 2),
         ("/checklist", 2),
         ("/self-assessments", 2),

@@ -8,12 +8,12 @@ from importlib.metadata import version
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
-from sqlalchemy.ext.asyncio import AsyncEngine
 
 from milstolpe.back_office.admin import mount_back_office
 from milstolpe.core.body_limit import register_body_limit
 from milstolpe.core.cache_control import DefaultNoStoreMiddleware
 from milstolpe.core.database import Database
+from milstolpe.core.engines import Engines
 from milstolpe.core.error_handlers import register_error_handlers
 from milstolpe.core.errors import describe_errors
 from milstolpe.core.events import EventBus
@@ -101,10 +101,10 @@ def list_periodic_jobs(settings: Settings, mailer: Mailer) -> list[PeriodicJob]:
 
 
 def create_app(
-    settings: Settings, engine: AsyncEngine, event_bus: EventBus, mailer: Mailer
+    settings: Settings, engines: Engines, event_bus: EventBus, mailer: Mailer
 ) -> FastAPI:
-    """Build the application. It connects on startup and disposes of `engine` on shutdown."""
-    database = Database(engine, event_bus)
+    """Build the application. It connects on startup and disposes of `engines` on shutdown."""
+    database = Database(engines, event_bus)
     socket_hub = create_socket_hub()
 
     @asynccontextmanager
@@ -115,7 +115,7 @@ def create_app(
             run_scheduler(database, list_periodic_jobs(settings, mailer)),
         ):
             yield
-        await engine.dispose()
+        await engines.dispose()
 
     app = FastAPI(
         title="Milstolpe API",

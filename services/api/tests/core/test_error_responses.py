@@ -5,7 +5,7 @@ from sqlalchemy import delete
 from dev.api.settings import DevelopmentSettings
 from milstolpe.app import create_app
 from milstolpe.core.body_limit import DEFAULT_MAX_BODY_BYTES
-from milstolpe.core.database import create_database_engine
+from milstolpe.core.engines import create_engines
 from milstolpe.core.errors import ServiceUnavailableError
 from milstolpe.core.events import PostgresEventBus
 from milstolpe.modules.auth import service as auth_service
@@ -52,8 +52,8 @@ async def test_endless_body_without_content_length_is_413(anonymous_client):
 
 async def test_unreachable_database_is_503(settings, mailer, unused_tcp_port):
     database_url = f"postgresql://127.0.0.1:{unused_tcp_port}/milstolpe"
-    engine = create_database_engine(DevelopmentSettings(database_url=database_url))
-    app = create_app(settings, engine, PostgresEventBus(engine.url), mailer)
+    engines = create_engines(DevelopmentSettings(database_url=database_url))
+    app = create_app(settings, engines, PostgresEventBus(engines.url), mailer)
 
     async with AsyncClient(transport=ASGITransport(app), base_url="http://testserver") as client:
         response = await client.get("/health")

@@ -2,25 +2,23 @@
 
 import asyncio
 import logging
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
-from typing import Annotated, cast
+from typing import Annotated, Any, cast
 
 from fastapi import Depends
 from psycopg.errors import ForeignKeyViolation
-from pydantic_core import from_json
-from sqlalchemy import URL, QueuePool, event, make_url
-from sqlalchemy.engine.interfaces import DBAPIConnection
+from sqlalchemy import QueuePool, Result, Row, Select
 from sqlalchemy.exc import IntegrityError, InterfaceError, OperationalError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
     async_sessionmaker,
-    create_async_engine,
 )
 from sqlalchemy.orm.exc import StaleDataError
 from starlette.requests import HTTPConnection
 
+from milstolpe.core.engines import Engines, create_engines
 from milstolpe.core.errors import ServiceUnavailableError
 from milstolpe.core.events import EVENT_BUS_INFO_KEY, EventBus, PostgresEventBus
 from milstolpe.core.settings import DatabaseSettings
@@ -29,53 +27,62 @@ logger = logging.getLogger(__name__)
 
 POOL_TIMEOUT_SEC = 10
 
-# With libpq's own defaults, a connection to an unreachable host blocks for minutes.
-DEFAULT_CONNECTION_PARAMETERS = {
-    "connect_timeout": "3",
-    "keepalives_idle": "10",
-    "keepalives_interval": "2",
-    "tcp_user_timeout": "5000",
-}
-
-# The default random_page_cost of 4 assumes a rotating disk. With it, PostgreSQL scans all users to
-# list one large school's students. Instants that arrive in UTC need no conversion.
-SESSION_SETTINGS_SQL = "SET random_page_cost = 1.1; SET TIME ZONE 'UTC'"
+ColumnSelect = Select[*tuple[Any, ...]]
+ColumnResult = Result[*tuple[Any, ...]]
+ColumnRow = Row[*tuple[Any, ...]]
 
 
-def build_engine_url(database_url: str) -> URL:
-    """Add the driver and the default timeouts to a `postgresql://` URL."""
-    url = make_url(database_url)
-    return url.set(
-        drivername="postgresql+psycopg", query={**DEFAULT_CONNECTION_PARAMETERS, **url.query}
-    )
+class PoolLimiter:
+    """Queues the tasks that need a connection of `engine`.
+
+    Unlike the pool's own queue, a semaphore serves waiters in order, which bounds tail latency.
+    """
+
+    def __init__(self, engine: AsyncEngine) -> None:
+        self._semaphore = asyncio.Semaphore(cast(QueuePool, engine.pool).size())
+
+    @asynccontextmanager
+    async def reserve_connection(self) -> AsyncIterator[None]:
+        """Raise ServiceUnavailableError when the database is unreachable or overloaded."""
+        try:
+            async with asyncio.timeout(POOL_TIMEOUT_SEC):
+                await self._semaphore.acquire()
+        except TimeoutError as error:
+            raise ServiceUnavailableError(
+                f"No database connection became free within {POOL_TIMEOUT_SEC} s"
+            ) from error
+        try:
+            yield
+        except (OperationalError, InterfaceError) as error:
+            logger.warning("Database operation failed: %s", error.orig)
+            raise ServiceUnavailableError("The database is unavailable") from error
+        finally:
+            self._semaphore.release()
 
 
-def apply_session_settings(connection: DBAPIConnection, _record: object) -> None:
-    connection.cursor().execute(SESSION_SETTINGS_SQL)
-    connection.commit()
+class Reader:
+    """Runs a select by itself: one round trip, where a transaction takes three."""
 
+    def __init__(self, engine: AsyncEngine) -> None:
+        self._engine = engine
+        self._limiter = PoolLimiter(engine)
 
-def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
-    engine = create_async_engine(
-        build_engine_url(settings.database_url),
-        pool_size=settings.database_pool_size,
-        max_overflow=0,
-        hide_parameters=True,
-        json_deserializer=from_json,
-    )
-    event.listen(engine.sync_engine, "connect", apply_session_settings)
-    return engine
+    async def execute(
+        self, statement: ColumnSelect, parameters: Mapping[str, object]
+    ) -> ColumnResult:
+        async with self._limiter.reserve_connection(), self._engine.connect() as connection:
+            return await connection.execute(statement, parameters)
 
 
 class Database:
-    """Opens transactions. A task must never hold two at once: that can exhaust the pool."""
+    """A task must never hold two connections at once: that can exhaust a pool."""
 
-    def __init__(self, engine: AsyncEngine, event_bus: EventBus) -> None:
+    def __init__(self, engines: Engines, event_bus: EventBus) -> None:
         self._session_factory = async_sessionmaker(
-            engine, expire_on_commit=False, info={EVENT_BUS_INFO_KEY: event_bus}
+            engines.transactional, expire_on_commit=False, info={EVENT_BUS_INFO_KEY: event_bus}
         )
-        # Unlike the pool's queue, a semaphore serves waiters in order, which bounds tail latency.
-        self._semaphore = asyncio.Semaphore(cast(QueuePool, engine.pool).size())
+        self._limiter = PoolLimiter(engines.transactional)
+        self.reader = Reader(engines.read_only)
 
     @asynccontextmanager
     async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
@@ -85,18 +92,11 @@ class Database:
         concurrent transaction, such as an account deletion, has deleted a row that this one uses.
         """
         try:
-            async with asyncio.timeout(POOL_TIMEOUT_SEC):
-                await self._semaphore.acquire()
-        except TimeoutError as error:
-            raise ServiceUnavailableError(
-                f"No database connection became free within {POOL_TIMEOUT_SEC} s"
-            ) from error
-        try:
-            async with self._session_factory.begin() as db_session:
+            async with (
+                self._limiter.reserve_connection(),
+                self._session_factory.begin() as db_session,
+            ):
                 yield db_session
-        except (OperationalError, InterfaceError) as error:
-            logger.warning("Database operation failed: %s", error.orig)
-            raise ServiceUnavailableError("The database is unavailable") from error
         except IntegrityError as error:
             if not isinstance(error.orig, ForeignKeyViolation):
                 raise
@@ -104,18 +104,16 @@ class Database:
             raise ServiceUnavailableError("A referenced row was deleted concurrently") from error
         except StaleDataError as error:
             raise ServiceUnavailableError("An updated row was deleted concurrently") from error
-        finally:
-            self._semaphore.release()
 
 
 @asynccontextmanager
 async def open_database(settings: DatabaseSettings) -> AsyncIterator[Database]:
     """Connect for the duration of a command-line task."""
-    engine = create_database_engine(settings)
+    engines = create_engines(settings)
     try:
-        yield Database(engine, PostgresEventBus(engine.url))
+        yield Database(engines, PostgresEventBus(engines.url))
     finally:
-        await engine.dispose()
+        await engines.dispose()
 
 
 async def get_database(connection: HTTPConnection) -> Database:
@@ -132,5 +130,6 @@ async def get_db_session(connection: HTTPConnection) -> AsyncIterator[AsyncSessi
 # The request's transaction. The function scope commits it before the response is sent.
 DbSession = Annotated[AsyncSession, Depends(get_db_session, scope="function")]
 
-# For routes that do slow work between short transactions. Such a route must not use DbSession.
+# For routes that use `reader`, or do slow work between short transactions. Such a route must not
+# use DbSession.
 AppDatabase = Annotated[Database, Depends(get_database)]

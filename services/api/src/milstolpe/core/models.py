@@ -5,7 +5,17 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from sqlalchemy import JSON, DateTime, Dialect, Enum, MetaData, Text, TypeDecorator
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    DateTime,
+    Dialect,
+    Enum,
+    MetaData,
+    Text,
+    TypeDecorator,
+    literal_column,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
@@ -52,6 +62,11 @@ class UuidList(TypeDecorator[list[UUID]]):
 
 def list_enum_values(enum_class: type[StrEnum]) -> list[str]:
     return [member.value for member in enum_class]
+
+
+def inline_enum(member: StrEnum) -> ColumnElement[str]:
+    """Write `member` into the SQL text. It saves a bind parameter and can match a partial index."""
+    return literal_column(f"'{member.value}'")
 
 
 class Base(DeclarativeBase):

@@ -8,17 +8,17 @@ from uuid import UUID
 
 from pydantic import Field, JsonValue, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Date, Integer, LargeBinary, Select, String, Uuid, bindparam, tuple_
+from sqlalchemy import Date, Integer, LargeBinary, String, Uuid, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
+from milstolpe.core.database import ColumnRow, ColumnSelect, Reader
 from milstolpe.core.errors import FieldReason, InvalidFieldError
 from milstolpe.core.models import UtcDateTime
 from milstolpe.core.schemas import ApiModel, CalendarDate, Instant, Text
 
 ItemT = TypeVar("ItemT")
 SortColumn = InstrumentedAttribute[Any]
-ColumnSelect = Select[*tuple[Any, ...]]
 
 PageLimit = Annotated[int, Field(ge=1, le=500)]
 
@@ -50,10 +50,8 @@ class Page(ApiModel, Generic[ItemT]):
 
 
 @dataclass(frozen=True)
-class RowPage:
-    """Rows keyed by column name, ready for `Page.model_validate`."""
-
-    items: list[dict[str, Any]]
+class RowPage(Generic[ItemT]):
+    items: Sequence[ItemT]
     next_cursor: str | None
 
 
@@ -76,8 +74,8 @@ def decode_cursor(cursor: str, columns: Sequence[SortColumn]) -> tuple[object, .
         ) from error
 
 
-def encode_cursor(row: dict[str, Any], columns: Sequence[SortColumn]) -> str:
-    return urlsafe_b64encode(to_json([row[column.key] for column in columns])).decode()
+def encode_cursor(row: ColumnRow, columns: Sequence[SortColumn]) -> str:
+    return urlsafe_b64encode(to_json([getattr(row, column.key) for column in columns])).decode()
 
 
 class Paginator:
@@ -95,9 +93,9 @@ class Paginator:
         ordering = [column.desc() if descending else column.asc() for column in order_by]
         self._statement = statement.order_by(*ordering).limit(ROW_LIMIT)
 
-    async def fetch_page(
-        self, db_session: AsyncSession, query: PageQuery, **parameters: object
-    ) -> RowPage:
+    async def fetch_rows(
+        self, executor: AsyncSession | Reader, query: PageQuery, **parameters: object
+    ) -> RowPage[ColumnRow]:
         statement = self._statement
         if query.cursor:
             sort_values = tuple_(*self._order_by)
@@ -105,23 +103,31 @@ class Paginator:
             statement = statement.where(
                 sort_values < boundary if self._descending else sort_values > boundary
             )
-        result = await db_session.execute(statement, {**parameters, ROW_LIMIT.key: query.limit + 1})
+        result = await executor.execute(statement, {**parameters, ROW_LIMIT.key: query.limit + 1})
 
-        column_names = list(result.keys())
-        rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
+        rows = result.all()
         items = rows[: query.limit]
         has_next_page = len(rows) > query.limit
         return RowPage(items, encode_cursor(items[-1], self._order_by) if has_next_page else None)
 
+    async def fetch_page(
+        self, executor: AsyncSession | Reader, query: PageQuery, **parameters: object
+    ) -> RowPage[dict[str, Any]]:
+        """Key the rows by column name, ready for `Page.model_validate`."""
+        page = await self.fetch_rows(executor, query, **parameters)
+        column_names = page.items[0]._fields if page.items else ()
+        items = [dict(zip(column_names, row, strict=True)) for row in page.items]
+        return RowPage(items, page.next_cursor)
+
 
 async def fetch_page(
-    db_session: AsyncSession,
+    executor: AsyncSession | Reader,
     statement: ColumnSelect,
     *,
     query: PageQuery,
     order_by: Sequence[SortColumn],
     descending: bool = False,
-) -> RowPage:
+) -> RowPage[dict[str, Any]]:
     """Use a `Paginator` once."""
     paginator = Paginator(statement, order_by=order_by, descending=descending)
-    return await paginator.fetch_page(db_session, query)
+    return await paginator.fetch_page(executor, query)

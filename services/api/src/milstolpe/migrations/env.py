@@ -5,7 +5,7 @@ from sqlalchemy import NullPool, create_engine
 
 import milstolpe.app  # noqa: F401  # Registers every module's tables in Base.metadata.
 from milstolpe.core.commands import load_settings
-from milstolpe.core.database import build_engine_url
+from milstolpe.core.engines import build_engine_url
 from milstolpe.core.models import Base
 from milstolpe.core.settings import DatabaseSettings
 from milstolpe.migrations.rendering import render_column_type

@@ -7,8 +7,8 @@ from uuid import UUID
 from sqlalchemy import or_, select
 from sqlalchemy.orm import InstrumentedAttribute
 
+from milstolpe.core.database import ColumnSelect
 from milstolpe.core.models import Base
-from milstolpe.core.pagination import ColumnSelect
 from milstolpe.modules.attempts.models import Attempt, ChapterCompletion
 from milstolpe.modules.auth.models import AuthSession, PasswordResetCode
 from milstolpe.modules.battles.models import Battle

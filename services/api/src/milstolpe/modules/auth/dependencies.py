@@ -29,7 +29,7 @@ async def get_token_claims(bearer: BearerCredentials, settings: AppSettings) -> 
     return decode_token(bearer.credentials, settings=settings)
 
 
-# Needs no database and so ignores revocation: use it only together with one of the users below.
+# Needs no database and so ignores revocation: the route must also check the auth session.
 CurrentClaims = Annotated[TokenClaims, Depends(get_token_claims)]
 
 

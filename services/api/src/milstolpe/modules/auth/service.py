@@ -7,7 +7,7 @@ from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from milstolpe.core.clock import get_now
-from milstolpe.core.database import Database
+from milstolpe.core.database import Database, Reader
 from milstolpe.core.events import Event, publish_events
 from milstolpe.core.settings import Settings
 from milstolpe.modules.auth.models import AuthSession, PasswordResetCode
@@ -20,6 +20,13 @@ AUTH_SESSION_REVOKED_TOPIC = "auth_session_revoked"
 # Every request runs this statement, so it is constructed once.
 AUTHENTICATED_USER_STATEMENT = (
     select(User).join_from(User, AuthSession).where(AuthSession.id == bindparam("auth_session_id"))
+)
+
+# For statements that authenticate the caller themselves. NULL if the auth session is revoked.
+AUTHENTICATED_USER_ID = (
+    select(AuthSession.user_id)
+    .where(AuthSession.id == bindparam("auth_session_id"))
+    .scalar_subquery()
 )
 
 
@@ -39,6 +46,15 @@ async def authenticate_user(db_session: AsyncSession, *, claims: TokenClaims) ->
     if user is None:
         raise InvalidTokenError
     return user
+
+
+async def check_auth_session(reader: Reader, *, claims: TokenClaims) -> None:
+    """Raise InvalidTokenError if the token's auth session has been revoked."""
+    result = await reader.execute(
+        select(AUTHENTICATED_USER_ID), {"auth_session_id": claims.auth_session_id}
+    )
+    if result.scalar() is None:
+        raise InvalidTokenError
 
 
 def build_revocation_event(user_id: UUID, auth_session_id: UUID) -> Event:

@@ -4,8 +4,9 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from milstolpe.core.database import ColumnSelect
 from milstolpe.core.errors import NotFoundError
-from milstolpe.core.pagination import ColumnSelect, PageQuery, fetch_page
+from milstolpe.core.pagination import PageQuery, fetch_page
 from milstolpe.modules.chat.models import ChatConversation
 from milstolpe.modules.chat.schemas import ConversationPage, ConversationRead
 from milstolpe.modules.chat.statements import get_participant_columns, match_participant

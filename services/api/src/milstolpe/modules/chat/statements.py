@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, func, or_, select
 from sqlalchemy.orm import InstrumentedAttribute
 
-from milstolpe.core.pagination import ColumnSelect
+from milstolpe.core.database import ColumnSelect
 from milstolpe.modules.chat.models import ChatConversation, ChatMessage
 from milstolpe.modules.schools.models import LinkStatus, SchoolLink, StaffMember
 from milstolpe.modules.users.models import User

@@ -6,8 +6,9 @@ from sqlalchemy import Uuid, bindparam, false, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
+from milstolpe.core.database import ColumnSelect
 from milstolpe.core.errors import NotFoundError
-from milstolpe.core.pagination import ColumnSelect, PageQuery, Paginator
+from milstolpe.core.pagination import PageQuery, Paginator
 from milstolpe.modules.forum.access import is_visible_to
 from milstolpe.modules.forum.models import ForumPost, ForumReply, ForumThread
 from milstolpe.modules.forum.schemas import (

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from milstolpe.core.clock import get_now, get_today
 from milstolpe.core.codes import generate_code
+from milstolpe.core.database import ColumnSelect
 from milstolpe.core.errors import (
     ConflictError,
     ErrorReason,
@@ -15,7 +16,7 @@ from milstolpe.core.errors import (
     InvalidFieldError,
     NotFoundError,
 )
-from milstolpe.core.pagination import ColumnSelect, fetch_page
+from milstolpe.core.pagination import fetch_page
 from milstolpe.core.search import match_search_terms
 from milstolpe.modules.grants.models import AccessGrant
 from milstolpe.modules.grants.schemas import (

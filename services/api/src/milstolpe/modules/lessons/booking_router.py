@@ -5,10 +5,11 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from milstolpe.core.database import DbSession
+from milstolpe.core.database import AppDatabase, DbSession
 from milstolpe.core.enums import Category
 from milstolpe.core.errors import describe_errors
-from milstolpe.modules.auth.dependencies import CurrentStudent
+from milstolpe.core.responses import UnvalidatedJsonResponse
+from milstolpe.modules.auth.dependencies import CurrentClaims, CurrentStudent
 from milstolpe.modules.lessons import (
     booking_service,
     cancellation_service,
@@ -31,24 +32,25 @@ from milstolpe.modules.training.dependencies import RequestedScope
 router = APIRouter()
 
 
-@router.get("/slots")
+@router.get("/slots", response_model=SlotPage)
 async def list_slots(
-    query: Annotated[SlotQuery, Query()], caller: CurrentCaller, db_session: DbSession
-) -> SlotPage:
+    query: Annotated[SlotQuery, Query()], claims: CurrentClaims, database: AppDatabase
+) -> UnvalidatedJsonResponse:
     """List a student's lessons or an instructor's schedule, by start. Dates are Stockholm's."""
-    return await list_service.list_slots(db_session, caller=caller, query=query)
+    page = await list_service.list_slots(database, claims=claims, query=query)
+    return UnvalidatedJsonResponse(page)
 
 
 @router.get("/open-days")
 async def list_open_days(
-    caller: CurrentCaller,
-    db_session: DbSession,
+    claims: CurrentClaims,
+    database: AppDatabase,
     instructor_id: Annotated[UUID | None, Query(alias="instructorId")] = None,
     category: Category | None = None,
 ) -> OpenDayPage:
     """Count the slots of `GET /slots?open=1` for each date that has any."""
     query = SlotQuery(instructor_id=instructor_id, category=category)
-    open_days = await list_service.list_open_days(db_session, caller=caller, query=query)
+    open_days = await list_service.list_open_days(database.reader, claims=claims, query=query)
     return OpenDayPage(items=open_days, next_cursor=None)
 
 

@@ -15,6 +15,7 @@ from milstolpe.modules.lessons.schemas import (
     SlotDetail,
     SlotRead,
 )
+from milstolpe.modules.lessons.serializers import serialize_slot
 from milstolpe.modules.lessons.statements import (
     LESSON_STATUSES,
     SLOT_STATEMENT,
@@ -32,7 +33,7 @@ async def find_first_slot(
         SLOT_STATEMENT.where(*filters).order_by(LessonSlot.starts_at).limit(1)
     )
     row = result.first()
-    return None if row is None else SlotRead.model_validate(row)
+    return None if row is None else SlotRead.model_validate(serialize_slot(row))
 
 
 async def load_slots(db_session: AsyncSession, *, slot_ids: Collection[UUID]) -> list[SlotRead]:
@@ -40,7 +41,7 @@ async def load_slots(db_session: AsyncSession, *, slot_ids: Collection[UUID]) ->
     rows = await db_session.execute(
         SLOT_STATEMENT.where(LessonSlot.id.in_(slot_ids)).order_by(LessonSlot.starts_at)
     )
-    return [SlotRead.model_validate(row) for row in rows]
+    return [SlotRead.model_validate(serialize_slot(row)) for row in rows]
 
 
 async def load_slot(db_session: AsyncSession, *, slot_id: UUID) -> SlotRead:

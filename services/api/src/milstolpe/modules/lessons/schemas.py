@@ -8,11 +8,10 @@ from milstolpe.core.clock import get_now
 from milstolpe.core.enums import Category
 from milstolpe.core.errors import SlotConflict
 from milstolpe.core.pagination import Page, PageLimit, PageQuery
-from milstolpe.core.schemas import ApiModel, CalendarDate, Instant, Text, TextLine, UuidText
+from milstolpe.core.schemas import ApiModel, CalendarDate, Instant, Text, TextLine
 from milstolpe.modules.lessons.models import (
     MAX_SLOT_DURATION_MIN,
     SlotStatus,
-    get_cancellation_deadline,
 )
 from milstolpe.modules.training.schemas import FocusStepIds, Note, Rating
 
@@ -44,31 +43,23 @@ class SlotRead(ApiModel):
     instructor_id: UUID | None
     instructor_name: str | None = Field(description="Null if the account has been deleted.")
     category: Category
-    start: dt.datetime = Field(validation_alias="starts_at")
-    end: dt.datetime = Field(validation_alias="ends_at")
+    start: dt.datetime
+    end: dt.datetime
+    duration_min: int
+    cancellable_until: dt.datetime
     place: str
     status: SlotStatus
-    student_id: UUID | None = None
-    student_name: str | None = None
-    student_request: str = ""
-    is_no_show: bool = False
-    has_feedback: bool = False
+    student_id: UUID | None
+    student_name: str | None
+    student_request: str
+    is_no_show: bool
+    has_feedback: bool
     lesson_number: int | None = Field(
-        default=None, description="Counts the student's lessons in this category at this school."
+        description="Counts the student's lessons in this category at this school."
     )
-    planned_focus_step_ids: list[UuidText] = Field(
-        default_factory=list, description="From the latest feedback before this lesson."
+    planned_focus_step_ids: list[UUID] = Field(
+        description="From the latest feedback before this lesson."
     )
-
-    @computed_field  # type: ignore[prop-decorator]
-    @property
-    def duration_min(self) -> int:
-        return int((self.end - self.start).total_seconds()) // 60
-
-    @computed_field  # type: ignore[prop-decorator]
-    @property
-    def cancellable_until(self) -> dt.datetime:
-        return get_cancellation_deadline(self.start)
 
 
 class SlotPage(Page[SlotRead]):

@@ -1,14 +1,14 @@
 """Column selects for `SlotRead`. They are constructed once; each request adds its filters."""
 
-from sqlalchemy import and_, case, exists, func, literal, select, type_coerce
+from sqlalchemy import and_, case, exists, func, select, type_coerce
 from sqlalchemy.orm import aliased
 
-from milstolpe.core.models import JSON_DOCUMENT
+from milstolpe.core.models import JSON_DOCUMENT, inline_enum
 from milstolpe.modules.lessons.models import LessonFeedback, LessonSlot, SlotStatus
 from milstolpe.modules.users.models import User
 
 # With plain values, `in_` would rewrite the SQL text on every execution.
-LESSON_STATUSES = (literal(SlotStatus.BOOKED.value), literal(SlotStatus.COMPLETED.value))
+LESSON_STATUSES = (inline_enum(SlotStatus.BOOKED), inline_enum(SlotStatus.COMPLETED))
 
 Instructor = aliased(User, name="instructor")
 Student = aliased(User, name="student")
@@ -42,7 +42,7 @@ PLANNED_FOCUS_STEP_IDS = (
     .scalar_subquery()
 )
 
-# An open slot has no student, so the other fields of `SlotRead` keep their defaults.
+# An open slot has no student, so it needs none of the columns that SLOT_STATEMENT adds.
 OPEN_SLOT_STATEMENT = select(
     LessonSlot.id,
     LessonSlot.school_id,
@@ -62,7 +62,5 @@ SLOT_STATEMENT = OPEN_SLOT_STATEMENT.add_columns(
     LessonSlot.is_no_show,
     exists().where(LessonFeedback.slot_id == LessonSlot.id).label("has_feedback"),
     LESSON_NUMBER.label("lesson_number"),
-    func.coalesce(PLANNED_FOCUS_STEP_IDS, literal([], JSON_DOCUMENT)).label(
-        "planned_focus_step_ids"
-    ),
+    PLANNED_FOCUS_STEP_IDS.label("planned_focus_step_ids"),
 ).outerjoin_from(LessonSlot, Student, Student.id == LessonSlot.student_id)

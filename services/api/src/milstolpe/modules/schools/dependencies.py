@@ -8,19 +8,24 @@ from fastapi import Depends
 from sqlalchemy import and_, func
 
 from milstolpe.core.database import DbSession
+from milstolpe.core.models import inline_enum
 from milstolpe.modules.auth.dependencies import CurrentClaims, RoleNotAllowedError
 from milstolpe.modules.auth.service import AUTHENTICATED_USER_STATEMENT
 from milstolpe.modules.auth.tokens import InvalidTokenError
 from milstolpe.modules.schools.models import LinkStatus, SchoolLink, StaffMember
 from milstolpe.modules.users.models import Role, User
 
+SCHOOL_ID = func.coalesce(StaffMember.school_id, SchoolLink.school_id)
+IS_ACTIVE_LINK = SchoolLink.status == inline_enum(LinkStatus.ACTIVE)
+
 CALLER_STATEMENT = (
     AUTHENTICATED_USER_STATEMENT.outerjoin(StaffMember, StaffMember.user_id == User.id)
-    .outerjoin(
-        SchoolLink, and_(SchoolLink.user_id == User.id, SchoolLink.status == LinkStatus.ACTIVE)
-    )
-    .add_columns(func.coalesce(StaffMember.school_id, SchoolLink.school_id))
+    .outerjoin(SchoolLink, and_(SchoolLink.user_id == User.id, IS_ACTIVE_LINK))
+    .add_columns(SCHOOL_ID)
 )
+
+# `Caller.school_id` as a subquery. Also NULL if the auth session is revoked.
+CALLER_SCHOOL_ID = CALLER_STATEMENT.with_only_columns(SCHOOL_ID).scalar_subquery()
 
 
 @dataclass(frozen=True)

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query
 
-from milstolpe.core.database import DbSession
+from milstolpe.core.database import AppDatabase, DbSession
 from milstolpe.core.errors import ErrorReason, ForbiddenError, describe_errors
 from milstolpe.modules.auth.dependencies import get_current_user
 from milstolpe.modules.schools import service as school_service
@@ -14,9 +14,9 @@ router = APIRouter(tags=["schools"])
 
 
 @router.get("/schools")
-async def list_schools(query: Annotated[SchoolQuery, Query()], db_session: DbSession) -> SchoolPage:
+async def list_schools(query: Annotated[SchoolQuery, Query()], database: AppDatabase) -> SchoolPage:
     """Search member schools by name and town, in Swedish alphabetical order."""
-    return await school_service.list_member_schools(db_session, query=query)
+    return await school_service.list_member_schools(database.reader, query=query)
 
 
 @router.get(

@@ -4,6 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from milstolpe.core.database import Reader
 from milstolpe.core.errors import ErrorReason, ForbiddenError, NotFoundError
 from milstolpe.core.pagination import fetch_page
 from milstolpe.core.search import match_search_terms
@@ -20,13 +21,11 @@ from milstolpe.modules.schools.schemas import (
 from milstolpe.modules.users.models import User
 
 
-async def list_member_schools(db_session: AsyncSession, *, query: SchoolQuery) -> SchoolPage:
+async def list_member_schools(reader: Reader, *, query: SchoolQuery) -> SchoolPage:
     statement = select(School.id, School.name, School.town, School.address, School.sort_key).where(
         School.is_member, match_search_terms(School.search_text, query.q)
     )
-    page = await fetch_page(
-        db_session, statement, query=query, order_by=[School.sort_key, School.id]
-    )
+    page = await fetch_page(reader, statement, query=query, order_by=[School.sort_key, School.id])
     return SchoolPage.model_validate(page)
 
 

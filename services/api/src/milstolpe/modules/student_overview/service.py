@@ -4,8 +4,9 @@ from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from milstolpe.core.clock import get_now
+from milstolpe.core.database import ColumnSelect
 from milstolpe.core.errors import NotFoundError
-from milstolpe.core.pagination import ColumnSelect, fetch_page
+from milstolpe.core.pagination import fetch_page
 from milstolpe.core.search import match_search_terms
 from milstolpe.modules.content.models import ChecklistStep
 from milstolpe.modules.grants import service as grant_service

@@ -6,9 +6,9 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from milstolpe.core.database import ColumnSelect
 from milstolpe.core.enums import Category, Locale
 from milstolpe.core.errors import FieldReason, InvalidFieldError
-from milstolpe.core.pagination import ColumnSelect
 from milstolpe.modules.content.models import ChecklistStep, DrivingStep
 from milstolpe.modules.content.schemas.bundle import DrivingStepContent
 from milstolpe.modules.content.serializers import select_translation
