@@ -57,6 +57,16 @@ async def test_taken_slot_is_409(student_client, classmate_client, create_slot):
     assert get_error(response) == (409, "slot_unavailable")
 
 
+async def test_booking_moves_a_slot_between_the_lists(student_client, admin, create_slot):
+    booked_slot = await create_slot()
+    open_slot = await create_slot(instructor=admin)
+
+    await student_client.post(f"/slots/{booked_slot.id}/book")
+
+    assert list_values(await student_client.get("/slots"), "id") == [str(booked_slot.id)]
+    assert list_values(await student_client.get("/slots?open=1"), "id") == [str(open_slot.id)]
+
+
 async def test_oversized_body_is_413(anonymous_client):
     response = await anonymous_client.post("/auth/signin", json="x" * DEFAULT_MAX_BODY_BYTES)
 

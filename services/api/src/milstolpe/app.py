@@ -53,7 +53,9 @@ from milstolpe.modules.schools.router import router as schools_router
 from milstolpe.modules.student_overview.router import router as student_overview_router
 from milstolpe.modules.training.router import router as training_router
 
+# Routers are matched in order, and slot lists are the most frequent requests.
 ROUTERS = (
+    lessons_router,
     health_router,
     auth_router,
     notifications_router,
@@ -64,7 +66,6 @@ ROUTERS = (
     media_router,
     media_access_router,
     training_router,
-    lessons_router,
     chat_router,
     membership_router,
     forum_router,

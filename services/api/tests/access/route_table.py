@@ -131,6 +131,7 @@ RULES = [
     Rule("DELETE /private-sessions/{private_session}", STUDENT),
     # Lessons
     Rule("GET /slots", ANY_USER),
+    Rule("GET /slots?open=1", ANY_USER),
     Rule("GET /slots?studentId={student}", STUDENT | SCHOOL_STAFF),
     Rule("GET /open-days", ANY_USER),
     Rule("GET /lesson-plan?studentId={student}", STUDENT | SCHOOL_STAFF),

@@ -92,6 +92,14 @@ async def test_token_expires_after_one_year(student_client, time_machine):
     assert get_error(await student_client.get("/me")) == (401, "unauthenticated")
 
 
+async def test_token_expires_after_it_was_used(student_client, time_machine):
+    (await student_client.get("/me")).raise_for_status()
+
+    time_machine.move_to(get_now() + timedelta(days=366))
+
+    assert get_error(await student_client.get("/me")) == (401, "unauthenticated")
+
+
 async def test_token_signed_with_another_key_is_refused(anonymous_client, student, issue_token):
     payload = jwt.decode(await issue_token(student), options={"verify_signature": False})
     token = jwt.encode(payload, jwt.Key.load("x" * 32, "HS256"))

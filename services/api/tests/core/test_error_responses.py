@@ -50,13 +50,14 @@ async def test_endless_body_without_content_length_is_413(anonymous_client):
     assert get_error(response) == (413, "payload_too_large")
 
 
-async def test_unreachable_database_is_503(settings, mailer, unused_tcp_port):
+@pytest.mark.parametrize("path", ["/health", "/schools"])
+async def test_unreachable_database_is_503(path, settings, mailer, unused_tcp_port):
     database_url = f"postgresql://127.0.0.1:{unused_tcp_port}/milstolpe"
     engines = create_engines(DevelopmentSettings(database_url=database_url))
     app = create_app(settings, engines, PostgresEventBus(engines.url), mailer)
 
     async with AsyncClient(transport=ASGITransport(app), base_url="http://testserver") as client:
-        response = await client.get("/health")
+        response = await client.get(path)
 
     assert get_error(response) == (503, "service_unavailable")
 

@@ -1,5 +1,7 @@
 from datetime import time, timedelta
 
+import pytest
+
 from milstolpe.core.clock import combine_local_time, get_today
 from milstolpe.core.enums import Category
 from tests.helpers import get_error, list_values
@@ -17,6 +19,41 @@ async def test_open_list_has_only_bookable_slots_of_the_active_category(
     response = await student_client.get("/slots?open=1")
 
     assert list_values(response, "id") == [str(bookable_slot.id)]
+
+
+async def test_open_list_has_every_category_until_the_student_chooses_one(
+    create_student, create_client, create_slot
+):
+    client = await create_client(await create_student(active_category=None))
+    await create_slot(starts_in=timedelta(days=1))
+    await create_slot(starts_in=timedelta(days=2), category=Category.TRUCK)
+
+    assert list_values(await client.get("/slots?open=1"), "category") == ["car", "truck"]
+
+
+async def test_category_parameter_overrides_the_active_category(student_client, create_slot):
+    await create_slot(starts_in=timedelta(days=1))
+    await create_slot(starts_in=timedelta(days=2), category=Category.TRUCK)
+
+    response = await student_client.get("/slots?open=1&category=truck")
+
+    assert list_values(response, "category") == ["truck"]
+
+
+async def test_open_list_of_staff_has_only_their_own_school(
+    instructor_client, other_school, other_school_admin, create_slot
+):
+    slot = await create_slot(category=Category.TRUCK)
+    await create_slot(school_id=other_school.id, instructor=other_school_admin)
+
+    assert list_values(await instructor_client.get("/slots?open=1"), "id") == [str(slot.id)]
+
+
+async def test_open_list_is_empty_with_a_pending_link(trial_client, school, create_slot):
+    await create_slot()
+    (await trial_client.post("/school-links", json={"schoolId": str(school.id)})).raise_for_status()
+
+    assert list_values(await trial_client.get("/slots?open=1"), "id") == []
 
 
 async def test_open_list_is_empty_without_a_school(trial_client, create_slot):
@@ -52,6 +89,26 @@ async def test_open_days_count_slots_per_stockholm_date(student_client, create_s
     response = await student_client.get("/open-days")
 
     assert response.json()["items"] == [{"date": str(day), "openSlotCount": 2}]
+
+
+async def test_student_lists_only_their_own_lessons(student_client, classmate, create_booking):
+    lesson = await create_booking(starts_in=timedelta(days=1))
+    await create_booking(starts_in=timedelta(days=2), student=classmate)
+
+    assert list_values(await student_client.get("/slots"), "id") == [str(lesson.id)]
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_field"),
+    [
+        ("limit=501", {"field": "limit", "reason": "too_large"}),
+        ("fromDate=tomorrow", {"field": "fromDate", "reason": "invalid"}),
+    ],
+)
+async def test_invalid_parameter_is_named(query, expected_field, student_client):
+    response = await student_client.get(f"/slots?{query}")
+
+    assert (response.status_code, response.json()["fields"]) == (422, [expected_field])
 
 
 async def test_cursor_continues_a_descending_list(student_client, create_booking):

@@ -8,6 +8,8 @@ from fastapi.routing import APIRoute
 from pydantic import BaseModel
 from pydantic.json_schema import models_json_schema
 
+REF_TEMPLATE = "#/components/schemas/{model}"
+
 
 def get_operation_id(route: APIRoute) -> str:
     """The route function `list_schools` becomes the client's `listSchools`."""
@@ -22,7 +24,7 @@ def add_component_schemas(app: FastAPI, models: Sequence[type[BaseModel]]) -> No
         document = build_route_document()
         _, json_schema = models_json_schema(
             [(model, "serialization") for model in models],
-            ref_template="#/components/schemas/{model}",
+            ref_template=REF_TEMPLATE,
         )
         schemas = json_schema["$defs"] | document["components"]["schemas"]
         document["components"]["schemas"] = dict(sorted(schemas.items()))

@@ -34,8 +34,13 @@ async def issue_token(db_session: AsyncSession, *, user: User, settings: Setting
     auth_session = AuthSession(user_id=user.id, expires_at=get_now() + AUTH_SESSION_LIFETIME)
     db_session.add(auth_session)
     await db_session.flush()
-    claims = TokenClaims(user_id=user.id, role=user.role, auth_session_id=auth_session.id)
-    return encode_token(claims, expires_at=auth_session.expires_at, settings=settings)
+    claims = TokenClaims(
+        user_id=user.id,
+        role=user.role,
+        auth_session_id=auth_session.id,
+        expires_at=auth_session.expires_at,
+    )
+    return encode_token(claims, settings=settings)
 
 
 async def authenticate_user(db_session: AsyncSession, *, claims: TokenClaims) -> User:

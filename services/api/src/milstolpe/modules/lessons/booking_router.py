@@ -3,11 +3,12 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request
 
 from milstolpe.core.database import AppDatabase, DbSession
 from milstolpe.core.enums import Category
 from milstolpe.core.errors import describe_errors
+from milstolpe.core.query_parameters import describe_query, parse_query
 from milstolpe.core.responses import UnvalidatedJsonResponse
 from milstolpe.modules.auth.dependencies import CurrentClaims, CurrentStudent
 from milstolpe.modules.lessons import (
@@ -32,11 +33,12 @@ from milstolpe.modules.training.dependencies import RequestedScope
 router = APIRouter()
 
 
-@router.get("/slots", response_model=SlotPage)
+@router.get("/slots", response_model=SlotPage, openapi_extra=describe_query(SlotQuery))
 async def list_slots(
-    query: Annotated[SlotQuery, Query()], claims: CurrentClaims, database: AppDatabase
+    request: Request, claims: CurrentClaims, database: AppDatabase
 ) -> UnvalidatedJsonResponse:
     """List a student's lessons or an instructor's schedule, by start. Dates are Stockholm's."""
+    query = parse_query(SlotQuery, request)
     page = await list_service.list_slots(database, claims=claims, query=query)
     return UnvalidatedJsonResponse(page)
 
