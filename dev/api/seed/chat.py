@@ -40,12 +40,16 @@ async def seed_conversation(
     unread_count: int = 0,
 ) -> None:
     now = get_now()
+    read_sequence = len(messages) - unread_count
+    unread_senders = [message.sender for message in messages[read_sequence:]]
     conversation = ChatConversation(
         student_id=student.id,
         instructor_id=instructor.id,
         last_sequence=len(messages),
-        student_read_sequence=len(messages) - unread_count,
-        instructor_read_sequence=len(messages) - unread_count,
+        student_read_sequence=read_sequence,
+        instructor_read_sequence=read_sequence,
+        student_unread_count=unread_senders.count(instructor),
+        instructor_unread_count=unread_senders.count(student),
         last_activity_at=now - timedelta(hours=messages[-1].age_hours),
     )
     await save_row(db_session, conversation)

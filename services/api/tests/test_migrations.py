@@ -2,11 +2,44 @@ from secrets import token_hex
 
 import pytest
 from alembic import command
-from sqlalchemy import NullPool, create_engine, inspect
+from sqlalchemy import NullPool, create_engine, inspect, select
 
 from dev.api.postgres import create_temporary_database
 from milstolpe.core.engines import build_engine_url
 from milstolpe.migrations import build_alembic_config, upgrade_database
+from milstolpe.modules.chat.models import ChatConversation
+
+# The student has read up to message 1, and the instructor up to message 3.
+REVISION_0001_CONVERSATION_SQL = """
+INSERT INTO users (id, email, username, display_name, password_hash, role, locale,
+                   open_slot_alerts_enabled, search_text, sort_key, created_at)
+SELECT md5(role)::uuid, role, role, role, '', role, 'sv', false, '', '', now()
+FROM unnest(ARRAY['student', 'instructor']) AS role;
+
+INSERT INTO chat_conversations (id, student_id, instructor_id, last_sequence,
+                                student_read_sequence, instructor_read_sequence, last_activity_at)
+VALUES (md5('chat')::uuid, md5('student')::uuid, md5('instructor')::uuid, 5, 1, 3, now());
+
+INSERT INTO chat_messages (id, conversation_id, sequence, sender_id, text, created_at)
+SELECT gen_random_uuid(), md5('chat')::uuid, sequence, md5(sender)::uuid, 'Hej', now()
+FROM unnest(ARRAY['instructor', 'student', 'instructor', 'instructor', 'student'])
+    WITH ORDINALITY AS message(sender, sequence);
+"""
+
+
+@pytest.fixture
+def empty_database_url(database_url):
+    with create_temporary_database(database_url, f"milstolpe_test_{token_hex(6)}") as url:
+        yield url
+
+
+@pytest.fixture
+def connection(empty_database_url):
+    engine = create_engine(
+        build_engine_url(empty_database_url), poolclass=NullPool, isolation_level="AUTOCOMMIT"
+    )
+    with engine.connect() as connection:
+        yield connection
 
 
 @pytest.mark.usefixtures("shared_app")
@@ -15,11 +48,19 @@ def test_migrations_match_the_models(database_url):
     command.check(build_alembic_config(database_url))
 
 
-def test_downgrade_removes_every_table(database_url):
-    with create_temporary_database(database_url, f"milstolpe_test_{token_hex(6)}") as url:
-        upgrade_database(url)
+def test_downgrade_removes_every_table(empty_database_url, connection):
+    upgrade_database(empty_database_url)
 
-        command.downgrade(build_alembic_config(url), "base")
+    command.downgrade(build_alembic_config(empty_database_url), "base")
 
-        engine = create_engine(build_engine_url(url), poolclass=NullPool)
-        assert inspect(engine).get_table_names() == ["alembic_version"]
+    assert inspect(connection).get_table_names() == ["alembic_version"]
+
+
+def test_upgrade_from_0001_keeps_unread_messages_unread(empty_database_url, connection):
+    command.upgrade(build_alembic_config(empty_database_url), "0001")
+    connection.exec_driver_sql(REVISION_0001_CONVERSATION_SQL)
+
+    upgrade_database(empty_database_url)
+
+    counts = select(ChatConversation.student_unread_count, ChatConversation.instructor_unread_count)
+    assert connection.execute(counts).all() == [(2, 1)]

@@ -102,6 +102,18 @@ async def test_unread_count_excludes_own_messages(
     assert list_values(await student_client.get("/chats"), "unreadCount") == [2]
 
 
+async def test_reading_changes_only_the_readers_unread_count(
+    student_client, instructor_client, student, instructor, conversation, send_message
+):
+    for sender in (student, instructor, student, instructor):
+        await send_message(sender)
+
+    await instructor_client.post(f"/chats/{conversation.id}/read", json={"sequence": 2})
+
+    assert await get_unread_count(instructor_client) == 1
+    assert await get_unread_count(student_client) == 2
+
+
 async def test_total_unread_count_covers_all_pages(
     student_client, instructor, admin, admin_conversation, send_message
 ):

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from milstolpe.core.database import ColumnSelect
 from milstolpe.core.errors import NotFoundError
 from milstolpe.core.pagination import PageQuery, fetch_page
-from milstolpe.modules.chat.models import ChatConversation
+from milstolpe.modules.chat.models import ChatConversation, ChatMessage
 from milstolpe.modules.chat.schemas import ConversationPage, ConversationRead
 from milstolpe.modules.chat.statements import get_participant_columns, match_participant
 from milstolpe.modules.notifications import service as notification_service
@@ -33,7 +33,7 @@ async def list_conversations(
     columns = get_participant_columns(user)
     unread_count = await db_session.scalar(
         select(func.sum(columns.unread_count)).where(
-            match_participant(user), ChatConversation.last_sequence > columns.read_sequence
+            match_participant(user), columns.unread_count > 0
         )
     )
     return ConversationPage(
@@ -100,16 +100,33 @@ async def lock_conversation(
     return conversation
 
 
+async def count_partner_messages(
+    db_session: AsyncSession, *, conversation_id: UUID, user: User, after_sequence: int
+) -> int:
+    statement = select(func.count()).where(
+        ChatMessage.conversation_id == conversation_id,
+        ChatMessage.sequence > after_sequence,
+        ChatMessage.sender_id != user.id,
+    )
+    return (await db_session.execute(statement)).scalar_one()
+
+
 async def mark_conversation_read(
     db_session: AsyncSession, *, conversation_id: UUID, user: User, sequence: int
 ) -> None:
     """Move the user's read position forwards to `sequence`, and at most to the last message."""
     conversation = await lock_conversation(db_session, conversation_id=conversation_id, user=user)
     sequence = min(sequence, conversation.last_sequence)
-    if user.is_staff:
-        conversation.instructor_read_sequence = max(conversation.instructor_read_sequence, sequence)
-    else:
-        conversation.student_read_sequence = max(conversation.student_read_sequence, sequence)
+    if user.is_staff and sequence > conversation.instructor_read_sequence:
+        conversation.instructor_unread_count = await count_partner_messages(
+            db_session, conversation_id=conversation_id, user=user, after_sequence=sequence
+        )
+        conversation.instructor_read_sequence = sequence
+    if not user.is_staff and sequence > conversation.student_read_sequence:
+        conversation.student_unread_count = await count_partner_messages(
+            db_session, conversation_id=conversation_id, user=user, after_sequence=sequence
+        )
+        conversation.student_read_sequence = sequence
     if sequence == conversation.last_sequence:
         await notification_service.delete_subject_notifications(
             db_session, user_id=user.id, subject_id=conversation.id

@@ -112,6 +112,10 @@ async def send_message(
 
     conversation.last_sequence += 1
     conversation.last_activity_at = get_now()
+    if sender.is_staff:
+        conversation.student_unread_count += 1
+    else:
+        conversation.instructor_unread_count += 1
     message = ChatMessage(
         conversation_id=conversation.id,
         sequence=conversation.last_sequence,

@@ -10,7 +10,10 @@ from milstolpe.modules.media.models import MediaAsset
 
 
 class ChatConversation(Base):
-    """Each participant has read the messages up to and including their `read_sequence`."""
+    """Each participant has read the messages up to and including their `read_sequence`.
+
+    Their `unread_count` is the number of their partner's messages after it.
+    """
 
     __tablename__ = "chat_conversations"
     __table_args__ = (
@@ -24,6 +27,8 @@ class ChatConversation(Base):
     last_sequence: Mapped[int] = mapped_column(default=0)
     student_read_sequence: Mapped[int] = mapped_column(default=0)
     instructor_read_sequence: Mapped[int] = mapped_column(default=0)
+    student_unread_count: Mapped[int] = mapped_column(server_default="0")
+    instructor_unread_count: Mapped[int] = mapped_column(server_default="0")
     last_activity_at: Mapped[datetime] = mapped_column(default=get_now)
 
 

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from functools import cached_property
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, or_, select
+from sqlalchemy import ColumnElement, and_, or_, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from milstolpe.core.database import ColumnSelect
@@ -43,20 +43,7 @@ IS_LAST_MESSAGE = and_(
 class ParticipantColumns:
     user_id: InstrumentedAttribute[UUID]
     partner_id: InstrumentedAttribute[UUID]
-    read_sequence: InstrumentedAttribute[int]
-
-    @cached_property
-    def unread_count(self) -> ColumnElement[int]:
-        return (
-            select(func.count())
-            .where(
-                ChatMessage.conversation_id == ChatConversation.id,
-                ChatMessage.sequence > self.read_sequence,
-                ChatMessage.sender_id != self.user_id,
-            )
-            .correlate(ChatConversation)
-            .scalar_subquery()
-        )
+    unread_count: InstrumentedAttribute[int]
 
     @cached_property
     def conversation_read_statement(self) -> ColumnSelect:
@@ -81,12 +68,12 @@ class ParticipantColumns:
 STUDENT_COLUMNS = ParticipantColumns(
     user_id=ChatConversation.student_id,
     partner_id=ChatConversation.instructor_id,
-    read_sequence=ChatConversation.student_read_sequence,
+    unread_count=ChatConversation.student_unread_count,
 )
 INSTRUCTOR_COLUMNS = ParticipantColumns(
     user_id=ChatConversation.instructor_id,
     partner_id=ChatConversation.student_id,
-    read_sequence=ChatConversation.instructor_read_sequence,
+    unread_count=ChatConversation.instructor_unread_count,
 )
 
 

@@ -51,6 +51,23 @@ class LessonSlot(Base):
             postgresql_where=text("status = 'booked'"),
         ),
         Index(None, "student_id", "starts_at", "id"),
+        # For counting a student's lessons without reading the table.
+        Index(
+            None,
+            "student_id",
+            "school_id",
+            "category",
+            "starts_at",
+            postgresql_include=["status", "is_no_show", "id"],
+        ),
+        # For finding an instructor's students.
+        Index(
+            None,
+            "instructor_id",
+            "school_id",
+            "student_id",
+            postgresql_where=text("status <> 'cancelled'"),
+        ),
         CheckConstraint("starts_at < ends_at", name="positive_duration"),
         build_overlap_constraint("instructor_id"),
         build_overlap_constraint("student_id"),

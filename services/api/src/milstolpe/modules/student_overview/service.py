@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from milstolpe.core.clock import get_now
 from milstolpe.core.database import ColumnSelect
 from milstolpe.core.errors import NotFoundError
+from milstolpe.core.models import inline_enum
 from milstolpe.core.pagination import fetch_page
 from milstolpe.core.search import match_search_terms
 from milstolpe.modules.content.models import ChecklistStep
@@ -26,7 +27,7 @@ from milstolpe.modules.users.models import User
 def match_upcoming_lessons(school_id: UUID) -> ColumnElement[bool]:
     return and_(
         LessonSlot.school_id == school_id,
-        LessonSlot.status == SlotStatus.BOOKED,
+        LessonSlot.status == inline_enum(SlotStatus.BOOKED),
         LessonSlot.starts_at > get_now(),
     )
 
@@ -76,7 +77,7 @@ async def list_students(
         taught_student_ids = select(LessonSlot.student_id).where(
             LessonSlot.school_id == school_id,
             LessonSlot.instructor_id == query.instructor_id,
-            LessonSlot.status != SlotStatus.CANCELLED,
+            LessonSlot.status != inline_enum(SlotStatus.CANCELLED),
         )
         statement = statement.where(User.id.in_(taught_student_ids))
     if query.without_booking:
