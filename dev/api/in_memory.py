@@ -3,8 +3,10 @@
 import sqlite3
 from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager, closing
+from datetime import UTC, datetime
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from zoneinfo import ZoneInfo
 
 from fastapi import FastAPI
 from sqlalchemy import AsyncAdaptedQueuePool, Connection
@@ -44,6 +46,12 @@ class InMemoryEventBus:
             self._subscribers.remove(subscriber)
 
 
+def convert_time_zone(zone_name: str, utc_text: str) -> str:
+    """PostgreSQL's `timezone` function, for SQLite's instants, which are text in UTC."""
+    instant = datetime.fromisoformat(utc_text).replace(tzinfo=UTC)
+    return f"{instant.astimezone(ZoneInfo(zone_name)):%Y-%m-%d %H:%M:%S}"
+
+
 def create_in_memory_engines() -> Engines:
     """A pool of one connection serialises transactions, in place of PostgreSQL's row locks."""
     engine = create_async_engine(
@@ -55,8 +63,9 @@ def create_in_memory_engines() -> Engines:
     )
 
     @listens_for(engine.sync_engine, "connect")
-    def enable_foreign_keys(connection: DBAPIConnection, _record: object) -> None:
+    def configure_connection(connection: DBAPIConnection, _record: object) -> None:
         connection.cursor().execute("PRAGMA foreign_keys=ON")
+        connection.create_function("timezone", 2, convert_time_zone)
 
     # The driver's implicit BEGIN starts only at the first write, which breaks savepoints.
     @listens_for(engine.sync_engine, "begin")

@@ -1,11 +1,14 @@
 """The error contract and the development data, on PostgreSQL and on the in-memory stand-in."""
 
+from datetime import time, timedelta
+
 import pytest
 
 from dev.api.factories import TEST_PASSWORD
 from dev.api.in_memory import create_in_memory_app
 from dev.api.seed import seed_database
 from milstolpe.core.body_limit import DEFAULT_MAX_BODY_BYTES
+from milstolpe.core.clock import combine_local_time, get_today
 from tests.helpers import build_auth_headers, get_error, list_values
 
 
@@ -65,6 +68,16 @@ async def test_booking_moves_a_slot_between_the_lists(student_client, admin, cre
 
     assert list_values(await student_client.get("/slots"), "id") == [str(booked_slot.id)]
     assert list_values(await student_client.get("/slots?open=1"), "id") == [str(open_slot.id)]
+
+
+async def test_open_days_count_slots_per_stockholm_date(student_client, create_slot):
+    day = get_today() + timedelta(days=2)
+    await create_slot(starts_at=combine_local_time(day, time(0, 30)))
+    await create_slot(starts_at=combine_local_time(day, time(12)))
+
+    response = await student_client.get("/open-days")
+
+    assert response.json()["items"] == [{"date": str(day), "openSlotCount": 2}]
 
 
 async def test_oversized_body_is_413(anonymous_client):

@@ -8,13 +8,21 @@ from dev.api.postgres import create_temporary_database
 from milstolpe.core.engines import build_engine_url
 from milstolpe.migrations import build_alembic_config, upgrade_database
 from milstolpe.modules.chat.models import ChatConversation
+from milstolpe.modules.schools.models import SchoolLink
 
 # The student has read up to message 1, and the instructor up to message 3.
-REVISION_0001_CONVERSATION_SQL = """
+REVISION_0001_ROWS_SQL = """
 INSERT INTO users (id, email, username, display_name, password_hash, role, locale,
                    open_slot_alerts_enabled, search_text, sort_key, created_at)
-SELECT md5(role)::uuid, role, role, role, '', role, 'sv', false, '', '', now()
+SELECT md5(role)::uuid, role, role, role, '', role, 'sv', false, role, 'key', now()
 FROM unnest(ARRAY['student', 'instructor']) AS role;
+
+INSERT INTO schools (id, name, town, address, phone, email, opening_hours, is_member, search_text,
+                     sort_key)
+VALUES (md5('school')::uuid, '', '', '', '', '', '', true, '', '');
+
+INSERT INTO school_links (id, user_id, school_id, status, created_at)
+VALUES (gen_random_uuid(), md5('student')::uuid, md5('school')::uuid, 'active', now());
 
 INSERT INTO chat_conversations (id, student_id, instructor_id, last_sequence,
                                 student_read_sequence, instructor_read_sequence, last_activity_at)
@@ -56,11 +64,22 @@ def test_downgrade_removes_every_table(empty_database_url, connection):
     assert inspect(connection).get_table_names() == ["alembic_version"]
 
 
-def test_upgrade_from_0001_keeps_unread_messages_unread(empty_database_url, connection):
+@pytest.fixture
+def revision_0001_url(empty_database_url, connection):
     command.upgrade(build_alembic_config(empty_database_url), "0001")
-    connection.exec_driver_sql(REVISION_0001_CONVERSATION_SQL)
+    connection.exec_driver_sql(REVISION_0001_ROWS_SQL)
+    return empty_database_url
 
-    upgrade_database(empty_database_url)
+
+def test_upgrade_from_0001_keeps_students_searchable(revision_0001_url, connection):
+    upgrade_database(revision_0001_url)
+
+    links = connection.execute(select(SchoolLink.search_text, SchoolLink.sort_key))
+    assert links.all() == [("student", b"key")]
+
+
+def test_upgrade_from_0001_keeps_unread_messages_unread(revision_0001_url, connection):
+    upgrade_database(revision_0001_url)
 
     counts = select(ChatConversation.student_unread_count, ChatConversation.instructor_unread_count)
     assert connection.execute(counts).all() == [(2, 1)]

@@ -1,8 +1,12 @@
 import asyncio
+from datetime import timedelta
 
 import pytest
 
+from milstolpe.core.clock import get_now
 from milstolpe.core.throttle import count_attempt
+from milstolpe.modules.forum.models import ForumThread
+from milstolpe.modules.forum.query_service import RECENT_THREAD_COUNT
 from milstolpe.modules.forum.router import build_write_limit
 from tests.helpers import get_error, list_values
 
@@ -55,6 +59,29 @@ async def test_search_matches_every_word_in_title_or_body(
     await post_thread(title="Lutning", body="En backe på 10 %")
 
     assert await list_titles(student_client, q=search) == expected_titles
+
+
+@pytest.mark.parametrize("old_match_count", [0, 2])
+async def test_search_pages_continue_beyond_the_recent_threads(
+    old_match_count, student_client, database
+):
+    titles = ["Match"] * 3 + ["Other"] * RECENT_THREAD_COUNT + ["Match"] * old_match_count
+    threads = [
+        ForumThread(
+            category="car", title=title, body="", created_at=get_now() - timedelta(days=index)
+        )
+        for index, title in enumerate(titles)
+    ]
+    async with database.begin_transaction() as db_session:
+        db_session.add_all(threads)
+    query = {"category": "car", "q": "match"}
+
+    first_page = await student_client.get("/threads", params=query | {"limit": 2})
+    cursor = first_page.json()["nextCursor"]
+    second_page = await student_client.get("/threads", params=query | {"cursor": cursor})
+
+    expected_ids = [str(thread.id) for thread in threads if thread.title == "Match"]
+    assert list_values(first_page, "id") + list_values(second_page, "id") == expected_ids
 
 
 async def test_thread_shows_the_username_and_no_other_name(thread, student, classmate_client):

@@ -27,6 +27,18 @@ async def test_search_finds_a_renamed_student(instructor_client, student_client,
     assert list_values(response, "displayName") == ["Alva Sjöberg"]
 
 
+async def test_renamed_student_moves_in_the_order(
+    instructor_client, student_client, create_student
+):
+    await create_student(display_name="Örjan")
+    await student_client.patch("/me", json={"displayName": "Östen"})
+    cursor = (await instructor_client.get("/students?limit=1")).json()["nextCursor"]
+
+    response = await instructor_client.get("/students", params={"cursor": cursor})
+
+    assert list_values(response, "displayName") == ["Östen"]
+
+
 async def test_each_student_has_their_own_progress(
     instructor_client, student_client, classmate, create_checklist_step
 ):

@@ -74,7 +74,11 @@ MESSAGE_STATEMENT = select_table(ChatMessage).order_by(ChatMessage.created_at)
 
 EXPORT_SECTIONS = [
     ExportSection("signIns", [AuthSession.user_id], select(AuthSession.created_at)),
-    ExportSection("schoolLinks", [SchoolLink.user_id], select_with_school_name(SchoolLink)),
+    ExportSection(
+        "schoolLinks",
+        [SchoolLink.user_id],
+        select_with_school_name(SchoolLink, without=("search_text", "sort_key")),
+    ),
     ExportSection("employments", [StaffMember.user_id], select_with_school_name(StaffMember)),
     ExportSection(
         "accessGrants",

@@ -21,6 +21,8 @@ from milstolpe.modules.forum.schemas import (
 from milstolpe.modules.forum.search import match_words
 from milstolpe.modules.users.models import Role, User
 
+RECENT_THREAD_COUNT = 1000
+
 ThreadReply = aliased(ForumReply)
 ReplyAuthor = aliased(User)
 
@@ -59,18 +61,44 @@ THREAD_STATEMENT = select_visible_posts(ForumThread).add_columns(
 )
 REPLY_STATEMENT = select_visible_posts(ForumReply).add_columns(ForumReply.thread_id)
 
+IS_IN_CATEGORY = ForumThread.category == bindparam("category")
+IS_RECENT = ForumThread.last_activity_at > (
+    select(ForumThread.last_activity_at)
+    .where(IS_IN_CATEGORY)
+    .order_by(ForumThread.last_activity_at.desc())
+    .offset(RECENT_THREAD_COUNT)
+    .limit(1)
+    .correlate(None)
+    .scalar_subquery()
+)
+
+
+async def fetch_thread_page(
+    db_session: AsyncSession, statement: ColumnSelect, *, viewer_id: UUID, query: ThreadQuery
+) -> ThreadPage:
+    paginator = Paginator(
+        statement, order_by=[ForumThread.last_activity_at, ForumThread.id], descending=True
+    )
+    page = await paginator.fetch_page(
+        db_session, query, viewer_id=viewer_id, category=query.category
+    )
+    return ThreadPage.model_validate(page)
+
 
 async def list_threads(
     db_session: AsyncSession, *, viewer_id: UUID, query: ThreadQuery
 ) -> ThreadPage:
     statement = THREAD_STATEMENT.where(
-        ForumThread.category == query.category, match_words(ForumThread.search_text, query.q)
+        IS_IN_CATEGORY, match_words(ForumThread.search_text, query.q)
     )
-    paginator = Paginator(
-        statement, order_by=[ForumThread.last_activity_at, ForumThread.id], descending=True
-    )
-    page = await paginator.fetch_page(db_session, query, viewer_id=viewer_id)
-    return ThreadPage.model_validate(page)
+    if query.q:
+        # A frequent word fills the page from recent threads, which saves sorting all its matches.
+        recent_page = await fetch_thread_page(
+            db_session, statement.where(IS_RECENT), viewer_id=viewer_id, query=query
+        )
+        if recent_page.next_cursor is not None:
+            return recent_page
+    return await fetch_thread_page(db_session, statement, viewer_id=viewer_id, query=query)
 
 
 async def get_thread(db_session: AsyncSession, *, thread_id: UUID, viewer_id: UUID) -> ThreadRead:

@@ -1,11 +1,9 @@
 """Lists slots, limited to those that the caller may see."""
 
-from collections import Counter
 from collections.abc import Callable
-from datetime import date
 from functools import cache
 
-from sqlalchemy import func, select
+from sqlalchemy import Date, func, select
 
 from milstolpe.core.clock import STOCKHOLM
 from milstolpe.core.database import ColumnRow, ColumnSelect, Database, Reader
@@ -22,10 +20,9 @@ from milstolpe.modules.lessons.statements import OPEN_SLOT_STATEMENT, SLOT_STATE
 from milstolpe.modules.schools.dependencies import get_current_caller, require_staff
 from milstolpe.modules.users.models import Role
 
-SLOT_COUNT_BY_START_STATEMENT = (
-    select(LessonSlot.starts_at, func.count())
-    .group_by(LessonSlot.starts_at)
-    .order_by(LessonSlot.starts_at)
+START_DATE = func.date(func.timezone(STOCKHOLM.key, LessonSlot.starts_at), type_=Date)
+SLOT_COUNT_BY_DATE_STATEMENT = (
+    select(START_DATE, func.count()).group_by(START_DATE).order_by(START_DATE)
 )
 
 
@@ -97,10 +94,7 @@ async def list_open_days(
     await auth_service.check_auth_session(reader, claims=claims)
     filters = list_filters.build_open_slot_filters(claims, query)
     rows = await reader.execute(
-        apply_filters(SLOT_COUNT_BY_START_STATEMENT, *filters),
+        apply_filters(SLOT_COUNT_BY_DATE_STATEMENT, *filters),
         filters | {"auth_session_id": claims.auth_session_id},
     )
-    count_by_date: Counter[date] = Counter()
-    for start, slot_count in rows:
-        count_by_date[start.astimezone(STOCKHOLM).date()] += slot_count
-    return [OpenDayRead(date=day, open_slot_count=count) for day, count in count_by_date.items()]
+    return [OpenDayRead(date=date, open_slot_count=slot_count) for date, slot_count in rows]

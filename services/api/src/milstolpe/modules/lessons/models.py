@@ -40,7 +40,7 @@ class LessonSlot(Base):
     __tablename__ = "lesson_slots"
     __table_args__ = (
         Index(None, "school_id", "starts_at", "id"),
-        Index(None, "school_id", "status", "starts_at", "id"),
+        Index(None, "school_id", "status", "starts_at", "id", postgresql_include=["category"]),
         Index(None, "instructor_id", "starts_at", "id"),
         # For the lessons that await feedback.
         Index(

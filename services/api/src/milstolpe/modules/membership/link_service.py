@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from milstolpe.core.errors import ConflictError, ErrorReason, NotFoundError
+from milstolpe.core.models import inline_enum
 from milstolpe.core.pagination import fetch_page
 from milstolpe.core.search import match_search_terms
 from milstolpe.core.throttle import RateLimit, count_attempt_in_transaction
@@ -40,8 +41,8 @@ async def list_links(
         .join_from(SchoolLink, User)
         .where(
             SchoolLink.school_id == school_id,
-            SchoolLink.status != LinkStatus.ENDED,
-            match_search_terms(User.search_text, query.q),
+            SchoolLink.status != inline_enum(LinkStatus.ENDED),
+            match_search_terms(SchoolLink.search_text, query.q),
         )
     )
     if query.status is not None:

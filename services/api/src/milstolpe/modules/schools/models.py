@@ -1,7 +1,7 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, event, text
+from sqlalchemy import Connection, ForeignKey, Index, event, select, text, update
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from milstolpe.core.models import Base, CreatedAt, UuidPrimaryKey
@@ -55,7 +55,7 @@ class SchoolLink(Base):
 
     __tablename__ = "school_links"
     __table_args__ = (
-        Index(None, "school_id", "status"),
+        Index(None, "school_id", "status", "sort_key", "user_id"),
         Index(None, "school_id", "created_at", "id"),
         Index(
             "uq_school_links_current_user_id",
@@ -69,7 +69,28 @@ class SchoolLink(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     school_id: Mapped[UUID] = mapped_column(ForeignKey("schools.id"))
     status: Mapped[LinkStatus]
+    # Copies of the user's, so that listing a school's students reads only one page of users.
+    search_text: Mapped[str]
+    sort_key: Mapped[bytes]
     created_at: Mapped[CreatedAt]
 
     user: Mapped[User] = relationship(lazy="raise")
     school: Mapped[School] = relationship(lazy="raise")
+
+
+@event.listens_for(SchoolLink, "before_insert")
+def copy_search_columns_from_user(
+    _mapper: object, connection: Connection, link: SchoolLink
+) -> None:
+    statement = select(User.search_text, User.sort_key).where(User.id == link.user_id)
+    link.search_text, link.sort_key = connection.execute(statement).one()
+
+
+@event.listens_for(User, "after_update")
+def copy_search_columns_to_links(_mapper: object, connection: Connection, user: User) -> None:
+    """Copy from the stored row: `user` can have been loaded before a concurrent rename."""
+    connection.execute(
+        update(SchoolLink)
+        .where(SchoolLink.user_id == User.id, User.id == user.id)
+        .values(search_text=User.search_text, sort_key=User.sort_key)
+    )

@@ -53,7 +53,8 @@ def select_student_summaries(school_id: UUID) -> ColumnSelect:
             User.id,
             User.display_name,
             User.active_category,
-            User.sort_key,
+            SchoolLink.sort_key,
+            SchoolLink.user_id,
             SchoolLink.id.label("link_id"),
             step_count.label("step_count"),
             done_step_count.label("done_step_count"),
@@ -69,23 +70,27 @@ async def list_students(
     db_session: AsyncSession, *, school_id: UUID, query: StudentQuery
 ) -> StudentPage:
     statement = select_student_summaries(school_id).where(
-        match_search_terms(User.search_text, query.q)
+        match_search_terms(SchoolLink.search_text, query.q)
     )
     if query.category:
         statement = statement.where(User.active_category == query.category)
     if query.instructor_id:
-        taught_student_ids = select(LessonSlot.student_id).where(
+        # For an EXISTS, PostgreSQL would first read all of the instructor's lessons.
+        lesson_count = select(func.count()).where(
+            LessonSlot.student_id == SchoolLink.user_id,
             LessonSlot.school_id == school_id,
             LessonSlot.instructor_id == query.instructor_id,
             LessonSlot.status != inline_enum(SlotStatus.CANCELLED),
         )
-        statement = statement.where(User.id.in_(taught_student_ids))
+        statement = statement.where(lesson_count.scalar_subquery() > 0)
     if query.without_booking:
         booked_student_ids = select(LessonSlot.student_id).where(
             match_upcoming_lessons(school_id), LessonSlot.student_id.is_not(None)
         )
         statement = statement.where(SchoolLink.user_id.not_in(booked_student_ids))
-    page = await fetch_page(db_session, statement, query=query, order_by=[User.sort_key, User.id])
+    page = await fetch_page(
+        db_session, statement, query=query, order_by=[SchoolLink.sort_key, SchoolLink.user_id]
+    )
     return StudentPage.model_validate(page)
 
 

@@ -1,6 +1,6 @@
 from enum import StrEnum
 
-from sqlalchemy import event
+from sqlalchemy import Index, event, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from milstolpe.core.enums import Category, Locale
@@ -18,6 +18,9 @@ class User(Base):
     """`email` and `username` are stored in lower case."""
 
     __tablename__ = "users"
+    __table_args__ = (
+        Index(None, "id", "active_category", postgresql_where=text("open_slot_alerts_enabled")),
+    )
 
     id: Mapped[UuidPrimaryKey]
     email: Mapped[str] = mapped_column(unique=True)

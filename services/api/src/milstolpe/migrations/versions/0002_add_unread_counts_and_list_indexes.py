@@ -1,4 +1,4 @@
-"""Store each conversation's unread counts, and index lessons for the student lists."""
+"""Store each conversation's unread counts, and add indexes for large schools."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -43,9 +43,29 @@ def upgrade() -> None:
         ["student_id", "school_id", "category", "starts_at"],
         postgresql_include=["status", "is_no_show", "id"],
     )
+    op.drop_index(op.f("ix_lesson_slots_school_id_status_starts_at_id"))
+    op.create_index(
+        op.f("ix_lesson_slots_school_id_status_starts_at_id"),
+        "lesson_slots",
+        ["school_id", "status", "starts_at", "id"],
+        postgresql_include=["category"],
+    )
+    op.create_index(
+        op.f("ix_users_id_active_category"),
+        "users",
+        ["id", "active_category"],
+        postgresql_where=sa.text("open_slot_alerts_enabled"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_users_id_active_category"))
+    op.drop_index(op.f("ix_lesson_slots_school_id_status_starts_at_id"))
+    op.create_index(
+        op.f("ix_lesson_slots_school_id_status_starts_at_id"),
+        "lesson_slots",
+        ["school_id", "status", "starts_at", "id"],
+    )
     op.drop_index(op.f("ix_lesson_slots_student_id_school_id_category_starts_at"))
     op.drop_index(op.f("ix_lesson_slots_instructor_id_school_id_student_id"))
     op.drop_column("chat_conversations", "instructor_unread_count")
