@@ -40,7 +40,8 @@ from milstolpe.modules.content.cache import ContentCache
 from milstolpe.modules.content.router import router as content_router
 from milstolpe.modules.forum.router import router as forum_router
 from milstolpe.modules.grants.router import router as grants_router
-from milstolpe.modules.lessons.router import router as lessons_router
+from milstolpe.modules.lessons.booking_router import router as booking_router
+from milstolpe.modules.lessons.schedule_router import router as schedule_router
 from milstolpe.modules.media.router import router as media_router
 from milstolpe.modules.media_access.router import router as media_access_router
 from milstolpe.modules.media_access.upload_cleanup import delete_unused_uploads
@@ -55,7 +56,8 @@ from milstolpe.modules.training.router import router as training_router
 
 # Routers are matched in order, and slot lists are the most frequent requests.
 ROUTERS = (
-    lessons_router,
+    booking_router,
+    schedule_router,
     health_router,
     auth_router,
     notifications_router,
@@ -127,6 +129,8 @@ def create_app(
         # The documentation pages load scripts from a third-party CDN.
         docs_url=None,
         redoc_url=None,
+        # Otherwise every request looks for OpenTelemetry providers.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     app.state.settings = settings
     app.state.database = database

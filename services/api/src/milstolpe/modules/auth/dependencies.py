@@ -7,7 +7,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from milstolpe.core.database import AppDatabase, DbSession
 from milstolpe.core.errors import ErrorReason, ForbiddenError
-from milstolpe.core.settings import AppSettings
+from milstolpe.core.settings import AppSettings, get_settings
 from milstolpe.modules.auth import service as auth_service
 from milstolpe.modules.auth.passwords import PasswordHasher
 from milstolpe.modules.auth.tokens import InvalidTokenError, TokenClaims, decode_token
@@ -23,10 +23,10 @@ class RoleNotAllowedError(ForbiddenError):
         super().__init__(ErrorReason.FORBIDDEN, f"Role {role} may not make this request")
 
 
-async def get_token_claims(bearer: BearerCredentials, settings: AppSettings) -> TokenClaims:
+async def get_token_claims(bearer: BearerCredentials, request: Request) -> TokenClaims:
     if bearer is None:
         raise InvalidTokenError
-    return decode_token(bearer.credentials, settings=settings)
+    return decode_token(bearer.credentials, settings=await get_settings(request))
 
 
 # Needs no database and so ignores revocation: the route must also check the auth session.

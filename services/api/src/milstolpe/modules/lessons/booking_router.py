@@ -30,7 +30,7 @@ from milstolpe.modules.lessons.schemas import (
 from milstolpe.modules.schools.dependencies import CurrentCaller, require_staff
 from milstolpe.modules.training.dependencies import RequestedScope
 
-router = APIRouter()
+router = APIRouter(tags=["lessons"], responses=describe_errors(403, 404))
 
 
 @router.get("/slots", response_model=SlotPage, openapi_extra=describe_query(SlotQuery))

@@ -30,7 +30,7 @@ from milstolpe.modules.lessons.schemas import (
 )
 from milstolpe.modules.schools.dependencies import CurrentStaff
 
-router = APIRouter(responses=describe_errors(409))
+router = APIRouter(tags=["lessons"], responses=describe_errors(403, 404, 409))
 
 
 @router.post("/slots", status_code=201)
