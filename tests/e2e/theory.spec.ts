@@ -172,6 +172,18 @@ test('swiping a sign shows the next one in its group', async ({ page, api }) => 
   await expect(getHeading(page, /^Stop/)).toBeVisible();
 });
 
+test('a sign search starts at the top of a scrolled list', async ({ page, theory }) => {
+  await theory.openAsNewStudent();
+  await getButton(page, 'Signs').click();
+  await getButton(page, 'B1 Give way').hover();
+  await page.mouse.wheel(0, 2500);
+  await expect(getButton(page, 'B1 Give way')).not.toBeInViewport();
+
+  await page.getByRole('searchbox').fill('road');
+
+  await expect(getHeading(page, /^\d+ results$/)).toBeInViewport();
+});
+
 test('a failed picture loads after a retry', async ({ page, theory }) => {
   await page.route(`${API_URL}/media/**`, (route) => route.fulfill({ status: 503 }));
   await theory.openAsNewStudent({ hasGrant: false });

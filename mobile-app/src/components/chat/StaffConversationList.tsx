@@ -1,21 +1,21 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChatPartnerItem, type PartnerSelection } from './ChatPartnerItem';
 import { useConversations } from '../../hooks/chat';
 import { useStudents } from '../../hooks/students';
-import { useSearchText } from '../../hooks/useSearchText';
 import { listChatPartners } from '../../models/chat';
 import { Column, EmptyState, ListToolbar, QueryBoundary, SearchField, VirtualList } from '../ui';
 
 /** The staff member's conversations, or the school's students that match a search. */
 export function StaffConversationList(selection: PartnerSelection) {
   const { t } = useTranslation();
-  const { inputProps, searchText } = useSearchText();
+  const [searchText, setSearchText] = useState('');
 
   return (
     <Column fill>
       <ListToolbar>
-        <SearchField placeholder={t('chat.findStudent')} {...inputProps} />
+        <SearchField placeholder={t('chat.findStudent')} onSearch={setSearchText} />
       </ListToolbar>
       {searchText ? (
         <StudentSearchResults searchText={searchText} {...selection} />

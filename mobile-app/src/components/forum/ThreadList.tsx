@@ -7,7 +7,6 @@ import { PostsSkeleton } from './PostsSkeleton';
 import { ThreadCard } from './ThreadCard';
 import { useAccount } from '../../context/AccountContext';
 import { useThreads } from '../../hooks/forum';
-import { useSearchText } from '../../hooks/useSearchText';
 import type { Category } from '../../services/api/generated';
 import {
   Button,
@@ -31,14 +30,14 @@ export function ThreadList({ selectedThreadId, onSelectThread }: ThreadListProps
   const { activeCategory } = useAccount();
   const [selectedCategory, setSelectedCategory] = useState<Category | null>(null);
   const category = selectedCategory ?? activeCategory ?? 'car';
-  const { inputProps, searchText } = useSearchText();
+  const [searchText, setSearchText] = useState('');
   const threadsQuery = useThreads(category, searchText);
   const emptyKey = searchText ? 'noMatches' : 'empty';
 
   return (
     <Column fill>
       <ListToolbar>
-        <SearchField placeholder={t('forum.search')} {...inputProps} />
+        <SearchField placeholder={t('forum.search')} onSearch={setSearchText} />
         <CategoryChips value={category} onChange={setSelectedCategory} />
       </ListToolbar>
       <QueryBoundary query={threadsQuery} skeleton={<PostsSkeleton />}>

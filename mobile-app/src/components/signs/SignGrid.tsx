@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -43,6 +44,12 @@ export function SignGrid({
     [signs, filter, columnCount],
   );
   const renderedRows = useProgressiveItems(rows, INITIAL_ROW_COUNT);
+  const listRef = useRef<FlashListRef<SignGridRow>>(null);
+
+  // A new filter starts at the top. The list stays mounted, so that it recycles its tiles.
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
 
   function renderRow(row: SignGridRow) {
     if (row.type === 'signs') {
@@ -79,8 +86,7 @@ export function SignGrid({
   return (
     <Column fill onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       <VirtualList
-        // A new filter starts at the top.
-        key={`${filter.group}/${filter.searchText}`}
+        ref={listRef}
         layout="cards"
         items={renderedRows}
         getKey={(row) => row.key}

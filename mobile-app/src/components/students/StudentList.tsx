@@ -1,9 +1,8 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StudentItem } from './StudentItem';
 import { useStudents } from '../../hooks/students';
-import { useSearchText } from '../../hooks/useSearchText';
 import type { ListStudentsData, StudentSummary } from '../../services/api/generated';
 import { EmptyState, ListToolbar, QueryBoundary, SearchField, VirtualList } from '../ui';
 
@@ -21,7 +20,7 @@ export function StudentList({
   children,
 }: PropsWithChildren<StudentListProps>) {
   const { t } = useTranslation();
-  const { inputProps, searchText } = useSearchText();
+  const [searchText, setSearchText] = useState('');
   const query = { ...filters, q: searchText };
   const studentsQuery = useStudents(query);
   const emptyReason = Object.values(query).some(Boolean) ? 'noMatch' : 'empty';
@@ -29,7 +28,7 @@ export function StudentList({
   return (
     <>
       <ListToolbar>
-        <SearchField placeholder={t('students.search')} {...inputProps} />
+        <SearchField placeholder={t('students.search')} onSearch={setSearchText} />
         {children}
       </ListToolbar>
       <QueryBoundary query={studentsQuery}>

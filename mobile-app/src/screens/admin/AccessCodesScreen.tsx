@@ -15,14 +15,13 @@ import {
   StackHeader,
 } from '../../components/ui';
 import { useAccessCodes } from '../../hooks/accessCodes';
-import { useSearchText } from '../../hooks/useSearchText';
 import type { AccessCodeStatus } from '../../services/api/generated';
 import { zAccessCodeStatus } from '../../services/api/generated/zod.gen';
 
 export function AccessCodesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { inputProps, searchText } = useSearchText();
+  const [searchText, setSearchText] = useState('');
   const [status, setStatus] = useState<AccessCodeStatus | null>(null);
   const codesQuery = useAccessCodes({ status, q: searchText });
   const emptyReason = status || searchText ? 'noMatch' : 'empty';
@@ -34,7 +33,7 @@ export function AccessCodesScreen() {
   return (
     <Screen header={<StackHeader title={t('admin.codes.title')} />}>
       <ListToolbar>
-        <SearchField placeholder={t('admin.codes.search')} {...inputProps} />
+        <SearchField placeholder={t('admin.codes.search')} onSearch={setSearchText} />
         <ChipGroup
           isScrollable
           label={t('admin.codes.status')}

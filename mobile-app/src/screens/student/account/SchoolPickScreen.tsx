@@ -19,7 +19,6 @@ import {
 } from '../../../components/ui';
 import { useAccount } from '../../../context/AccountContext';
 import { useSchoolSearch } from '../../../hooks/schools';
-import { useSearchText } from '../../../hooks/useSearchText';
 import type { ScreenProps } from '../../../navigation/routes';
 import type { SchoolSummary } from '../../../services/api/generated';
 
@@ -27,7 +26,7 @@ export function SchoolPickScreen({ navigation, route }: ScreenProps<'SchoolPick'
   const { t } = useTranslation();
   const isOnboarding = route.params?.isOnboarding ?? false;
   const { schoolId } = useAccount();
-  const { inputProps, searchText } = useSearchText();
+  const [searchText, setSearchText] = useState('');
   const schoolsQuery = useSchoolSearch(searchText);
   const [selectedSchool, setSelectedSchool] = useState<SchoolSummary | null>(null);
 
@@ -64,7 +63,7 @@ export function SchoolPickScreen({ navigation, route }: ScreenProps<'SchoolPick'
             subtitle={t('auth.schoolPick.subtitle')}
           />
         )}
-        <SearchField placeholder={t('auth.schoolPick.search')} {...inputProps} />
+        <SearchField placeholder={t('auth.schoolPick.search')} onSearch={setSearchText} />
       </ListToolbar>
       <QueryBoundary query={schoolsQuery}>
         {(schools) => (

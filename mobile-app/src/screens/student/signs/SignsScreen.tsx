@@ -15,7 +15,6 @@ import {
 } from '../../../components/ui';
 import { useCourseQuery } from '../../../context/CourseContext';
 import { useIsTablet } from '../../../hooks/useIsTablet';
-import { useSearchText } from '../../../hooks/useSearchText';
 import { createSignSelection, filterSigns, type SignSelection } from '../../../models/signs';
 import type { ScreenProps } from '../../../navigation/routes';
 import type { SignGroup, SignRead } from '../../../services/api/generated';
@@ -26,7 +25,7 @@ export function SignsScreen({ navigation }: ScreenProps<'Signs'>) {
   const { t } = useTranslation();
   const isTablet = useIsTablet();
   const courseQuery = useCourseQuery();
-  const { inputProps, searchText } = useSearchText(SEARCH_DEBOUNCE_MS);
+  const [searchText, setSearchText] = useState('');
   const [group, setGroup] = useState<SignGroup | null>(null);
   const [chosenSelection, setChosenSelection] = useState<SignSelection>();
   const filter = useMemo(() => ({ group, searchText }), [group, searchText]);
@@ -56,7 +55,12 @@ export function SignsScreen({ navigation }: ScreenProps<'Signs'>) {
       }
     >
       <ListToolbar>
-        <SearchField placeholder={t('signs.search')} {...inputProps} />
+        <SearchField
+          placeholder={t('signs.search')}
+          defaultValue={searchText}
+          debounceMs={SEARCH_DEBOUNCE_MS}
+          onSearch={setSearchText}
+        />
         {searchText === '' && <SignGroupChips signs={signs} group={group} onChange={setGroup} />}
       </ListToolbar>
       <QueryBoundary query={courseQuery}>

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SearchResultItem } from '../../../components/theory/SearchResultItem';
@@ -13,7 +13,6 @@ import {
   VirtualList,
 } from '../../../components/ui';
 import { useCourseQuery } from '../../../context/CourseContext';
-import { useSearchText } from '../../../hooks/useSearchText';
 import { buildSearchIndex, searchCourse } from '../../../models/courseSearch';
 import { splitSearchTerms } from '../../../models/search';
 import type { ContentBundle } from '../../../services/api/generated';
@@ -51,12 +50,16 @@ function SearchResults({ course, searchText }: { course: ContentBundle; searchTe
 export function CourseSearchScreen() {
   const { t } = useTranslation();
   const courseQuery = useCourseQuery();
-  const { inputProps, searchText } = useSearchText();
+  const [searchText, setSearchText] = useState('');
 
   return (
     <Screen hidesRetryBanner header={<StackHeader title={t('theory.search.title')} />}>
       <ListToolbar>
-        <SearchField autoFocus placeholder={t('theory.search.placeholder')} {...inputProps} />
+        <SearchField
+          autoFocus
+          placeholder={t('theory.search.placeholder')}
+          onSearch={setSearchText}
+        />
       </ListToolbar>
       <QueryBoundary query={courseQuery}>
         {(course) => <SearchResults course={course} searchText={searchText} />}
