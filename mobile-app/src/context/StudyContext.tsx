@@ -50,12 +50,11 @@ export function useObservable<Value>({ subscribe, get }: Observable<Value>): Val
   return useSyncExternalStore(subscribe, get);
 }
 
-function computeStatistics(
-  course: ContentBundle,
-  attempts: StoredAttempt[],
-): Pick<Study, 'readiness' | 'schedule'> {
+function computeStudy(course: ContentBundle, attempts: StoredAttempt[]): Study {
   const courseAttempts = attempts.filter(({ category }) => category === course.category);
   return {
+    course,
+    attempts,
     readiness: computeReadiness(courseAttempts, course),
     schedule: computeReviewSchedule(courseAttempts),
   };
@@ -68,7 +67,7 @@ export function StudyProvider({ children }: PropsWithChildren) {
   const { data: course, error: courseError, refetch: refetchCourse } = useCourseQuery();
   const [store] = useState(() => new StudyStore(deviceServices, authSession));
   const attempts = useObservable(store.attemptStore.attempts);
-  const isHistoryRestored = useObservable(store.attemptStore.checkpoint) !== null;
+  const hasCheckpoint = useObservable(store.attemptStore.checkpoint) !== null;
   const hasPendingAttempts = attempts.some(({ syncStatus }) => syncStatus === 'pending');
 
   const {
@@ -91,7 +90,7 @@ export function StudyProvider({ children }: PropsWithChildren) {
     queryFn: () => store.attemptStore.synchronize().then(() => null),
     enabled: isStoreLoaded,
     staleTime: 0,
-    refetchInterval: (hasPendingAttempts || !isHistoryRestored) && SYNC_RETRY_INTERVAL_MS,
+    refetchInterval: (hasPendingAttempts || !hasCheckpoint) && SYNC_RETRY_INTERVAL_MS,
     gcTime: 0,
   });
 
@@ -105,15 +104,12 @@ export function StudyProvider({ children }: PropsWithChildren) {
     gcTime: 0,
   });
 
-  // A long history takes a moment to replay, so a new result is shown before the statistics follow.
+  // A new result is shown first; the statistics and the covered screens follow in the background.
   const deferredAttempts = useDeferredValue(isStoreLoaded ? attempts : undefined);
-  const statistics = useMemo(
-    () => course && deferredAttempts && computeStatistics(course, deferredAttempts),
-    [course, deferredAttempts],
-  );
+  const isHistoryRestored = useDeferredValue(hasCheckpoint);
   const data = useMemo(
-    () => course && statistics && { course, attempts, ...statistics },
-    [course, attempts, statistics],
+    () => course && deferredAttempts && computeStudy(course, deferredAttempts),
+    [course, deferredAttempts],
   );
   const error = loadError ?? (course ? null : courseError);
   const query = useMemo<StudyQuery>(

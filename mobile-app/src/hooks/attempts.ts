@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useNow } from './useNow';
 import { useSettings } from '../context/SettingsContext';
 import { type Study, useObservable, useStudyStore } from '../context/StudyContext';
-import type { Attempt } from '../models/attempts';
+import type { Attempt, StoredAttempt } from '../models/attempts';
 import { computeReadiness } from '../models/readiness';
 import { listDueQuestions } from '../models/reviewSchedule';
 import { fetchAllPages } from '../services/api/fetchAllPages';
@@ -20,6 +20,11 @@ import {
   listStudentAttemptsQueryKey,
   reportQuestionMutation,
 } from '../services/api/generated/@tanstack/react-query.gen';
+
+/** Reads the store, which has a new attempt before `Study.attempts` does. */
+export function useAttempt(attemptId: string): StoredAttempt | undefined {
+  return useObservable(useStudyStore().attemptStore.attempts).find(({ id }) => id === attemptId);
+}
 
 export function useDueQuestionCount({ course, schedule }: Study): number {
   const now = useNow();

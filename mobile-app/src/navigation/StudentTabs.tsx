@@ -16,21 +16,29 @@ import { TheoryScreen } from '../screens/student/theory/TheoryScreen';
 
 const Tab = createBottomTabNavigator<StudentTabParams>();
 
+/** A component of its own, so that a test's start and end do not render the navigator again. */
+function FinalTestDeadline() {
+  useFinalTestDeadline();
+  return null;
+}
+
 export function StudentTabs() {
   useAccountLocaleSync();
-  useFinalTestDeadline();
   useLessonSync();
   useNotificationDelivery();
   useNotificationTaps();
 
   return (
-    <Tab.Navigator {...useMainTabsProps()}>
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Theory" component={TheoryScreen} />
-      <Tab.Screen name="Tests" component={TestsScreen} />
-      <Tab.Screen name="Driving" component={DrivingTabs} />
-      <Tab.Screen name="Community" component={CommunityTabs} />
-      <Tab.Screen name="Profile" component={ProfileScreen} />
-    </Tab.Navigator>
+    <>
+      <FinalTestDeadline />
+      <Tab.Navigator {...useMainTabsProps()}>
+        <Tab.Screen name="Home" component={HomeScreen} />
+        <Tab.Screen name="Theory" component={TheoryScreen} />
+        <Tab.Screen name="Tests" component={TestsScreen} />
+        <Tab.Screen name="Driving" component={DrivingTabs} />
+        <Tab.Screen name="Community" component={CommunityTabs} />
+        <Tab.Screen name="Profile" component={ProfileScreen} />
+      </Tab.Navigator>
+    </>
   );
 }

@@ -12,10 +12,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { AnswerExplanation } from './AnswerExplanation';
 import { LeaveTestGuard } from './LeaveTestGuard';
 import { QuestionContent } from './QuestionContent';
+import type { OverviewMode } from './SubmitTestButton';
 import { TestControls } from './TestControls';
-import { type OverviewMode, TestOverviewSheet } from './TestOverviewSheet';
+import { TestOverviewSheet } from './TestOverviewSheet';
 import { TestTimer } from './TestTimer';
-import { useSaveTest, useSubmitTest } from '../../hooks/runningTest';
+import { useSaveTest } from '../../hooks/runningTest';
 import { getItemAt } from '../../models/arrays';
 import {
   isCurrentAnswerRevealed,
@@ -27,7 +28,6 @@ import { ProgressBar, Screen, StackHeader } from '../ui';
 export function RunningTestView({ test }: { test: RunningTest }) {
   const { t } = useTranslation();
   const saveTest = useSaveTest();
-  const submitTest = useSubmitTest();
   const [overviewMode, setOverviewMode] = useState<OverviewMode | null>(null);
   const number = test.currentIndex + 1;
   const position = t('tests.question.position', { number, questionCount: test.questions.length });
@@ -35,16 +35,6 @@ export function RunningTestView({ test }: { test: RunningTest }) {
   function showQuestion(currentIndex: number): void {
     setOverviewMode(null);
     saveTest({ ...test, currentIndex });
-  }
-
-  function requestSubmission(): void {
-    if (test.answers.includes(null) && overviewMode !== 'confirmation') {
-      setOverviewMode('confirmation');
-    } else if (test.flags.includes(true) && overviewMode === null) {
-      setOverviewMode('overview');
-    } else {
-      submitTest.mutate();
-    }
   }
 
   return (
@@ -58,20 +48,13 @@ export function RunningTestView({ test }: { test: RunningTest }) {
     >
       <ProgressBar height={3} fraction={number / test.questions.length} label={position} />
       <CurrentQuestion test={test} />
-      <TestControls
-        test={test}
-        isSubmitting={submitTest.isPending}
-        onShowQuestion={showQuestion}
-        onShowOverview={() => setOverviewMode('overview')}
-        onSubmit={requestSubmission}
-      />
+      <TestControls test={test} onShowQuestion={showQuestion} onShowOverview={setOverviewMode} />
       {overviewMode && (
         <TestOverviewSheet
           test={test}
           mode={overviewMode}
-          isSubmitting={submitTest.isPending}
+          onChangeMode={setOverviewMode}
           onSelect={showQuestion}
-          onSubmit={requestSubmission}
           onClose={() => setOverviewMode(null)}
         />
       )}

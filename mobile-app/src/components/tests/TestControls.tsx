@@ -1,24 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
+import { type OverviewMode, SubmitTestButton } from './SubmitTestButton';
 import { useSaveTest } from '../../hooks/runningTest';
 import { type RunningTest, toggleCurrentFlag } from '../../models/runningTest';
-import { Button, Footer, IconButton, Row } from '../ui';
+import { Button, Column, Footer, IconButton, Row } from '../ui';
 
 interface TestControlsProps {
   test: RunningTest;
-  isSubmitting: boolean;
   onShowQuestion: (questionIndex: number) => void;
-  onShowOverview: () => void;
-  onSubmit: () => void;
+  onShowOverview: (mode: OverviewMode) => void;
 }
 
-export function TestControls({
-  test,
-  isSubmitting,
-  onShowQuestion,
-  onShowOverview,
-  onSubmit,
-}: TestControlsProps) {
+export function TestControls({ test, onShowQuestion, onShowOverview }: TestControlsProps) {
   const { t } = useTranslation();
   const saveTest = useSaveTest();
   const { currentIndex } = test;
@@ -43,14 +36,18 @@ export function TestControls({
         <IconButton
           icon="grid-outline"
           label={t('tests.overview.title')}
-          onPress={onShowOverview}
+          onPress={() => onShowOverview('overview')}
         />
-        <Button
-          fill
-          label={t(isLastQuestion ? 'tests.running.submit' : 'tests.running.next')}
-          isPending={isSubmitting}
-          onPress={isLastQuestion ? onSubmit : () => onShowQuestion(currentIndex + 1)}
-        />
+        <Column fill>
+          {isLastQuestion ? (
+            <SubmitTestButton test={test} overviewMode={null} onShowOverview={onShowOverview} />
+          ) : (
+            <Button
+              label={t('tests.running.next')}
+              onPress={() => onShowQuestion(currentIndex + 1)}
+            />
+          )}
+        </Column>
       </Row>
     </Footer>
   );

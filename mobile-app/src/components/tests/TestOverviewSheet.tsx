@@ -1,27 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
 import { QuestionGrid } from './QuestionGrid';
+import { type OverviewMode, SubmitTestButton } from './SubmitTestButton';
 import { countAnswers, type RunningTest } from '../../models/runningTest';
 import { Button, Notice, Sheet } from '../ui';
 
-export type OverviewMode = 'overview' | 'confirmation';
-
 interface TestOverviewSheetProps {
   test: RunningTest;
-  /** `confirmation` asks whether to submit with unanswered questions. */
   mode: OverviewMode;
-  isSubmitting: boolean;
+  onChangeMode: (mode: OverviewMode) => void;
   onSelect: (questionIndex: number) => void;
-  onSubmit: () => void;
   onClose: () => void;
 }
 
 export function TestOverviewSheet({
   test,
   mode,
-  isSubmitting,
+  onChangeMode,
   onSelect,
-  onSubmit,
   onClose,
 }: TestOverviewSheetProps) {
   const { t } = useTranslation();
@@ -37,11 +33,7 @@ export function TestOverviewSheet({
       title={t(isConfirmation ? 'tests.overview.confirmTitle' : 'tests.overview.title')}
       footer={
         <>
-          <Button
-            label={t(isConfirmation ? 'tests.overview.confirm' : 'tests.running.submit')}
-            isPending={isSubmitting}
-            onPress={onSubmit}
-          />
+          <SubmitTestButton test={test} overviewMode={mode} onShowOverview={onChangeMode} />
           <Button
             variant="text"
             size="small"

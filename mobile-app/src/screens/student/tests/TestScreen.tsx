@@ -4,20 +4,32 @@ import { RunningTestView } from '../../../components/tests/RunningTestView';
 import { TestResultView } from '../../../components/tests/TestResultView';
 import { QueryBoundary, Screen, StackHeader } from '../../../components/ui';
 import { useStudyQuery } from '../../../context/StudyContext';
+import { useAttempt } from '../../../hooks/attempts';
 import { useRunningTest } from '../../../hooks/runningTest';
 import type { ScreenProps } from '../../../navigation/routes';
 
 /** A test's questions while it runs and its result afterwards. `TestResult` opens an earlier one. */
 export function TestScreen({ route }: ScreenProps<'Test' | 'TestResult'>) {
-  const { t } = useTranslation();
   const { attemptId } = route.params;
-  const studyQuery = useStudyQuery();
-  const study = studyQuery.data;
   const test = useRunningTest(attemptId);
 
   if (test) {
     return <RunningTestView key={attemptId} test={test} />;
   }
+  return <FinishedTest attemptId={attemptId} isJustFinished={route.name === 'Test'} />;
+}
+
+interface FinishedTestProps {
+  attemptId: string;
+  isJustFinished: boolean;
+}
+
+function FinishedTest({ attemptId, isJustFinished }: FinishedTestProps) {
+  const { t } = useTranslation();
+  const studyQuery = useStudyQuery();
+  const study = studyQuery.data;
+  const attempt = useAttempt(attemptId);
+
   // A test can end before the course of a newly chosen category has been downloaded.
   if (!study) {
     return (
@@ -29,10 +41,9 @@ export function TestScreen({ route }: ScreenProps<'Test' | 'TestResult'>) {
       </Screen>
     );
   }
-  const attempt = study.attempts.find(({ id }) => id === attemptId);
   // A discarded test has no attempt while its screen closes.
   if (!attempt) {
     return null;
   }
-  return <TestResultView study={study} attempt={attempt} isJustFinished={route.name === 'Test'} />;
+  return <TestResultView study={study} attempt={attempt} isJustFinished={isJustFinished} />;
 }
