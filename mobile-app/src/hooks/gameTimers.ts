@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 
 const TICK_INTERVAL_MS = 200;
 
@@ -15,24 +15,37 @@ export function useTimeout(onTimeout: () => void, delayMs: number | null): void 
   }, [delayMs]);
 }
 
-/** While `isRunning`, and once when it stops, reports the time since the previous report. */
-export function useTicker(onTick: (elapsedMs: number) => void, isRunning: boolean): void {
-  const handleTick = useEffectEvent(onTick);
+/** Each time that `isRunning` turns false, reports for how long it was true. It does not tick. */
+export function useStopwatch(onStop: (elapsedMs: number) => void, isRunning: boolean): void {
+  const handleStop = useEffectEvent(onStop);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!isRunning) {
       return undefined;
     }
-    let previousTime = performance.now();
-    const reportElapsedTime = (): void => {
-      const time = performance.now();
-      handleTick(time - previousTime);
-      previousTime = time;
-    };
-    const intervalId = setInterval(reportElapsedTime, TICK_INTERVAL_MS);
+    const startTime = performance.now();
+    return () => handleStop(performance.now() - startTime);
+  }, [isRunning]);
+}
+
+/** The time since `isRunning` turned true, or 0 while it is false. Each tick renders the caller. */
+export function useElapsedMs(isRunning: boolean): number {
+  const [elapsedMs, setElapsedMs] = useState(0);
+
+  useLayoutEffect(() => {
+    if (!isRunning) {
+      return undefined;
+    }
+    const startTime = performance.now();
+    const intervalId = setInterval(
+      () => setElapsedMs(performance.now() - startTime),
+      TICK_INTERVAL_MS,
+    );
     return () => {
       clearInterval(intervalId);
-      reportElapsedTime();
+      setElapsedMs(0);
     };
   }, [isRunning]);
+
+  return elapsedMs;
 }

@@ -37,6 +37,25 @@ test('a pause stops the clock between two ticks', () => {
   expect(result.current.state.remainingMs).toBe(58_950);
 });
 
+test('a running clock does not render the game again', () => {
+  const { result } = renderGame();
+  act(() => result.current.markPictureLoaded());
+  const renderedGame = result.current;
+
+  advanceTime(5000);
+
+  expect(result.current).toBe(renderedGame);
+});
+
+test('the time runs out without an answer', () => {
+  const { result } = renderGame();
+  act(() => result.current.markPictureLoaded());
+
+  advanceTime(60_000);
+
+  expect(result.current.state.remainingMs).toBe(0);
+});
+
 test('the clock is stopped while a wrong answer is explained', () => {
   const { result } = renderGame();
   act(() => result.current.markPictureLoaded());

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useTicker, useTimeout } from './gameTimers';
+import { useStopwatch, useTimeout } from './gameTimers';
 import { getItemAt } from '../models/arrays';
 import type { GameLevel } from '../models/games';
 import {
@@ -17,6 +17,7 @@ import { playErrorHaptic, playSelectionHaptic } from '../services/haptics';
 const CORRECT_ANSWER_DISPLAY_MS = 450;
 
 interface SignGameControls {
+  /** Its `remainingMs` is updated when the clock stops. */
   state: SignGameState;
   question: SignQuestion;
   /** True while the clock runs: the picture has loaded and the question has no answer. */
@@ -38,8 +39,11 @@ export function useSignGame(
   const isAnswerable =
     !isPaused && loadedSignId === sign.id && state.chosenName === null && state.remainingMs > 0;
   const showNextQuestion = (): void => setState(advanceQuestion);
+  const spendTime = (elapsedMs: number): void =>
+    setState((current) => subtractTime(current, elapsedMs));
 
-  useTicker((elapsedMs) => setState((current) => subtractTime(current, elapsedMs)), isAnswerable);
+  useStopwatch(spendTime, isAnswerable);
+  useTimeout(() => spendTime(state.remainingMs), isAnswerable ? state.remainingMs : null);
   useTimeout(showNextQuestion, state.chosenName === sign.name ? CORRECT_ANSWER_DISPLAY_MS : null);
 
   return {

@@ -4,19 +4,19 @@ import { StyleSheet } from 'react-native';
 
 import { PriorityExplanation } from './PriorityExplanation';
 import { RoadUserButton } from './RoadUserButton';
+import { TimeBonusTag } from './TimeBonusTag';
 import { TrafficLayer } from './TrafficLayer';
-import { useTicker } from '../../../hooks/gameTimers';
+import { useStopwatch } from '../../../hooks/gameTimers';
 import { useExercise } from '../../../hooks/useExercise';
 import type { Rounds } from '../../../hooks/useRounds';
 import {
   createTapOrderTask,
-  getTimeBonus,
   type PriorityOutcome,
   scorePriorityRound,
 } from '../../../models/priorityGame';
 import type { PriorityRoundRead } from '../../../services/api/generated';
 import { SceneBoard } from '../../exercises/SceneBoard';
-import { Button, Card, Row, Tag, Text } from '../../ui';
+import { Button, Card, Row, Text } from '../../ui';
 import type { GameControls } from '../gameProps';
 import { RoundFrame } from '../RoundFrame';
 import { RoundVerdict } from '../RoundVerdict';
@@ -36,11 +36,9 @@ export function PriorityRoundView({ rounds, controls }: PriorityRoundViewProps) 
   const [elapsedMs, setElapsedMs] = useState(0);
   const [replayCount, setReplayCount] = useState(0);
   const points = scorePriorityRound(round, { mistakeCount, elapsedMs });
+  const isClockRunning = isSceneVisible && !isSolved && !controls.isPaused;
 
-  useTicker(
-    (tickMs) => setElapsedMs((current) => current + tickMs),
-    isSceneVisible && !isSolved && !controls.isPaused,
-  );
+  useStopwatch((durationMs) => setElapsedMs((current) => current + durationMs), isClockRunning);
 
   return (
     <RoundFrame
@@ -83,10 +81,7 @@ export function PriorityRoundView({ rounds, controls }: PriorityRoundViewProps) 
               {t(answer.correctCount === 0 ? 'theory.games.priority.title' : 'games.priority.next')}
             </Text>
             {mistakeCount === 0 && (
-              <Tag
-                tone="accent"
-                label={t('games.priority.bonus', { points: getTimeBonus(round, elapsedMs) })}
-              />
+              <TimeBonusTag round={round} elapsedMs={elapsedMs} isRunning={isClockRunning} />
             )}
           </Row>
           <Text color={answer.wrongChoice === null ? 'secondary' : 'danger'}>

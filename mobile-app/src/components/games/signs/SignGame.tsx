@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
+import { SignClockBadge, SignClockBar } from './SignClock';
 import { SignPrompt } from './SignPrompt';
 import { useTimeout } from '../../../hooks/gameTimers';
 import { useSignGame } from '../../../hooks/useSignGame';
-import { isSignGameOver, SIGN_GAME_DURATION_MS } from '../../../models/signGame';
+import { isSignGameOver } from '../../../models/signGame';
 import { AudioButton } from '../../audio/AudioButton';
 import { AnswerOption, type OptionState } from '../../tests/AnswerOption';
-import { Button, Column, Notice, ProgressBar, Row, Text, TimerBadge } from '../../ui';
+import { Button, Column, Notice, Row, Text } from '../../ui';
 import { GameFrame } from '../GameFrame';
 import type { GameProps } from '../gameProps';
 
-const RUNNING_OUT_SECONDS = 10;
 /** Keeps a late tap on an option from pressing a button of the result. */
 const GAME_OVER_DISPLAY_MS = 900;
 
@@ -19,7 +19,6 @@ export function SignGame({ course, level, controls, onFinish }: GameProps) {
   const game = useSignGame(course.signs, level, controls.isPaused);
   const { sign, options } = game.question;
   const { chosenName, remainingMs, score, streakLength, correctCount, missedSigns } = game.state;
-  const remainingSeconds = Math.ceil(remainingMs / 1000);
   const isWrong = chosenName !== null && chosenName !== sign.name;
   const isOver = isSignGameOver(game.state);
 
@@ -45,20 +44,8 @@ export function SignGame({ course, level, controls, onFinish }: GameProps) {
       title={t('games.level', { level })}
       score={score}
       controls={controls}
-      timer={
-        <TimerBadge
-          time={String(remainingSeconds).padStart(2, '0')}
-          label={t('games.signs.secondsLeft', { count: remainingSeconds })}
-          isRunningOut={remainingSeconds <= RUNNING_OUT_SECONDS}
-        />
-      }
-      progress={
-        <ProgressBar
-          fraction={remainingMs / SIGN_GAME_DURATION_MS}
-          label={t('games.signs.timeLeft')}
-          tone={remainingSeconds <= RUNNING_OUT_SECONDS ? 'danger' : 'accent'}
-        />
-      }
+      timer={<SignClockBadge remainingMs={remainingMs} isRunning={game.isAnswerable} />}
+      progress={<SignClockBar remainingMs={remainingMs} isRunning={game.isAnswerable} />}
       scene={
         <SignPrompt
           sign={sign}
