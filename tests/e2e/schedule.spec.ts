@@ -149,3 +149,24 @@ test('next week shows offline although Schedule was never opened', async ({ page
 
   await expect(getItem(page, student.displayName)).toContainText('Booked');
 });
+
+test('a long day renders its last slot only after scrolling', async ({ page, api }) => {
+  const { instructor } = await api.createSchool();
+  const series = {
+    durationMin: 15,
+    weekCount: 1,
+    consecutiveCount: 12,
+    place: 'The station',
+    category: 'car',
+  };
+  for (const time of ['07:00', '10:00', '13:00', '16:00']) {
+    await api.post(instructor, '/slot-series', { ...series, start: getNextMondayStart(time) });
+  }
+  await openNextMonday(page, instructor);
+  await getItem(page, '07:00').hover();
+  await expect(getItem(page, '18:45')).toHaveCount(0);
+
+  await page.mouse.wheel(0, 10_000);
+
+  await expect(getItem(page, '18:45')).toBeVisible();
+});

@@ -1,6 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+/** `accent.fill` of both themes, as the browser reports it. */
+const PRIMARY_BUTTON_COLOR = 'rgb(255, 194, 26)';
+
 export async function findSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
@@ -71,4 +74,32 @@ export function findBrokenWords(page: Page) {
     }
     return brokenWords;
   });
+}
+
+/** Primary buttons, and buttons labelled `retryLabel`, that show in full only after scrolling. */
+export function findActionsBelowFold(page: Page, retryLabel: string) {
+  return page.getByRole('button').evaluateAll(
+    (buttons: HTMLElement[], { color, label }) => {
+      function isBelowFold(button: HTMLElement) {
+        let unscrolledBottom = button.getBoundingClientRect().bottom;
+        for (let parent = button.parentElement; parent; parent = parent.parentElement) {
+          unscrolledBottom += parent.scrollTop;
+          const hiddenHeight = Math.round(unscrolledBottom - parent.getBoundingClientRect().bottom);
+          if (hiddenHeight > 0 && getComputedStyle(parent).overflowY !== 'visible') {
+            return true;
+          }
+        }
+        return false;
+      }
+
+      return buttons
+        .filter(
+          (button) =>
+            getComputedStyle(button).backgroundColor === color || button.ariaLabel === label,
+        )
+        .filter(isBelowFold)
+        .map((button) => button.ariaLabel);
+    },
+    { color: PRIMARY_BUTTON_COLOR, label: retryLabel },
+  );
 }

@@ -3,7 +3,12 @@ import { i18n } from 'mobile-app/src/i18n';
 
 import { Api, type Login } from './api';
 import { openApp } from './app';
-import { findBrokenWords, findSeriousViolations, findSmallTouchTargets } from './screenChecks';
+import {
+  findActionsBelowFold,
+  findBrokenWords,
+  findSeriousViolations,
+  findSmallTouchTargets,
+} from './screenChecks';
 
 export { expect };
 
@@ -91,6 +96,9 @@ export const test = base.extend<Fixtures & TestOptions>({
       expect.soft(await findSeriousViolations(page), `axe on ${name}`).toEqual([]);
       expect.soft(await findSmallTouchTargets(page), `touch targets on ${name}`).toEqual([]);
       expect.soft(await findBrokenWords(page), `broken words on ${name}`).toEqual([]);
+      expect
+        .soft(await findActionsBelowFold(page, t('common.retry')), `below the fold on ${name}`)
+        .toEqual([]);
       if (screenshotDirectory) {
         await page.screenshot({ path: `${screenshotDirectory}/${name}.png` });
       }

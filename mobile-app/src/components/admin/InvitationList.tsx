@@ -38,7 +38,7 @@ export function InvitationList() {
 
   return (
     <>
-      <QueryBoundary query={invitationsQuery} skeleton={<SectionSkeleton rowCount={1} />}>
+      <QueryBoundary isSection query={invitationsQuery} skeleton={<SectionSkeleton rowCount={1} />}>
         {(invitations) =>
           invitations.length > 0 && (
             <Section title={t('admin.invitations.title')}>

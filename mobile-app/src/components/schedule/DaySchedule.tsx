@@ -1,57 +1,69 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SlotItem } from './SlotItem';
+import type { useWeekSchedule } from '../../hooks/schedule';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { SlotRead } from '../../services/api/generated';
-import { EmptyState, ListCard, Section } from '../ui';
+import { listSlotsOnDate } from '../../models/schedule';
+import { EmptyState, QueryBoundary, Section, VirtualList } from '../ui';
 
 interface DayScheduleProps {
+  header: ReactNode;
   date: string;
-  slots: SlotRead[];
+  weekQuery: ReturnType<typeof useWeekSchedule>;
   now: Date;
   showsInstructor: boolean;
   selectedSlotId: string | null;
   onPressSlot: (slotId: string) => void;
 }
 
+/** The scrolling body of the schedule: `header`, then the slots on `date`. */
 export function DaySchedule({
+  header,
   date,
-  slots,
+  weekQuery,
   now,
   showsInstructor,
   selectedSlotId,
   onPressSlot,
 }: DayScheduleProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-
-  if (slots.length === 0) {
-    return (
-      <EmptyState
-        icon="calendar-clear"
-        title={t('schedule.emptyDay.title')}
-        message={t('schedule.emptyDay.message', { date: formatDate(date, 'long') })}
-      />
-    );
-  }
+  const dateText = useFormatters().formatDate(date, 'long');
+  const slots = listSlotsOnDate(weekQuery.data ?? [], date);
 
   return (
-    <Section
-      title={formatDate(date, 'long')}
-      detail={t('schedule.slotCount', { count: slots.length })}
-    >
-      <ListCard>
-        {slots.map((slot) => (
-          <SlotItem
-            key={slot.id}
-            slot={slot}
-            now={now}
-            showsInstructor={showsInstructor}
-            isSelected={slot.id === selectedSlotId}
-            onPress={() => onPressSlot(slot.id)}
-          />
-        ))}
-      </ListCard>
-    </Section>
+    <VirtualList
+      items={slots}
+      getKey={(slot) => slot.id}
+      renderItem={(slot) => (
+        <SlotItem
+          slot={slot}
+          now={now}
+          showsInstructor={showsInstructor}
+          isSelected={slot.id === selectedSlotId}
+          onPress={() => onPressSlot(slot.id)}
+        />
+      )}
+      header={
+        <>
+          {header}
+          {slots.length > 0 && (
+            <Section title={dateText} detail={t('schedule.slotCount', { count: slots.length })} />
+          )}
+        </>
+      }
+      emptyState={
+        <QueryBoundary isSection query={weekQuery}>
+          {() => (
+            <EmptyState
+              icon="calendar-clear"
+              title={t('schedule.emptyDay.title')}
+              message={t('schedule.emptyDay.message', { date: dateText })}
+            />
+          )}
+        </QueryBoundary>
+      }
+      onRefresh={weekQuery.refetch}
+    />
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type StudentScope, useChecklist } from '../../hooks/training';
 import { findNextStep } from '../../models/checklist';
 import { ChecklistItem } from '../training/ChecklistItem';
-import { ListCard, QueryBoundary, Section, SectionSkeleton } from '../ui';
+import { ListCard, QueryBoundary, Section } from '../ui';
 
 export function StudentChecklist({ scope }: { scope: StudentScope }) {
   const { t } = useTranslation();
@@ -11,7 +11,7 @@ export function StudentChecklist({ scope }: { scope: StudentScope }) {
 
   return (
     <Section title={t('students.checklist')}>
-      <QueryBoundary query={checklistQuery} skeleton={<SectionSkeleton />}>
+      <QueryBoundary isSection query={checklistQuery}>
         {(checklist) => (
           <ListCard>
             {checklist.items.map((step) => (

@@ -13,7 +13,7 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   tone?: Tone;
-  /** Replaces the illustration that shows `icon`. */
+  /** Replaces the illustration that shows `icon`; `false` leaves it out. */
   illustration?: ReactNode;
 }
 

@@ -1,11 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Button } from './Button';
-import { EmptyState } from './EmptyState';
-import { ScrollContent } from './ScrollContent';
-import { Skeleton } from './Skeleton';
-import { getErrorMessage, isConnectionError } from '../../services/api/errors';
+import { LoadError, SectionLoadError } from './LoadError';
+import { SectionSkeleton, Skeleton } from './Skeleton';
 
 interface QueryState<Data> {
   data: Data | undefined;
@@ -15,37 +11,25 @@ interface QueryState<Data> {
 
 interface QueryBoundaryProps<Data> {
   query: QueryState<Data>;
+  /** For one part of a screen's scrolling content, rather than its whole body. */
+  isSection?: boolean;
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders a query's data, also when cached data failed to refresh; otherwise its error or skeleton. */
-export function QueryBoundary<Data>({ query, skeleton, children }: QueryBoundaryProps<Data>) {
-  const { t } = useTranslation();
-
+export function QueryBoundary<Data>({
+  query,
+  isSection = false,
+  skeleton,
+  children,
+}: QueryBoundaryProps<Data>) {
   if (query.data !== undefined) {
     return children(query.data);
   }
   if (!query.error) {
-    return skeleton ?? <Skeleton />;
+    return skeleton ?? (isSection ? <SectionSkeleton /> : <Skeleton />);
   }
-
-  const isOffline = isConnectionError(query.error);
-  return (
-    <ScrollContent>
-      <EmptyState
-        tone="warning"
-        icon={isOffline ? 'cloud-offline' : 'construct'}
-        title={t('common.loadFailed')}
-        message={isOffline ? t('common.needsConnection') : getErrorMessage(query.error)}
-      >
-        <Button
-          variant="secondary"
-          icon="refresh"
-          label={t('common.retry')}
-          onPress={query.refetch}
-        />
-      </EmptyState>
-    </ScrollContent>
-  );
+  const ErrorView = isSection ? SectionLoadError : LoadError;
+  return <ErrorView error={query.error} onRetry={query.refetch} />;
 }

@@ -15,10 +15,9 @@ import {
   Notice,
   QueryBoundary,
   Screen,
-  ScrollContent,
   Section,
-  SectionSkeleton,
   StackHeader,
+  VirtualList,
 } from '../../components/ui';
 import { useInstructorOptions, useIsSchoolAdmin } from '../../hooks/ownSchool';
 import { useCancelDateRange, useSchedule } from '../../hooks/schedule';
@@ -77,58 +76,59 @@ export function DateRangeCancellationScreen({
     </ListCard>
   );
 
+  const listHeader = (
+    <>
+      <Heading
+        title={t('schedule.rangeCancellation.heading')}
+        subtitle={t('schedule.rangeCancellation.subtitle')}
+      />
+      {isAdmin && (
+        <FieldFrame label={t('common.roles.instructor')}>
+          <ChipGroup
+            label={t('common.roles.instructor')}
+            options={instructorOptions}
+            value={instructorId}
+            onChange={setInstructorId}
+          />
+        </FieldFrame>
+      )}
+      <DateTimeField
+        mode="date"
+        label={t('schedule.rangeCancellation.fromDate')}
+        minDate={today}
+        value={fromDate}
+        onChange={setFromDate}
+      />
+      <DateTimeField
+        mode="date"
+        label={t('schedule.rangeCancellation.toDate')}
+        minDate={fromDate}
+        value={range.toDate}
+        onChange={setPickedToDate}
+      />
+      <QueryBoundary isSection query={slotsQuery}>
+        {() => (isRangeEmpty ? <Notice message={t('schedule.rangeCancellation.empty')} /> : totals)}
+      </QueryBoundary>
+      {lessons.length > 0 && <Section title={t('schedule.rangeCancellation.affectedLessons')} />}
+    </>
+  );
+
   return (
     <Screen header={<StackHeader title={t('schedule.rangeCancellation.action')} />}>
-      <ScrollContent onRefresh={slotsQuery.refetch}>
-        <Heading
-          title={t('schedule.rangeCancellation.heading')}
-          subtitle={t('schedule.rangeCancellation.subtitle')}
-        />
-        {isAdmin && (
-          <FieldFrame label={t('common.roles.instructor')}>
-            <ChipGroup
-              label={t('common.roles.instructor')}
-              options={instructorOptions}
-              value={instructorId}
-              onChange={setInstructorId}
-            />
-          </FieldFrame>
+      <VirtualList
+        items={lessons}
+        getKey={(lesson) => lesson.id}
+        renderItem={(lesson) => (
+          <SlotItem
+            showsDate
+            slot={lesson}
+            now={now}
+            onPress={() => navigation.navigate('SlotDetail', { slotId: lesson.id })}
+          />
         )}
-        <DateTimeField
-          mode="date"
-          label={t('schedule.rangeCancellation.fromDate')}
-          minDate={today}
-          value={fromDate}
-          onChange={setFromDate}
-        />
-        <DateTimeField
-          mode="date"
-          label={t('schedule.rangeCancellation.toDate')}
-          minDate={fromDate}
-          value={range.toDate}
-          onChange={setPickedToDate}
-        />
-        <QueryBoundary query={slotsQuery} skeleton={<SectionSkeleton />}>
-          {() =>
-            isRangeEmpty ? <Notice message={t('schedule.rangeCancellation.empty')} /> : totals
-          }
-        </QueryBoundary>
-        {lessons.length > 0 && (
-          <Section title={t('schedule.rangeCancellation.affectedLessons')}>
-            <ListCard>
-              {lessons.map((lesson) => (
-                <SlotItem
-                  key={lesson.id}
-                  showsDate
-                  slot={lesson}
-                  now={now}
-                  onPress={() => navigation.navigate('SlotDetail', { slotId: lesson.id })}
-                />
-              ))}
-            </ListCard>
-          </Section>
-        )}
-      </ScrollContent>
+        header={listHeader}
+        onRefresh={slotsQuery.refetch}
+      />
       <Footer>
         <Button
           label={t('schedule.rangeCancellation.submit')}

@@ -11,11 +11,8 @@ import {
   NoSelectionState,
   Footer,
   IconButton,
-  QueryBoundary,
   Row,
   Screen,
-  ScrollContent,
-  SectionSkeleton,
   SplitView,
   TabHeader,
 } from '../../components/ui';
@@ -24,7 +21,6 @@ import { useIsSchoolAdmin, useOwnSchool } from '../../hooks/ownSchool';
 import { useWeekSchedule } from '../../hooks/schedule';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useNow } from '../../hooks/useNow';
-import { listSlotsOnDate } from '../../models/schedule';
 import { suggestSlot } from '../../models/slotForm';
 import { getStockholmDate } from '../../models/time';
 import type { StaffTabScreenProps } from '../../navigation/routes';
@@ -84,32 +80,30 @@ export function ScheduleScreen({ navigation, route }: StaffTabScreenProps<'Sched
 
   const list = (
     <Screen header={header}>
-      <ScrollContent onRefresh={weekQuery.refetch}>
-        {isAdmin && (
-          <ScheduleFilter
-            instructorId={instructorId}
-            onChange={(value) => navigation.setParams({ instructorId: value })}
-          />
-        )}
-        <WeekOverview
-          selectedDate={date}
-          slots={weekQuery.data}
-          now={now}
-          onSelectDate={(value) => navigation.setParams({ date: value })}
-        />
-        <QueryBoundary query={weekQuery} skeleton={<SectionSkeleton />}>
-          {(slots) => (
-            <DaySchedule
-              date={date}
-              slots={listSlotsOnDate(slots, date)}
+      <DaySchedule
+        date={date}
+        weekQuery={weekQuery}
+        now={now}
+        showsInstructor={instructorId === null}
+        selectedSlotId={selectedSlotId}
+        onPressSlot={openSlot}
+        header={
+          <>
+            {isAdmin && (
+              <ScheduleFilter
+                instructorId={instructorId}
+                onChange={(value) => navigation.setParams({ instructorId: value })}
+              />
+            )}
+            <WeekOverview
+              selectedDate={date}
+              slots={weekQuery.data}
               now={now}
-              showsInstructor={instructorId === null}
-              selectedSlotId={selectedSlotId}
-              onPressSlot={openSlot}
+              onSelectDate={(value) => navigation.setParams({ date: value })}
             />
-          )}
-        </QueryBoundary>
-      </ScrollContent>
+          </>
+        }
+      />
       <Footer>
         <Row wrap>
           <Button

@@ -49,8 +49,8 @@ export function HomeScreen() {
           progress={<ProgressCard onPress={openChecklist} />}
           lesson={
             <>
-              {!grant && <TrialBanner />}
               <UpcomingLessonCard />
+              {!grant && <TrialBanner />}
             </>
           }
           shortcuts={

@@ -30,6 +30,13 @@ export function TestsScreen() {
   const category = useActiveCategory();
   const isTablet = useIsTablet();
   const studyQuery = useStudyQuery();
+  const isHistoryMissing = !studyQuery.isHistoryRestored && studyQuery.syncError !== null;
+  const readinessCard = studyQuery.data && (
+    <ReadinessCard
+      readiness={studyQuery.data.readiness}
+      onPress={() => navigation.navigate('Readiness')}
+    />
+  );
 
   return (
     <Screen
@@ -46,7 +53,7 @@ export function TestsScreen() {
       <QueryBoundary query={studyQuery} skeleton={<TestsSkeleton />}>
         {(study) => (
           <ScrollContent isWide={isTablet} onRefresh={studyQuery.refetch}>
-            {!studyQuery.isHistoryRestored && studyQuery.syncError && (
+            {isHistoryMissing && (
               <Notice
                 tone="warning"
                 icon="cloud-download-outline"
@@ -70,11 +77,10 @@ export function TestsScreen() {
               />
             ) : (
               <>
-                <ReadinessCard
-                  readiness={study.readiness}
-                  onPress={() => navigation.navigate('Readiness')}
-                />
+                {/* The notice and the card together would push Start below the fold. */}
+                {!isHistoryMissing && readinessCard}
                 <TestMenu study={study} />
+                {isHistoryMissing && readinessCard}
               </>
             )}
           </ScrollContent>
