@@ -188,3 +188,22 @@ test('the notification of a result leads to a rematch', async ({
   const { items } = await api.get<BattlePage>(challenger, '/battles?open=1');
   expect(items).toMatchObject([{ status: 'invited', challengerId: opponent.id }]);
 });
+
+test('on a tablet a rematch opens beside the list', async ({
+  page,
+  api,
+  challenger,
+  opponent,
+  battle,
+}) => {
+  await api.post(opponent, `/battles/${battle.id}/decline`);
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openApp(page, challenger);
+  await openBattles(page);
+  await getItem(page, opponent.username).click();
+
+  await getButton(page, 'Rematch').click();
+
+  await expect(getHeading(page, 'Your turn')).toBeVisible();
+  await expect(getHeading(page, 'Active')).toBeVisible();
+});

@@ -88,7 +88,7 @@ test('blocked users', async ({ page, api, t, checkScreen }) => {
   await checkScreen('blocked-users-empty');
 });
 
-test('battles in every state', async ({ page, api, t, checkScreen }) => {
+test('battles in every state', async ({ page, api, t, checkScreen, viewport }) => {
   await openApp(page, await api.getSeededLogin('student'));
   await openTab(page, t('common.tabs.Community'));
   await openTab(page, t('battles.title'));
@@ -112,11 +112,13 @@ test('battles in every state', async ({ page, api, t, checkScreen }) => {
     await getItem(page, rivalUsername).last().click();
     await expect(getHeading(page, t(`battles.states.${state}.title`))).toBeVisible();
     await checkScreen(`battle-${state}`);
-    await getButton(page, t('common.back')).click();
+    if (viewport.width < 768) {
+      await getButton(page, t('common.back')).click();
+    }
   }
   await checkScreen('battles-finished');
 
-  await getItem(page, 'liam.forsberg').last().click();
+  await getItem(page, 'liam.forsberg').first().click();
   await getItem(page, t('tests.question.number', { number: 2 })).click();
   await getButton(page, t('tests.report.open')).scrollIntoViewIfNeeded();
   await checkScreen('battle-answer');

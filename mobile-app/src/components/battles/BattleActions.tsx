@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useAcceptBattle, useCreateBattle, useDeclineBattle } from '../../hooks/battles';
@@ -65,21 +65,18 @@ export function InvitationButtons({ battle, variant, size }: BattleActionProps) 
   );
 }
 
-/** Invites `username` again, and replaces the current screen with the new battle. */
-export function RematchButton({ username }: { username: string }) {
+interface RematchButtonProps {
+  username: string;
+  onCreated: (battleId: string) => void;
+}
+
+export function RematchButton({ username, onCreated }: RematchButtonProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const clientId = useClientId();
   const createBattle = useCreateBattle();
 
   function requestRematch(): void {
-    createBattle.mutate(
-      { body: { username, clientId } },
-      {
-        onSuccess: ({ id }) =>
-          navigation.dispatch(StackActions.replace('Battle', { battleId: id })),
-      },
-    );
+    createBattle.mutate({ body: { username, clientId } }, { onSuccess: ({ id }) => onCreated(id) });
   }
 
   return (

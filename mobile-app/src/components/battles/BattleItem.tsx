@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { useBattleTexts } from '../../hooks/useBattleTexts';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useToday } from '../../hooks/useToday';
 import type { Battle } from '../../models/battles';
 import { getStockholmDate } from '../../models/time';
@@ -21,10 +21,19 @@ export const TONE_BY_OUTCOME: Record<BattleOutcome, Tone> = {
   no_result: 'neutral',
 };
 
+export interface BattleSelection {
+  /** The battle that a tablet's detail pane shows. */
+  selectedBattleId: string | null;
+  onSelectBattle: (battleId: string) => void;
+}
+
+interface BattleItemProps extends BattleSelection {
+  battle: Battle;
+}
+
 /** A list row for a battle that the user cannot play just now. */
-export function BattleItem({ battle }: { battle: Battle }) {
+export function BattleItem({ battle, selectedBattleId, onSelectBattle }: BattleItemProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { rivalName, timeLeft, timeMargin } = useBattleTexts(battle);
   const date = useFormatters().formatRelativeDate(getStockholmDate(battle.createdAt), useToday());
 
@@ -50,14 +59,17 @@ export function BattleItem({ battle }: { battle: Battle }) {
       subtitle={listDetails().join(' · ')}
       leading={<Avatar name={battle.rival.user?.username ?? '?'} />}
       trailing={battle.state === 'invitation' ? undefined : <BattleStatus battle={battle} />}
-      onPress={() => navigation.navigate('Battle', { battleId: battle.id })}
+      isSelected={battle.id === selectedBattleId}
+      onPress={() => onSelectBattle(battle.id)}
     />
   );
 }
 
 function BattleStatus({ battle: { self, rival, outcome } }: { battle: Battle }) {
   const { t } = useTranslation();
-  const isStacked = useWindowDimensions().width < MIN_WIDTH_FOR_INLINE_SCORE;
+  const { width } = useWindowDimensions();
+  // A tablet's list pane can be as narrow as a small phone.
+  const isStacked = useIsTablet() || width < MIN_WIDTH_FOR_INLINE_SCORE;
   const Layout = isStacked ? Column : Row;
 
   if (outcome === null) {

@@ -20,6 +20,7 @@ export const battles = {
     title: 'No battles yet',
     message: 'Ten questions, one friend, 24 hours. Find out who knows the rules best.',
   },
+  noSelection: { title: 'Choose a battle', message: 'Its score and answers appear here.' },
   invitation: {
     title: 'Challenge a friend',
     username: 'Your friend’s username',
@@ -64,7 +65,7 @@ export const battles = {
   faster: '{{seconds}} s faster',
   slower: '{{seconds}} s slower',
   states: {
-    invitation: { title: 'You are challenged', message: '{{name}} wants to battle you.' },
+    invitation: { title: 'You have been challenged', message: '{{name}} wants to battle you.' },
     playable: { title: 'Your turn', message: 'The clock starts with the first question.' },
     started: { title: 'Your round is open', message: 'The clock runs until you hand in.' },
     awaitingAcceptance: {
@@ -73,7 +74,7 @@ export const battles = {
     },
     awaitingResult: {
       title: 'Well played',
-      message: 'You see the result when {{name}} has played.',
+      message: 'You will see the result when {{name}} has played.',
     },
     wonByScore: { title: 'You won', message: 'You had more correct answers than {{name}}.' },
     wonByTime: { title: 'You won', message: 'Same score, but you were {{seconds}} s faster.' },

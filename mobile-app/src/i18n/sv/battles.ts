@@ -20,6 +20,7 @@ export const battles: typeof en.battles = {
     title: 'Inga dueller än',
     message: 'Tio frågor, en vän, 24 timmar. Ta reda på vem som kan reglerna bäst.',
   },
+  noSelection: { title: 'Välj en duell', message: 'Här visas resultatet och era svar.' },
   invitation: {
     title: 'Utmana en vän',
     username: 'Vännens användarnamn',

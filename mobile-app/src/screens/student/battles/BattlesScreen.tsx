@@ -1,77 +1,49 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BattleItem } from '../../../components/battles/BattleItem';
-import { BattleRules } from '../../../components/battles/BattleRules';
-import { BattleSkeleton } from '../../../components/battles/BattleSkeleton';
-import { OpenBattles } from '../../../components/battles/OpenBattles';
-import {
-  Button,
-  Column,
-  EmptyState,
-  Footer,
-  QueryBoundary,
-  Section,
-  VirtualList,
-} from '../../../components/ui';
-import { useClosedBattles, useOpenBattles } from '../../../hooks/battles';
+import { BattleList } from '../../../components/battles/BattleList';
+import { BattlePane } from '../../../components/battles/BattlePane';
+import { NoSelectionState, SplitView } from '../../../components/ui';
+import { useIsTablet } from '../../../hooks/useIsTablet';
 
 export function BattlesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openQuery = useOpenBattles();
-  const closedQuery = useClosedBattles();
-  const battlesQuery = {
-    data: openQuery.data && closedQuery.data && { open: openQuery.data, closed: closedQuery.data },
-    error: openQuery.error ?? closedQuery.error,
-    refetch: () => Promise.all([openQuery.refetch(), closedQuery.refetch()]),
-  };
-  const hasUnplayedBattle = openQuery.data?.battles.some(({ self }) => !self.result);
+  const isTablet = useIsTablet();
+  const [selectedBattleId, setSelectedBattleId] = useState<string | null>(null);
+
+  function openBattle(battleId: string): void {
+    if (isTablet) {
+      setSelectedBattleId(battleId);
+    } else {
+      navigation.navigate('Battle', { battleId });
+    }
+  }
 
   return (
-    <Column fill>
-      <QueryBoundary query={battlesQuery} skeleton={<BattleSkeleton />}>
-        {({ open, closed }) => (
-          <VirtualList
-            items={closed}
-            getKey={(battle) => battle.id}
-            renderItem={(battle) => <BattleItem battle={battle} />}
-            header={
-              <>
-                {open.battles.length > 0 && <OpenBattles {...open} />}
-                {closed.length > 0 && <Section title={t('battles.finished')} />}
-              </>
-            }
-            emptyState={open.battles.length > 0 ? undefined : <InvitationPrompt />}
-            onRefresh={battlesQuery.refetch}
-            pagination={closedQuery}
-          />
-        )}
-      </QueryBoundary>
-      <Footer avoidsKeyboard={false}>
-        <Button
-          variant={hasUnplayedBattle ? 'secondary' : 'primary'}
-          size="small"
-          icon="person-add-outline"
-          label={t('battles.invitation.title')}
-          onPress={() => navigation.navigate('BattleInvitation')}
+    <SplitView
+      list={
+        <BattleList
+          selectedBattleId={isTablet ? selectedBattleId : null}
+          onSelectBattle={openBattle}
         />
-      </Footer>
-    </Column>
-  );
-}
-
-function InvitationPrompt() {
-  const { t } = useTranslation();
-
-  return (
-    <>
-      <EmptyState
-        icon="flash"
-        title={t('battles.empty.title')}
-        message={t('battles.empty.message')}
-      />
-      <BattleRules />
-    </>
+      }
+      detail={
+        selectedBattleId ? (
+          <BattlePane
+            key={selectedBattleId}
+            battleId={selectedBattleId}
+            onRematch={setSelectedBattleId}
+          />
+        ) : (
+          <NoSelectionState
+            icon="flash-outline"
+            title={t('battles.noSelection.title')}
+            message={t('battles.noSelection.message')}
+          />
+        )
+      }
+    />
   );
 }
