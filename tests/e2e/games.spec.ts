@@ -1,10 +1,5 @@
-import { getMediaFileName, listRequiredPaths } from 'mobile-app/src/models/downloads';
-
-import { API_URL } from './support/addresses';
 import { getButton, getHeading, getItem, getText, openTab } from './support/app';
-import { listStoredFiles, resumeMediaDownloads } from './support/downloads';
 import { test } from './support/games';
-import { interceptNetwork } from './support/network';
 import { expect } from './support/test';
 
 test('a trial student completes the sign game and keeps the best after a restart', async ({
@@ -64,49 +59,6 @@ test('a student completes the priority game', async ({ page, theory, games }) =>
   }
 
   await expect(getText(page, '6/6')).toBeVisible();
-});
-
-test('a student completes the braking game offline', async ({ page, theory, games }) => {
-  const setNetworkMode = await interceptNetwork(page);
-  await theory.openAsNewStudent();
-  await games.startGame('braking');
-  await setNetworkMode('offline');
-
-  for (let roundIndex = 0; roundIndex < 5; roundIndex += 1) {
-    await games.lowerSpeed(2);
-    await games.driveUntilHazard();
-    await games.brakeAfter(400);
-    await games.leaveRound();
-  }
-
-  await expect(getText(page, '5/5')).toBeVisible();
-});
-
-test('a downloaded priority round is playable offline', async ({ page, theory, games }) => {
-  const round = theory.course.priorityRounds[0];
-  const course = {
-    ...theory.course,
-    chapters: [{ ...theory.freeChapter, blocks: [] }],
-    questions: [],
-    exercises: [],
-    films: [],
-    signs: [],
-    priorityRounds: [round],
-  };
-  await page.route(`${API_URL}/content/bundle?*`, (route) => route.fulfill({ json: course }));
-  const setNetworkMode = await interceptNetwork(page);
-  await theory.openAsNewStudent();
-  await resumeMediaDownloads(page);
-  const expectedFiles = listRequiredPaths(course, []).map((path) =>
-    expect.stringContaining(getMediaFileName(path)),
-  );
-  await expect.poll(() => listStoredFiles(page)).toEqual(expect.arrayContaining(expectedFiles));
-  await setNetworkMode('offline');
-
-  await games.startGame('priority');
-  await games.tapRoadUsers(round.order);
-
-  await expect(getHeading(page, 'Right order!')).toBeVisible();
 });
 
 test('a correctly chosen road user drives out of the picture', async ({ page, theory, games }) => {

@@ -14,6 +14,7 @@ import {
   serveSmallCourse,
 } from './support/downloads';
 import { interceptNetwork } from './support/network';
+import { answerQuestions, createAttempt, listAttempts } from './support/study';
 import { expect } from './support/test';
 import { test } from './support/theory';
 
@@ -27,7 +28,7 @@ function getFirstParagraph(chapter) {
 async function downloadCourse({ page, theory, t }) {
   const course = await serveSmallCourse(page, theory.course);
   const setNetworkMode = await interceptNetwork(page);
-  await theory.openAsNewStudent();
+  const student = await theory.openAsNewStudent();
   await resumeMediaDownloads(page);
   await getButton(page, 'Downloads').click();
   await expectDownloadStatus(page, t, 'complete');
@@ -37,7 +38,13 @@ async function downloadCourse({ page, theory, t }) {
     await page.reload();
     await openTab(page, 'Theory');
   }
-  return { course, restartOffline };
+  return { course, student, restartOffline, setNetworkMode };
+}
+
+async function openResult(page, score) {
+  await openTab(page, 'Tests');
+  await getButton(page, 'History').click();
+  await getItem(page, score).click();
 }
 
 test('a cold start with no network opens signed in, with the course', async ({
@@ -65,6 +72,38 @@ test('a cold start with no network opens signed in, with the course', async ({
     await expect(page.getByRole('radio').first()).toBeVisible();
     await expect.poll(() => countLoadedImages(page)).toBe(1);
   });
+});
+
+test('wrong answers are retried after a cold offline start, and the result is sent later', async ({
+  page,
+  api,
+  theory,
+  t,
+}) => {
+  const { course, student, restartOffline, setNetworkMode } = await downloadCourse({
+    page,
+    theory,
+    t,
+  });
+  const { questionIds } = await createAttempt(api, student, {
+    type: 'quick',
+    questions: course.questions,
+    wrongCount: 3,
+  });
+  await page.reload();
+  await openResult(page, '7/10');
+  await restartOffline();
+  await openResult(page, '7/10');
+
+  await getButton(page, 'Retry 3 wrong answers').click();
+  await expect.poll(() => countLoadedImages(page)).toBe(1);
+  await answerQuestions(page, t, 3);
+
+  await expect(getText(page, t('tests.result.pending'))).toBeVisible();
+  await setNetworkMode('online');
+  await expect
+    .poll(() => listAttempts(api, student))
+    .toMatchObject([{ type: 'retry', questionIds: questionIds.slice(0, 3) }, { type: 'quick' }]);
 });
 
 test('a downloaded film plays offline', async ({ page, theory, t }) => {
