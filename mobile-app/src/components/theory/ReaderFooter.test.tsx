@@ -112,7 +112,7 @@ test('listening starts at the section that the student turned to', async () => {
 test('a new speed applies to the current paragraph', async () => {
   const audioOutput = await startListening(['One.']);
 
-  await pressButton('Reading speed 1×');
+  await pressButton('Audio speed 1×');
 
   expect(audioOutput.speak).toHaveBeenLastCalledWith(
     'One.',

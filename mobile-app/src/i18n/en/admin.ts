@@ -48,7 +48,7 @@ export const admin = {
       lessonCount_other:
         '{{count}} booked lessons will be cancelled. To keep them, move them to another instructor first.',
       confirm: 'Remove',
-      done: '{{name}} is removed',
+      done: '{{name}} has been removed',
     },
   },
   invitations: {

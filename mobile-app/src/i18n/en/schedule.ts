@@ -42,7 +42,7 @@ export const schedule = {
     readOnly: 'Only its instructor or a school admin can change this lesson.',
     cancellations: 'Cancelled bookings',
     cancelledBy: 'Cancelled by {{name}}, {{time}}',
-    deletedTitle: 'This slot is deleted',
+    deletedTitle: 'This slot has been deleted',
     deletedMessage: 'It is no longer in the schedule.',
     selectTitle: 'Choose a slot',
     selectMessage: 'Its student, plan and actions appear here.',

@@ -28,7 +28,7 @@ export const signs = {
     signal: { chip: 'Signals', title: 'Traffic signals' },
     marking: { chip: 'Markings', title: 'Road markings' },
     device: { chip: 'Devices', title: 'Other devices' },
-    'level-crossing': { chip: 'Level crossings', title: 'Level crossings' },
+    'level-crossing': { chip: 'Level crossings', title: 'Level crossing signals' },
     police: { chip: 'Police', title: 'Police signals' },
     guard: { chip: 'Guards', title: 'Traffic guard signals' },
   },

@@ -99,7 +99,7 @@ export const tests = {
     passedBelowOfficialLevel:
       'The official test’s level is {{percent}}\u00A0%: aim for {{officialScore}} correct.',
     failedBelowOfficialLevel:
-      'You pass with {{passScore}} correct. The official test’s level of {{percent}}\u00A0% is {{officialScore}}.',
+      'You pass with {{passScore}} correct. The official test’s level of {{percent}}\u00A0% is {{officialScore}} correct.',
     officialLevel: 'The official test’s level is {{percent}}\u00A0%.',
     wrongAnswers_one: '{{count}} wrong answer',
     wrongAnswers_other: '{{count}} wrong answers',

@@ -31,7 +31,7 @@ export const theory = {
     listen: 'Listen to the chapter',
     listening: 'Reading aloud · paragraph {{number}} of {{total}}',
     pause: 'Pause reading',
-    speed: 'Reading speed {{speed}}',
+    speed: 'Audio speed {{speed}}',
     textSize: 'Text size',
     textSizeSample: 'Look far ahead and keep your eyes moving.',
     styles: { tip: 'Tip', warning: 'Watch out' },

@@ -17,7 +17,7 @@ export const training = {
     title: 'Self-assessment',
     intro: 'Tap a driving step to rate yourself. Your instructor’s rating appears below yours.',
     step: 'Driving step {{number}}',
-    rating: 'How do you manage it?',
+    rating: 'How well do you manage it?',
     note: 'Note (optional)',
     noteHint: 'Your instructor can read this.',
     instructorRating: 'Your instructor’s rating',

@@ -1,7 +1,7 @@
 import type * as en from '../en';
 
 export const errors: typeof en.errors = {
-  connection: 'Ingen anslutning. Kontrollera nätverket och försök igen.',
+  connection: 'Ingen uppkoppling. Kontrollera nätverket och försök igen.',
   unexpected: 'Något gick fel. Försök igen om en stund.',
   email: 'Skriv en e-postadress, till exempel namn@example.com.',
   characters: 'Kontrollera formatet. Några tecken saknas eller går inte att använda här.',

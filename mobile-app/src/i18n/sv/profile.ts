@@ -37,7 +37,7 @@ export const profile: typeof en.profile = {
     version: 'Version {{version}}',
     content: {
       title: 'Varifrån innehållet kommer',
-      text: 'Kursen som följer med Milstolpe är skriven av en språkmodell och modellkontrollerad mot svenska författningar. Ingen trafiklärare har granskat den i levererat skick och ingen myndighet står bakom den. Utgivarens redaktörer kan rätta och ersätta den. Om en fråga verkar fel kan du anmäla den från förklaringen.',
+      text: 'Kursen som följer med Milstolpe är skriven av en språkmodell och modellkontrollerad mot svenska författningar. Ingen trafiklärare har granskat den i levererat skick och ingen myndighet står bakom den. Utgivarens redaktörer kan rätta och ersätta den. Om en fråga verkar fel kan du rapportera den från förklaringen.',
     },
     privacy: {
       title: 'Dina uppgifter',

@@ -89,7 +89,7 @@ export const schedule: typeof en.schedule = {
     markNoShow: {
       title: 'Kom inte eleven?',
       message: '{{name}} ser lektionen som missad. Du kan ändra det senare.',
-      done: 'Frånvaron är noterad',
+      done: 'Eleven är markerad som utebliven',
     },
   },
   assignment: {

@@ -69,7 +69,7 @@ export const tests: typeof en.tests = {
     unflag: 'Ta bort flaggan',
     timeLeft: 'Tid kvar: {{time}}',
     timeIsUp: 'Tiden är ute. Ditt slutprov har lämnats in.',
-    saveFailed: 'Dina svar kunde inte sparas. Frigör utrymme på telefonen.',
+    saveFailed: 'Dina svar kunde inte sparas. Frigör utrymme i telefonen.',
   },
   overview: {
     title: 'Översikt',
@@ -131,7 +131,7 @@ export const tests: typeof en.tests = {
   },
   readiness: {
     title: 'Kunskapsläge',
-    heading: 'Redo för teoriprovet?',
+    heading: 'Redo för kunskapsprovet?',
     status: { notStarted: 'Ej påbörjat', notYet: 'Inte än', almost: 'Nästan', ready: 'Redo' },
     rule: 'Redo betyder {{streakLength}} slutprov i rad med minst {{officialScore}} av {{questionCount}}, kunskapsprovets nivå.',
     remaining_one: 'Det krävs ett slutprov till med minst {{officialScore}} rätt.',

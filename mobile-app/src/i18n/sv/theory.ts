@@ -15,7 +15,7 @@ export const theory: typeof en.theory = {
     browse: 'Kapitel, vägmärken, filmer och spel',
   },
   empty: {
-    title: 'Inga kapitel ännu',
+    title: 'Inga kapitel än',
     message: 'Kursen för den här behörigheten är inte publicerad. Dra nedåt för att uppdatera.',
   },
   noSelection: { title: 'Välj ett kapitel', message: 'Text, filmer och övningar visas här.' },
