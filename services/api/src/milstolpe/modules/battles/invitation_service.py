@@ -127,13 +127,13 @@ async def lock_invitation(
     battle = await access.lock_own_battle(db_session, battle_id=battle_id, player_id=opponent_id)
     if battle.opponent_id != opponent_id:
         raise ForbiddenError(ErrorReason.FORBIDDEN, "Only the opponent may answer the invitation")
-    access.check_open(battle)
     return battle
 
 
 async def accept_battle(db_session: AsyncSession, *, battle_id: UUID, opponent_id: UUID) -> Battle:
     """A repeat changes nothing."""
     battle = await lock_invitation(db_session, battle_id=battle_id, opponent_id=opponent_id)
+    access.check_open(battle)
     if battle.status is BattleStatus.INVITED:
         battle.status = BattleStatus.ACTIVE
         await notify_player(db_session, battle, Side.CHALLENGER, NotificationKind.BATTLE_ACCEPTED)
@@ -146,7 +146,11 @@ def mark_declined(battle: Battle) -> None:
 
 
 async def decline_battle(db_session: AsyncSession, *, battle_id: UUID, opponent_id: UUID) -> Battle:
+    """A repeat changes nothing."""
     battle = await lock_invitation(db_session, battle_id=battle_id, opponent_id=opponent_id)
+    if battle.is_declined:
+        return battle
+    access.check_open(battle)
     if battle.status is not BattleStatus.INVITED:
         raise ConflictError(ErrorReason.BATTLE_ACCEPTED, f"Battle {battle_id} is already accepted")
     mark_declined(battle)

@@ -2,16 +2,17 @@
 
 from datetime import timedelta
 from typing import TypeVar
-from uuid import UUID
+from uuid import UUID, uuid5
 
 from sqlalchemy import delete, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from milstolpe.core.clock import get_now
 from milstolpe.core.errors import NotFoundError
+from milstolpe.core.idempotency import derive_request_id
 from milstolpe.modules.forum import access
 from milstolpe.modules.forum.models import ForumPost, ForumReply, ForumThread
-from milstolpe.modules.forum.schemas import ThreadCreate
+from milstolpe.modules.forum.schemas import ReplyCreate, ThreadCreate
 from milstolpe.modules.media import service as media_service
 from milstolpe.modules.notifications.models import NotificationKind
 from milstolpe.modules.notifications.service import notify_users
@@ -21,17 +22,19 @@ from milstolpe.modules.users.models import User
 
 PostT = TypeVar("PostT", bound=ForumPost)
 
-# An identical post within this window is a retry after a lost response, and is stored once.
+# An identical post within this window is stored once, also without a repeated client id.
 DUPLICATE_WINDOW = timedelta(minutes=5)
 # The authors of this many of a thread's latest replies are notified of the next one.
 NOTIFIED_REPLY_COUNT = 10
 
 
 async def find_duplicate(
-    db_session: AsyncSession, model: type[PostT], columns: dict[str, object]
+    db_session: AsyncSession, model: type[PostT], post_id: UUID, columns: dict[str, object]
 ) -> PostT | None:
     posts = await db_session.scalars(
-        select(model).filter_by(**columns).where(model.created_at > get_now() - DUPLICATE_WINDOW)
+        select(model)
+        .filter_by(**columns)
+        .where(or_(model.id == post_id, model.created_at > get_now() - DUPLICATE_WINDOW))
     )
     return posts.first()
 
@@ -52,7 +55,11 @@ async def create_thread(
         "body": draft.body,
         "photo_path": draft.photo_ref,
     }
-    thread = await find_duplicate(db_session, ForumThread, columns) or ForumThread(**columns)
+    thread_id = derive_request_id(draft.client_id, user_id=author_id, body=draft)
+    if duplicate := await find_duplicate(db_session, ForumThread, thread_id, columns):
+        return duplicate
+
+    thread = ForumThread(id=thread_id, **columns)
     db_session.add(thread)
     await db_session.flush()
     return thread
@@ -96,17 +103,23 @@ async def notify_participants(
 
 
 async def create_reply(
-    db_session: AsyncSession, *, thread_id: UUID, body: str, author_id: UUID
+    db_session: AsyncSession, *, thread_id: UUID, draft: ReplyCreate, author_id: UUID
 ) -> ForumReply:
     await user_service.lock_users(db_session, user_ids=[author_id])
     await access.check_not_suspended(db_session, user_id=author_id)
     thread = await lock_open_thread(db_session, thread_id=thread_id, viewer_id=author_id)
-    columns: dict[str, object] = {"author_id": author_id, "thread_id": thread_id, "body": body}
-    if duplicate := await find_duplicate(db_session, ForumReply, columns):
+    columns: dict[str, object] = {
+        "author_id": author_id,
+        "thread_id": thread_id,
+        "body": draft.body,
+    }
+    request_id = derive_request_id(draft.client_id, user_id=author_id, body=draft)
+    reply_id = uuid5(request_id, str(thread_id))
+    if duplicate := await find_duplicate(db_session, ForumReply, reply_id, columns):
         return duplicate
 
     await notify_participants(db_session, thread=thread, reply_author_id=author_id)
-    reply = ForumReply(**columns, created_at=get_now())
+    reply = ForumReply(id=reply_id, **columns, created_at=get_now())
     thread.last_activity_at = reply.created_at
     db_session.add(reply)
     await db_session.flush()

@@ -77,7 +77,7 @@ async def create_reply(
     thread_id: UUID, body: ReplyCreate, user: CurrentUser, db_session: DbSession
 ) -> ReplyRead:
     reply = await post_service.create_reply(
-        db_session, thread_id=thread_id, body=body.body, author_id=user.id
+        db_session, thread_id=thread_id, draft=body, author_id=user.id
     )
     return await query_service.get_reply(db_session, reply_id=reply.id, viewer_id=user.id)
 

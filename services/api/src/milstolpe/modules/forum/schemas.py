@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from milstolpe.core.enums import Category
+from milstolpe.core.idempotency import ClientId
 from milstolpe.core.pagination import Page, PageQuery
 from milstolpe.core.schemas import ApiModel, SearchTerms, Text, TextLine
 
@@ -16,10 +17,12 @@ class ThreadCreate(ApiModel):
     title: TextLine
     body: PostBody
     photo_ref: TextLine | None = Field(default=None, description="A path from `POST /media`.")
+    client_id: ClientId = None
 
 
 class ReplyCreate(ApiModel):
     body: PostBody
+    client_id: ClientId = None
 
 
 class ReportCreate(ApiModel):

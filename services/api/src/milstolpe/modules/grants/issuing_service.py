@@ -1,7 +1,7 @@
 """A school's side of access codes: generating, listing and revoking them."""
 
-from datetime import timedelta
-from uuid import UUID
+from datetime import date, timedelta
+from uuid import UUID, uuid5
 
 from sqlalchemy import case, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -16,6 +16,7 @@ from milstolpe.core.errors import (
     InvalidFieldError,
     NotFoundError,
 )
+from milstolpe.core.idempotency import derive_request_id
 from milstolpe.core.pagination import fetch_page
 from milstolpe.core.search import match_search_terms
 from milstolpe.modules.grants.models import AccessGrant
@@ -27,6 +28,8 @@ from milstolpe.modules.grants.schemas import (
     AccessCodeStatus,
 )
 from milstolpe.modules.schools import service as school_service
+from milstolpe.modules.schools.dependencies import StaffCaller
+from milstolpe.modules.users import service as user_service
 from milstolpe.modules.users.models import User
 
 # A learner permit is valid for five years.
@@ -74,24 +77,31 @@ async def list_access_codes(
     return AccessCodePage.model_validate(page)
 
 
-async def create_access_codes(
-    db_session: AsyncSession, *, school_id: UUID, batch: AccessCodeBatchCreate
-) -> list[AccessCodeRead]:
-    """The codes of one batch share their `created_at`."""
-    school = await school_service.get_member_school(db_session, school_id=school_id)
+def check_validity(valid_until: date) -> None:
     today = get_today()
-    if batch.valid_until < today:
+    if valid_until < today:
         raise InvalidFieldError(
             "validUntil", FieldReason.TOO_SMALL, f"validUntil must be {today} or later"
         )
-    if batch.valid_until > today + MAX_VALIDITY:
+    if valid_until > today + MAX_VALIDITY:
         raise InvalidFieldError(
             "validUntil", FieldReason.TOO_LARGE, f"validUntil is after {today + MAX_VALIDITY}"
         )
 
+
+async def store_batch(
+    db_session: AsyncSession,
+    *,
+    school_id: UUID,
+    batch: AccessCodeBatchCreate,
+    grant_ids: list[UUID],
+) -> None:
+    school = await school_service.get_member_school(db_session, school_id=school_id)
+    check_validity(batch.valid_until)
     created_at = get_now()
-    grants = [
+    db_session.add_all(
         AccessGrant(
+            id=grant_id,
             code=generate_code(),
             category=batch.category,
             issued_by_school_id=school.id,
@@ -99,12 +109,22 @@ async def create_access_codes(
             buyer_note=batch.buyer_note,
             created_at=created_at,
         )
-        for _ in range(batch.code_count)
-    ]
-    db_session.add_all(grants)
+        for grant_id in grant_ids
+    )
     await db_session.flush()
+
+
+async def create_access_codes(
+    db_session: AsyncSession, *, admin: StaffCaller, batch: AccessCodeBatchCreate
+) -> list[AccessCodeRead]:
+    """The codes of one batch share their `created_at`. A repeat returns the same codes."""
+    request_id = derive_request_id(batch.client_id, user_id=admin.user.id, body=batch)
+    grant_ids = [uuid5(request_id, str(index)) for index in range(batch.code_count)]
+    await user_service.lock_users(db_session, user_ids=[admin.user.id])
+    if await db_session.get(AccessGrant, grant_ids[0]) is None:
+        await store_batch(db_session, school_id=admin.school_id, batch=batch, grant_ids=grant_ids)
     rows = await db_session.execute(
-        select_access_codes(school_id).where(AccessGrant.id.in_([grant.id for grant in grants]))
+        select_access_codes(admin.school_id).where(AccessGrant.id.in_(grant_ids))
     )
     return [AccessCodeRead.model_validate(row) for row in rows]
 

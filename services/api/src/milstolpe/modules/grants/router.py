@@ -49,9 +49,7 @@ async def redeem_access_code(
 async def create_access_codes(
     body: AccessCodeBatchCreate, admin: CurrentAdmin, db_session: DbSession
 ) -> AccessCodePage:
-    access_codes = await issuing_service.create_access_codes(
-        db_session, school_id=admin.school_id, batch=body
-    )
+    access_codes = await issuing_service.create_access_codes(db_session, admin=admin, batch=body)
     return AccessCodePage(items=access_codes, next_cursor=None)
 
 

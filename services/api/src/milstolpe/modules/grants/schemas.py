@@ -7,6 +7,7 @@ from pydantic import Field
 
 from milstolpe.core.codes import EnteredCode
 from milstolpe.core.enums import Category
+from milstolpe.core.idempotency import ClientId
 from milstolpe.core.pagination import Page, PageQuery
 from milstolpe.core.schemas import ApiModel, CalendarDate, Instant, SearchTerms, Text
 
@@ -54,6 +55,7 @@ class AccessCodeBatchCreate(ApiModel):
     valid_until: CalendarDate
     code_count: int = Field(default=1, ge=1, le=200)
     buyer_note: Annotated[Text, Field(max_length=200)] = ""
+    client_id: ClientId = None
 
 
 class RedeemRequest(ApiModel):

@@ -35,6 +35,13 @@ def require_managed_slot(
     return slot
 
 
+def require_own_booking(slot: LessonSlot | None, *, slot_id: UUID, student: User) -> LessonSlot:
+    if slot is None or slot.student_id != student.id:
+        raise SlotNotFoundError(slot_id)
+    check_booked(slot)
+    return slot
+
+
 async def lock_slot(db_session: AsyncSession, *, slot_id: UUID) -> LessonSlot | None:
     return await db_session.get(LessonSlot, slot_id, with_for_update=True, populate_existing=True)
 
@@ -48,10 +55,7 @@ async def lock_managed_slot(
 
 async def lock_own_booking(db_session: AsyncSession, *, slot_id: UUID, student: User) -> LessonSlot:
     slot = await lock_slot(db_session, slot_id=slot_id)
-    if slot is None or slot.student_id != student.id:
-        raise SlotNotFoundError(slot_id)
-    check_booked(slot)
-    return slot
+    return require_own_booking(slot, slot_id=slot_id, student=student)
 
 
 async def lock_managed_instructor(

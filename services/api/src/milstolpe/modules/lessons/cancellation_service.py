@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from milstolpe.core.clock import combine_local_time, get_now
@@ -53,15 +53,35 @@ async def cancel_locked_slot(db_session: AsyncSession, *, slot: LessonSlot, acto
     slot.status = SlotStatus.CANCELLED
 
 
+async def is_reopened_booking(db_session: AsyncSession, *, slot: LessonSlot, student: User) -> bool:
+    if slot.status is not SlotStatus.OPEN:
+        return False
+    cancellation_exists = exists().where(
+        LessonCancellation.slot_id == slot.id, LessonCancellation.student_id == student.id
+    )
+    return bool(await db_session.scalar(select(cancellation_exists)))
+
+
 async def cancel_own_booking(db_session: AsyncSession, *, slot_id: UUID, student: User) -> None:
-    """Reopen the slot. Raise LateCancellationError after its cancellation deadline."""
-    slot = await access.lock_own_booking(db_session, slot_id=slot_id, student=student)
+    """Reopen the slot. Raise LateCancellationError after its cancellation deadline.
+
+    A repeat succeeds only while the slot is open, because the response names the slot's student.
+    """
+    slot = await access.lock_slot(db_session, slot_id=slot_id)
+    if slot is not None and await is_reopened_booking(db_session, slot=slot, student=student):
+        return
+    slot = access.require_own_booking(slot, slot_id=slot_id, student=student)
     await check_cancellation_deadline(db_session, slot=slot)
     await reopen_locked_slot(db_session, slot=slot, actor=student)
 
 
-async def release_booking(db_session: AsyncSession, *, slot_id: UUID, staff: StaffCaller) -> None:
+async def release_booking(
+    db_session: AsyncSession, *, slot_id: UUID, student_id: UUID | None, staff: StaffCaller
+) -> None:
+    """With `student_id`, a repeat succeeds and cannot release the next student's booking."""
     slot = await access.lock_managed_slot(db_session, slot_id=slot_id, staff=staff)
+    if student_id is not None and student_id != slot.student_id:
+        return
     access.check_booked(slot)
     if slot.has_started:
         raise SlotInPastError(slot.starts_at)

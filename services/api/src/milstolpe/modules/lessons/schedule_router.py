@@ -7,6 +7,7 @@ from fastapi import APIRouter, Query
 
 from milstolpe.core.database import DbSession
 from milstolpe.core.errors import describe_errors
+from milstolpe.core.idempotency import ClientIdParameter
 from milstolpe.modules.lessons import (
     booking_service,
     cancellation_service,
@@ -30,12 +31,24 @@ from milstolpe.modules.lessons.schemas import (
 )
 from milstolpe.modules.schools.dependencies import CurrentStaff
 
+ReleasedStudentId = Annotated[
+    UUID | None,
+    Query(alias="studentId", description="If this student has no booking here, nothing changes."),
+]
+
 router = APIRouter(tags=["lessons"], responses=describe_errors(403, 404, 409))
 
 
 @router.post("/slots", status_code=201)
-async def create_slot(body: SlotCreate, staff: CurrentStaff, db_session: DbSession) -> SlotRead:
-    slot = await schedule_service.create_slot(db_session, values=body, staff=staff)
+async def create_slot(
+    body: SlotCreate,
+    staff: CurrentStaff,
+    db_session: DbSession,
+    client_id: ClientIdParameter = None,
+) -> SlotRead:
+    slot = await schedule_service.create_slot(
+        db_session, values=body, staff=staff, client_id=client_id
+    )
     return await query_service.load_slot(db_session, slot_id=slot.id)
 
 
@@ -52,10 +65,15 @@ async def preview_slot_series(
 
 @router.post("/slot-series", status_code=201)
 async def create_slot_series(
-    body: SlotSeriesCreate, staff: CurrentStaff, db_session: DbSession
+    body: SlotSeriesCreate,
+    staff: CurrentStaff,
+    db_session: DbSession,
+    client_id: ClientIdParameter = None,
 ) -> SlotPage:
     """Create a slot every week at the same Stockholm time."""
-    slots = await schedule_service.create_slot_series(db_session, series=body, staff=staff)
+    slots = await schedule_service.create_slot_series(
+        db_session, series=body, staff=staff, client_id=client_id
+    )
     items = await query_service.load_slots(db_session, slot_ids=[slot.id for slot in slots])
     return SlotPage(items=items, next_cursor=None)
 
@@ -87,9 +105,13 @@ async def assign_slot(
 
 
 @router.post("/slots/{slot_id}/release")
-async def release_booking(slot_id: UUID, staff: CurrentStaff, db_session: DbSession) -> SlotRead:
+async def release_booking(
+    slot_id: UUID, staff: CurrentStaff, db_session: DbSession, student_id: ReleasedStudentId = None
+) -> SlotRead:
     """Cancel on the student's behalf, at any time before the start, so that the slot reopens."""
-    await cancellation_service.release_booking(db_session, slot_id=slot_id, staff=staff)
+    await cancellation_service.release_booking(
+        db_session, slot_id=slot_id, student_id=student_id, staff=staff
+    )
     return await query_service.load_slot(db_session, slot_id=slot_id)
 
 

@@ -1,12 +1,14 @@
 """Creating, moving and deleting slots."""
 
 from datetime import datetime, timedelta
-from uuid import UUID
+from uuid import UUID, uuid5
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from milstolpe.core.clock import STOCKHOLM, combine_local_time, get_now
 from milstolpe.core.errors import ConflictError, ErrorReason
+from milstolpe.core.idempotency import derive_request_id
 from milstolpe.modules.lessons import access, notifier, overlaps
 from milstolpe.modules.lessons.errors import OverlapError, SlotInPastError, SlotStatusError
 from milstolpe.modules.lessons.models import LessonSlot, SlotStatus
@@ -70,8 +72,12 @@ async def list_occurrences(
     ]
 
 
-async def create_slot_series(
-    db_session: AsyncSession, *, series: SlotSeriesCreate, staff: StaffCaller
+def derive_slot_id(request_id: UUID, start: datetime) -> UUID:
+    return uuid5(request_id, start.isoformat())
+
+
+async def store_slot_series(
+    db_session: AsyncSession, *, series: SlotSeriesCreate, staff: StaffCaller, request_id: UUID
 ) -> list[LessonSlot]:
     if series.start <= get_now():
         raise SlotInPastError(series.start)
@@ -83,6 +89,7 @@ async def create_slot_series(
 
     slots = [
         LessonSlot(
+            id=derive_slot_id(request_id, start),
             school_id=staff.school_id,
             instructor_id=series.instructor_id or staff.user.id,
             category=series.category,
@@ -97,11 +104,34 @@ async def create_slot_series(
     return slots
 
 
+async def create_slot_series(
+    db_session: AsyncSession,
+    *,
+    series: SlotSeriesCreate,
+    staff: StaffCaller,
+    client_id: UUID | None,
+) -> list[LessonSlot]:
+    """A repeat with the same `client_id` returns the slots that it created."""
+    await access.lock_managed_instructor(
+        db_session, instructor_id=series.instructor_id, staff=staff
+    )
+    request_id = derive_request_id(client_id, user_id=staff.user.id, body=series)
+    slot_ids = [derive_slot_id(request_id, start) for start in list_series_starts(series)]
+    stored_slots = await db_session.scalars(
+        select(LessonSlot)
+        .where(LessonSlot.id.in_(slot_ids), LessonSlot.school_id == staff.school_id)
+        .order_by(LessonSlot.starts_at)
+    )
+    return list(stored_slots) or await store_slot_series(
+        db_session, series=series, staff=staff, request_id=request_id
+    )
+
+
 async def create_slot(
-    db_session: AsyncSession, *, values: SlotCreate, staff: StaffCaller
+    db_session: AsyncSession, *, values: SlotCreate, staff: StaffCaller, client_id: UUID | None
 ) -> LessonSlot:
     series = SlotSeriesCreate(**dict(values), week_count=1)
-    [slot] = await create_slot_series(db_session, series=series, staff=staff)
+    [slot] = await create_slot_series(db_session, series=series, staff=staff, client_id=client_id)
     return slot
 
 
