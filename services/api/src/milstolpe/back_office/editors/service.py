@@ -9,8 +9,9 @@ from milstolpe.back_office.editors.models import Editor, EditorAuthSession
 from milstolpe.core.clock import get_now
 from milstolpe.core.codes import hash_code
 from milstolpe.core.database import Database
-from milstolpe.core.errors import ConflictError, ErrorReason, NotFoundError, UnauthorizedError
+from milstolpe.core.errors import ConflictError, ErrorReason, NotFoundError
 from milstolpe.core.throttle import count_attempt, refund_attempt
+from milstolpe.modules.auth.password_service import InvalidCredentialsError
 from milstolpe.modules.auth.passwords import PasswordHasher
 from milstolpe.modules.auth.rate_limits import build_sign_in_limits
 from milstolpe.modules.auth.schemas import SignInRequest
@@ -61,10 +62,18 @@ async def sign_in(
         editor = await find_editor(db_session, email=credentials.email)
     password_hash = editor.password_hash if editor else None
     if not await hasher.verify_password(credentials.password, password_hash) or editor is None:
-        raise UnauthorizedError(ErrorReason.INVALID_CREDENTIALS, "email or password is wrong")
+        raise InvalidCredentialsError
 
     token = token_urlsafe(32)
     async with database.begin_transaction() as db_session:
+        # The password can have been reset while it was verified. A later reset waits for the lock.
+        editor_id = await db_session.scalar(
+            select(Editor.id)
+            .filter_by(id=editor.id, password_hash=password_hash)
+            .with_for_update(read=True)
+        )
+        if editor_id is None:
+            raise InvalidCredentialsError
         await refund_attempt(db_session, limits)
         await db_session.execute(
             delete(EditorAuthSession).where(EditorAuthSession.expires_at <= get_now())

@@ -46,7 +46,7 @@ async def update_account(
             database, user=detached_user, password=body.password, hasher=hasher
         )
     async with database.begin_transaction() as db_session:
-        user = await auth_service.authenticate_user(db_session, claims=claims)
+        user = await auth_service.lock_authenticated_user(db_session, claims=claims)
         await account_service.update_account(db_session, user=user, changes=body)
         return await account_service.get_account(db_session, user=user)
 
@@ -60,6 +60,7 @@ async def export_account(user: CurrentUser, db_session: DbSession) -> AccountExp
 async def delete_account(
     body: AccountDeletion,
     user: DetachedUser,
+    claims: CurrentClaims,
     database: AppDatabase,
     hasher: AppPasswordHasher,
     settings: AppSettings,
@@ -69,5 +70,6 @@ async def delete_account(
         database, user=user, password=body.password, hasher=hasher
     )
     async with database.begin_transaction() as db_session:
+        await auth_service.lock_authenticated_user(db_session, claims=claims)
         photo_paths = await deletion_service.delete_account(db_session, user=user)
     await storage.delete_files(settings.media_directory, photo_paths)

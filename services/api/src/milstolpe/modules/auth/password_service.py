@@ -40,6 +40,11 @@ class InvalidCredentialsError(UnauthorizedError):
         super().__init__(ErrorReason.INVALID_CREDENTIALS, "email or password is incorrect")
 
 
+class WrongPasswordError(ForbiddenError):
+    def __init__(self) -> None:
+        super().__init__(ErrorReason.WRONG_PASSWORD, "The current password is incorrect")
+
+
 class InvalidResetCodeError(UnprocessableError):
     def __init__(self) -> None:
         super().__init__(ErrorReason.INVALID_RESET_CODE, "code is incorrect, expired or used")
@@ -85,7 +90,7 @@ async def confirm_password(
     limits = rate_limits.build_password_confirmation_limits(user.id)
     await count_attempt(database, limits)
     if not await hasher.verify_password(password, user.password_hash):
-        raise ForbiddenError(ErrorReason.WRONG_PASSWORD, "The current password is incorrect")
+        raise WrongPasswordError
     async with database.begin_transaction() as db_session:
         await refund_attempt(db_session, limits)
 

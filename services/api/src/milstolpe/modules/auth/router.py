@@ -109,9 +109,7 @@ async def change_password(
     )
     password_hash = await hasher.hash_password(body.new_password)
     async with database.begin_transaction() as db_session:
-        # A password reset during the hashing has revoked this token.
-        await user_service.lock_users(db_session, user_ids=[user.id])
-        await auth_service.authenticate_user(db_session, claims=claims)
+        await auth_service.lock_authenticated_user(db_session, claims=claims)
         await password_service.replace_password(
             db_session,
             user_id=user.id,

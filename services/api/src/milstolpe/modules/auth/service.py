@@ -12,6 +12,7 @@ from milstolpe.core.events import Event, publish_events
 from milstolpe.core.settings import Settings
 from milstolpe.modules.auth.models import AuthSession, PasswordResetCode
 from milstolpe.modules.auth.tokens import InvalidTokenError, TokenClaims, encode_token
+from milstolpe.modules.users import service as user_service
 from milstolpe.modules.users.models import User
 
 AUTH_SESSION_LIFETIME = timedelta(days=365)
@@ -60,6 +61,12 @@ async def check_auth_session(reader: Reader, *, claims: TokenClaims) -> None:
     )
     if result.scalar() is None:
         raise InvalidTokenError
+
+
+async def lock_authenticated_user(db_session: AsyncSession, *, claims: TokenClaims) -> User:
+    """Authenticate again after a password check, during which a reset can revoke the token."""
+    await user_service.lock_users(db_session, user_ids=[claims.user_id])
+    return await authenticate_user(db_session, claims=claims)
 
 
 def build_revocation_event(user_id: UUID, auth_session_id: UUID) -> Event:

@@ -169,6 +169,9 @@ async def accept_invitation(
             user = await db_session.get(User, existing_user.id)
             if user is None:
                 raise InvalidInvitationError
+            # The password can have been reset while it was verified.
+            if user.password_hash != existing_user.password_hash:
+                raise password_service.WrongPasswordError
             return await consume_invitation(
                 db_session, invitation=invitation, user=user, settings=settings
             )
