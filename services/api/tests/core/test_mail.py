@@ -17,10 +17,15 @@ TEMPLATE = MailTemplate(subject="Hej {name}", body="Välkommen, {name}")
 class RecordingSmtpHandler:
     def __init__(self):
         self.messages = []
+        self.data_reply = "250 OK"
+        self.quit_reply = "221 Bye"
 
     async def handle_DATA(self, server, smtp_session, envelope):  # noqa: N802
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
+        return self.data_reply
+
+    async def handle_QUIT(self, server, smtp_session, envelope):  # noqa: N802
+        return self.quit_reply
 
 
 @pytest.fixture
@@ -36,13 +41,18 @@ def smtp_mailer(unused_tcp_port):
 
 
 @pytest.fixture
-def received_messages(unused_tcp_port):
+def smtp_handler(unused_tcp_port):
     """Run the SMTP server that `smtp_mailer` sends to."""
     handler = RecordingSmtpHandler()
     controller = Controller(handler, hostname="127.0.0.1", port=unused_tcp_port)
     controller.start()
-    yield handler.messages
+    yield handler
     controller.stop()
+
+
+@pytest.fixture
+def received_messages(smtp_handler):
+    return smtp_handler.messages
 
 
 @pytest.fixture
@@ -105,3 +115,87 @@ async def test_concurrent_workers_send_each_mail_once(database, mailer, enqueue_
 
     subjects = sorted(mail.subject for mail in mailer.sent_mails)
     assert subjects == [f"Hej {index}" for index in range(10)]
+
+
+async def test_repeated_mail_keeps_its_message_id(
+    database, smtp_mailer, smtp_handler, enqueue_greeting, time_machine
+):
+    await enqueue_greeting()
+    smtp_handler.data_reply = "451 Local error"
+    await deliver_due_mail(database, smtp_mailer)
+    time_machine.move_to(get_now() + timedelta(minutes=2))
+
+    await deliver_due_mail(database, smtp_mailer)
+
+    [first_id], [second_id] = (message.get_all("Message-ID") for message in smtp_handler.messages)
+    assert first_id == second_id
+
+
+async def test_mails_with_the_same_text_have_distinct_message_ids(
+    database, smtp_mailer, received_messages, enqueue_greeting
+):
+    await enqueue_greeting()
+    await enqueue_greeting()
+
+    await deliver_due_mail(database, smtp_mailer)
+
+    assert len({message["Message-ID"] for message in received_messages}) == 2
+
+
+async def test_accepted_mail_is_not_repeated_when_quit_fails(
+    database, smtp_mailer, smtp_handler, enqueue_greeting, time_machine
+):
+    await enqueue_greeting()
+    smtp_handler.quit_reply = "421 Shutting down"
+    await deliver_due_mail(database, smtp_mailer)
+    time_machine.move_to(get_now() + timedelta(hours=1))
+
+    await deliver_due_mail(database, smtp_mailer)
+
+    assert len(smtp_handler.messages) == 1
+
+
+@pytest.fixture
+def start_blocked_delivery(database, mailer):
+    """Start a worker whose first mail arrives but is never acknowledged, and return its task."""
+    mail_received = asyncio.Event()
+
+    class BlockingMailer:
+        async def send_mail(self, mail):
+            await mailer.send_mail(mail)
+            mail_received.set()
+            await asyncio.Event().wait()
+
+    async def start_blocked_delivery():
+        task = asyncio.create_task(deliver_due_mail(database, BlockingMailer()))
+        await mail_received.wait()
+        return task
+
+    return start_blocked_delivery
+
+
+async def test_killed_worker_repeats_only_the_mail_in_flight(
+    database, mailer, enqueue_greeting, start_blocked_delivery, time_machine
+):
+    for index in range(3):
+        await enqueue_greeting(str(index))
+    (await start_blocked_delivery()).cancel()
+    time_machine.move_to(get_now() + timedelta(minutes=5))
+
+    await deliver_due_mail(database, mailer)
+
+    subjects = sorted(mail.subject for mail in mailer.sent_mails)
+    assert subjects == ["Hej 0", "Hej 0", "Hej 1", "Hej 2"]
+
+
+async def test_slow_delivery_is_not_repeated_by_another_worker(
+    database, mailer, enqueue_greeting, start_blocked_delivery, time_machine
+):
+    await enqueue_greeting()
+    slow_delivery = await start_blocked_delivery()
+    time_machine.move_to(get_now() + timedelta(minutes=2))
+
+    await deliver_due_mail(database, mailer)
+
+    slow_delivery.cancel()
+    assert len(mailer.sent_mails) == 1

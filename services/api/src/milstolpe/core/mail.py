@@ -4,8 +4,9 @@ import logging
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from typing import Protocol
+from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -15,6 +16,8 @@ from milstolpe.core.models import Base, CreatedAt, UuidPrimaryKey
 
 logger = logging.getLogger(__name__)
 
+# Exceeds the slowest SMTP exchange, so that no other worker sends a mail that is in flight.
+CLAIM_DURATION = timedelta(minutes=3)
 RETRY_DELAY_STEP = timedelta(minutes=1)
 MAX_RETRY_DELAY = timedelta(minutes=30)
 UNDELIVERED_MAIL_RETENTION = timedelta(days=14)
@@ -30,6 +33,9 @@ class MailTemplate:
 
 @dataclass(frozen=True)
 class Mail:
+    """`id` is the same in every attempt to send the mail."""
+
+    id: UUID
     recipient: str
     subject: str
     body: str
@@ -66,7 +72,7 @@ def enqueue_mail(
 
 
 async def claim_due_mail(db_session: AsyncSession) -> OutboxMail | None:
-    """Return the oldest due mail and schedule its retry, which hides it from other workers."""
+    """Return the oldest due mail, and hide it from other workers for CLAIM_DURATION."""
     outbox_mail = await db_session.scalar(
         select(OutboxMail)
         .where(OutboxMail.next_attempt_at <= get_now())
@@ -76,9 +82,16 @@ async def claim_due_mail(db_session: AsyncSession) -> OutboxMail | None:
     )
     if outbox_mail is not None:
         outbox_mail.attempt_count += 1
-        retry_delay = min(RETRY_DELAY_STEP * outbox_mail.attempt_count, MAX_RETRY_DELAY)
-        outbox_mail.next_attempt_at = get_now() + retry_delay
+        outbox_mail.next_attempt_at = get_now() + CLAIM_DURATION
     return outbox_mail
+
+
+async def schedule_retry(database: Database, outbox_mail: OutboxMail) -> None:
+    retry_at = get_now() + min(RETRY_DELAY_STEP * outbox_mail.attempt_count, MAX_RETRY_DELAY)
+    async with database.begin_transaction() as db_session:
+        await db_session.execute(
+            update(OutboxMail).filter_by(id=outbox_mail.id).values(next_attempt_at=retry_at)
+        )
 
 
 async def deliver_due_mail(database: Database, mailer: Mailer) -> None:
@@ -88,10 +101,12 @@ async def deliver_due_mail(database: Database, mailer: Mailer) -> None:
             claimed = await claim_due_mail(db_session)
         if claimed is None:
             return
+        mail = Mail(claimed.id, claimed.recipient, claimed.subject, claimed.body)
         try:
-            await mailer.send_mail(Mail(claimed.recipient, claimed.subject, claimed.body))
+            await mailer.send_mail(mail)
         except MailDeliveryError as error:
             logger.warning("Mail %s, attempt %d: %s", claimed.id, claimed.attempt_count, error)
+            await schedule_retry(database, claimed)
             continue
         async with database.begin_transaction() as db_session:
             await db_session.execute(delete(OutboxMail).where(OutboxMail.id == claimed.id))
