@@ -62,13 +62,17 @@ class OutboxMail(Base):
     created_at: Mapped[CreatedAt]
 
 
+def render_mail(recipient: str, template: MailTemplate, values: dict[str, object]) -> OutboxMail:
+    single_line_subject = " ".join(template.subject.format(**values).split())
+    body = template.body.format(**values)
+    return OutboxMail(recipient=recipient, subject=single_line_subject, body=body)
+
+
 def enqueue_mail(
     db_session: AsyncSession, *, recipient: str, template: MailTemplate, **values: object
 ) -> None:
     """Store the mail in the caller's transaction. `values` fill the template's placeholders."""
-    single_line_subject = " ".join(template.subject.format(**values).split())
-    body = template.body.format(**values)
-    db_session.add(OutboxMail(recipient=recipient, subject=single_line_subject, body=body))
+    db_session.add(render_mail(recipient, template, values))
 
 
 async def claim_due_mail(db_session: AsyncSession) -> OutboxMail | None:

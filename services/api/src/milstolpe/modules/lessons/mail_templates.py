@@ -25,6 +25,26 @@ LESSON_CANCELLED_MAIL = {
     ),
 }
 
+# The lessons are appended to the body, one on each line.
+CANCELLATION_DIGEST_MAIL = {
+    Locale.SV: MailTemplate(
+        subject="{student_name} har avbokat fler körlektioner",
+        body=(
+            "Hej {recipient_name}!\n\n"
+            "{student_name} har avbokat fler körlektioner den senaste timmen. Tiderna kan ha "
+            "bokats igen sedan dess, så kontrollera ditt schema i Milstolpe.\n\n"
+        ),
+    ),
+    Locale.EN: MailTemplate(
+        subject="{student_name} has cancelled more driving lessons",
+        body=(
+            "Hi {recipient_name},\n\n"
+            "{student_name} has cancelled more driving lessons in the past hour. The times may "
+            "have been booked again since, so check your schedule in Milstolpe.\n\n"
+        ),
+    ),
+}
+
 LESSON_MOVED_MAIL = {
     Locale.SV: MailTemplate(
         subject="Körlektionen {previous_time} har ändrats",

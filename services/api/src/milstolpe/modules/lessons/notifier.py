@@ -67,17 +67,20 @@ async def notify_participants(
     )
 
 
-async def notify_cancellation(db_session: AsyncSession, *, slot: LessonSlot, actor: User) -> None:
+async def notify_cancellation(
+    db_session: AsyncSession, *, slot: LessonSlot, actor: User, send_mail: bool
+) -> None:
     await notify_participants(
         db_session, slot=slot, kind=NotificationKind.LESSON_CANCELLED, actor=actor
     )
-    await enqueue_lesson_mail(
-        db_session,
-        user_ids=slot.participant_ids - {actor.id},
-        slot=slot,
-        templates=mail_templates.LESSON_CANCELLED_MAIL,
-        actor_name=actor.display_name,
-    )
+    if send_mail:
+        await enqueue_lesson_mail(
+            db_session,
+            user_ids=slot.participant_ids - {actor.id},
+            slot=slot,
+            templates=mail_templates.LESSON_CANCELLED_MAIL,
+            actor_name=actor.display_name,
+        )
 
 
 async def notify_move(
@@ -110,7 +113,9 @@ async def notify_move(
     )
 
 
-async def notify_slot_opened(db_session: AsyncSession, *, slot: LessonSlot) -> None:
+async def notify_slot_opened(
+    db_session: AsyncSession, *, slot: LessonSlot, send_mail: bool
+) -> None:
     """Alert the school's subscribed students in the slot's category, except its own student."""
     has_unread_alert = exists().where(
         Notification.user_id == User.id,
@@ -139,6 +144,7 @@ async def notify_slot_opened(db_session: AsyncSession, *, slot: LessonSlot) -> N
         subject_id=slot.id,
         starts_at=slot.starts_at,
     )
-    await enqueue_lesson_mail(
-        db_session, user_ids=user_ids, slot=slot, templates=mail_templates.SLOT_OPENED_MAIL
-    )
+    if send_mail and user_ids:
+        await enqueue_lesson_mail(
+            db_session, user_ids=user_ids, slot=slot, templates=mail_templates.SLOT_OPENED_MAIL
+        )
