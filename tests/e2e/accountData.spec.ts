@@ -13,6 +13,7 @@ import {
   openTab,
 } from './support/app';
 import { createChatPartners, createMessages } from './support/chat';
+import { loseNextResponse } from './support/network';
 import { expect, test } from './support/test';
 
 async function submitDeletion(page: Page, password: string) {
@@ -60,6 +61,16 @@ test('deletion leaves nothing about the student on the device', async ({ page, a
   const storedData = JSON.stringify(await page.context().storageState({ indexedDB: true }));
   const identifiers = [student.id, student.email, student.token];
   expect(identifiers.filter((identifier) => storedData.includes(identifier))).toEqual([]);
+});
+
+test('a deletion whose response is lost is confirmed', async ({ page, api }) => {
+  const student = await api.createStudent();
+  await openApp(page, student);
+  await loseNextResponse(page, '/me');
+
+  await submitDeletion(page, student.password);
+
+  await expectBanner(page, 'Your account has been deleted.');
 });
 
 test('a deleted instructor can no longer sign in', async ({ page, api }) => {

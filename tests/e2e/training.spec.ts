@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { ChecklistPage } from 'mobile-app/src/services/api/generated';
 
-import { API_URL } from './support/addresses';
 import type { Api, Login } from './support/api';
 import {
   expectBanner,
@@ -12,6 +11,7 @@ import {
   openApp,
   openTab,
 } from './support/app';
+import { loseNextResponse } from './support/network';
 import { expect, test } from './support/test';
 import { installEndlessVoices } from './support/theory';
 
@@ -101,14 +101,7 @@ test('a private session that is saved again after a lost response is listed once
   await openDrivingTab(page, await api.createStudent(), 'Private');
   await getButton(page, 'Plan a drive').click();
   await getField(page, 'Supervisor').fill('Eva Nyström');
-  await page.route(
-    `${API_URL}/private-sessions`,
-    async (route) => {
-      await route.fetch();
-      await route.abort('connectionreset');
-    },
-    { times: 1 },
-  );
+  await loseNextResponse(page, '/private-sessions');
   await getButton(page, 'Save').click();
   await expectBanner(page, 'Check your network');
 

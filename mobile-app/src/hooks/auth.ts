@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { useRecoverableMutation } from './useRecoverableMutation';
 import { useAuth, useAuthSession } from '../context/AuthContext';
-import { signOut, type TokenRead } from '../services/api/generated';
+import { changePassword, signIn, signOut, type TokenRead } from '../services/api/generated';
 import {
   changePasswordMutation,
   confirmPasswordResetMutation,
@@ -19,8 +20,19 @@ export function useTokenMutationOptions() {
   };
 }
 
+export async function fetchToken(email: string, password: string): Promise<TokenRead> {
+  return (await signIn({ body: { email, password } })).data;
+}
+
 export function useSignUp() {
-  return useMutation({ ...signUpMutation(), ...useTokenMutationOptions() });
+  return useRecoverableMutation({
+    ...signUpMutation(),
+    ...useTokenMutationOptions(),
+    recovery: {
+      reason: 'email_taken',
+      recoverResult: ({ body }) => fetchToken(body.email, body.password),
+    },
+  });
 }
 
 export function useSignIn() {
@@ -32,11 +44,28 @@ export function useRequestPasswordReset() {
 }
 
 export function useConfirmPasswordReset() {
-  return useMutation({ ...confirmPasswordResetMutation(), ...useTokenMutationOptions() });
+  return useRecoverableMutation({
+    ...confirmPasswordResetMutation(),
+    ...useTokenMutationOptions(),
+    recovery: {
+      reason: 'invalid_reset_code',
+      recoverResult: ({ body }) => fetchToken(body.email, body.newPassword),
+    },
+  });
 }
 
 export function useChangePassword() {
-  return useMutation({ ...changePasswordMutation(), meta: { isErrorHandled: true } });
+  return useRecoverableMutation({
+    ...changePasswordMutation(),
+    recovery: {
+      reason: 'wrong_password',
+      // Succeeds only if the new password is already the current one.
+      async recoverResult({ body: { newPassword } }) {
+        await changePassword({ body: { currentPassword: newPassword, newPassword } });
+      },
+    },
+    meta: { isErrorHandled: true },
+  });
 }
 
 /** Revokes the token and clears the phone. The second step does not depend on a connection. */

@@ -6,6 +6,7 @@ import { useAccount } from '../context/AccountContext';
 import { useContentLocale } from '../context/CourseContext';
 import { i18n } from '../i18n';
 import { convertBattle } from '../models/battles';
+import { getErrorReason, showErrorBanner } from '../services/api/errors';
 import { type BattleRead, startBattleRound } from '../services/api/generated';
 import {
   acceptBattleMutation,
@@ -118,5 +119,15 @@ export function useSaveBattleAnswers() {
 }
 
 export function useSubmitBattleResult() {
-  return useMutation({ ...submitBattleResultMutation(), onSuccess: useBattleCacheUpdate() });
+  return useMutation({
+    ...submitBattleResultMutation(),
+    onSuccess: useBattleCacheUpdate(),
+    onError(error) {
+      // The refusal of a retry after a lost response. The screen opens the stored result.
+      if (getErrorReason(error) !== 'round_submitted') {
+        showErrorBanner(error);
+      }
+    },
+    meta: { isErrorHandled: true },
+  });
 }

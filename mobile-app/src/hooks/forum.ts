@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { cursorPagination, selectItems } from './pagination';
 import { useNotificationPermissionRequest } from './useNotificationDelivery';
+import { DELETION_RECOVERY, useRecoverableMutation } from './useRecoverableMutation';
 import type { Category } from '../services/api/generated';
 import {
   createReplyMutation,
@@ -78,7 +79,11 @@ export function useCreateReply() {
 }
 
 export function useDeletePost() {
-  return useMutation({ ...deletePostMutation(), meta: { invalidates: ['forum'] } });
+  return useRecoverableMutation({
+    ...deletePostMutation(),
+    recovery: DELETION_RECOVERY,
+    meta: { invalidates: ['forum'] },
+  });
 }
 
 export function useReportPost() {

@@ -1,7 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { useTokenMutationOptions } from './auth';
+import { fetchToken, useTokenMutationOptions } from './auth';
 import { useIsSchoolAdmin } from './ownSchool';
+import { DELETION_RECOVERY, useRecoverableMutation } from './useRecoverableMutation';
+import { parseToken } from '../models/authSession';
 import { fetchAllPages } from '../services/api/fetchAllPages';
 import { listInvitations, listSchoolLinks } from '../services/api/generated';
 import {
@@ -51,7 +53,11 @@ export function useStaffMembers() {
 }
 
 export function useRemoveStaffMember() {
-  return useMutation({ ...removeStaffMemberMutation(), meta: { invalidates: MEMBERSHIP_TAGS } });
+  return useRecoverableMutation({
+    ...removeStaffMemberMutation(),
+    recovery: DELETION_RECOVERY,
+    meta: { invalidates: MEMBERSHIP_TAGS },
+  });
 }
 
 /** The invitations that have not been accepted, newest first. */
@@ -74,13 +80,30 @@ export function useResendInvitation() {
 }
 
 export function useRevokeInvitation() {
-  return useMutation({ ...revokeInvitationMutation(), meta: { invalidates: ['membership'] } });
+  return useRecoverableMutation({
+    ...revokeInvitationMutation(),
+    recovery: DELETION_RECOVERY,
+    meta: { invalidates: ['membership'] },
+  });
 }
 
 export function usePreviewInvitation() {
   return useMutation({ ...previewInvitationMutation(), meta: { isErrorHandled: true } });
 }
 
-export function useAcceptInvitation() {
-  return useMutation({ ...acceptInvitationMutation(), ...useTokenMutationOptions() });
+export function useAcceptInvitation(email: string) {
+  return useRecoverableMutation({
+    ...acceptInvitationMutation(),
+    ...useTokenMutationOptions(),
+    recovery: {
+      reason: 'invalid_invitation',
+      async recoverResult({ body }) {
+        const { token } = await fetchToken(email, body.password);
+        if (parseToken(token).role === 'student') {
+          throw new Error('The account has not joined the staff.');
+        }
+        return { token };
+      },
+    },
+  });
 }

@@ -1,6 +1,7 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 
 import { useNow } from './useNow';
+import { DELETION_RECOVERY, useRecoverableMutation } from './useRecoverableMutation';
 import { useToday } from './useToday';
 import { useAccount } from '../context/AccountContext';
 import { DAYS_PER_WEEK } from '../models/calendar';
@@ -138,7 +139,11 @@ export function useUpdateSlot() {
 }
 
 export function useDeleteSlot() {
-  return useMutation({ ...deleteSlotMutation(), meta: { invalidates: SCHEDULE_TAGS } });
+  return useRecoverableMutation({
+    ...deleteSlotMutation(),
+    recovery: DELETION_RECOVERY,
+    meta: { invalidates: SCHEDULE_TAGS },
+  });
 }
 
 export function useAssignSlot() {

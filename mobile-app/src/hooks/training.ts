@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import { cursorPagination, selectItems } from './pagination';
+import { DELETION_RECOVERY, useRecoverableMutation } from './useRecoverableMutation';
 import { useAccount } from '../context/AccountContext';
 import { useSettings } from '../context/SettingsContext';
 import type { Category, PrivateSessionPage } from '../services/api/generated';
@@ -128,5 +129,9 @@ export function useUpdatePrivateSession({ isErrorHandled = false } = {}) {
 }
 
 export function useDeletePrivateSession() {
-  return useMutation({ ...deletePrivateSessionMutation(), meta: { invalidates: ['training'] } });
+  return useRecoverableMutation({
+    ...deletePrivateSessionMutation(),
+    recovery: DELETION_RECOVERY,
+    meta: { invalidates: ['training'] },
+  });
 }

@@ -40,3 +40,19 @@ export async function interceptNetwork(page: Page) {
     await page.evaluate("navigator.connection.dispatchEvent(new Event('change'))");
   };
 }
+
+/** Lets the server process the page's next write to `pathname`, and drops the response. */
+export async function loseNextResponse(page: Page, pathname: string) {
+  let isLost = false;
+  await page.route(
+    (url) => url.origin === API_URL && url.pathname === pathname,
+    async (route) => {
+      if (isLost || route.request().method() === 'GET') {
+        return route.fallback();
+      }
+      isLost = true;
+      await route.fetch();
+      await route.abort('connectionreset');
+    },
+  );
+}

@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -15,13 +17,18 @@ interface ReplyComposerProps {
 export function ReplyComposer({ threadId, onSent }: ReplyComposerProps) {
   const { t } = useTranslation();
   const [draft, saveDraft] = useReplyDraft(threadId);
+  const [clientId, setClientId] = useState(randomUUID);
   const createReply = useCreateReply();
   const body = draft.trim();
   const validation = zReplyCreate.safeParse({ body }, { error: translateIssue });
   const errorMessage = body === '' ? undefined : validation.error?.issues[0]?.message;
 
   async function sendReply(): Promise<void> {
-    const reply = await createReply.mutateAsync({ path: { thread_id: threadId }, body: { body } });
+    const reply = await createReply.mutateAsync({
+      path: { thread_id: threadId },
+      body: { body, clientId },
+    });
+    setClientId(randomUUID());
     saveDraft('');
     Keyboard.dismiss();
     onSent(reply.id);

@@ -4,7 +4,6 @@ import { useAccount } from '../../context/AccountContext';
 import { useDeleteAccount } from '../../hooks/accountData';
 import { useApiForm } from '../../hooks/useApiForm';
 import { zAccountDeletion } from '../../services/api/generated/zod.gen';
-import { showBanner } from '../../services/banners';
 import { ConfirmationSheet, FormTextField } from '../ui';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
@@ -15,10 +14,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
     schema: zAccountDeletion,
     defaultValues: { password: '' },
     fieldByReason: { wrong_password: 'password' },
-    onSubmit: async (body) => {
-      await deleteAccount.mutateAsync({ body });
-      showBanner('success', t('accountData.deletion.done'));
-    },
+    onSubmit: (body) => deleteAccount.mutateAsync({ body }),
   });
 
   return (

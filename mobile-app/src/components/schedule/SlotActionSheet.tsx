@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCancelLesson } from '../../hooks/lessons';
@@ -20,6 +21,8 @@ interface SlotActionSheetProps {
 export function SlotActionSheet({ slot, action, onClose, onDeleted }: SlotActionSheetProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
+  // A refetch before a retry can show the slot's next student.
+  const [studentId] = useState(slot.studentId);
   const deleteMutation = useDeleteSlot();
   const releaseMutation = useReleaseBooking();
   const cancelMutation = useCancelLesson();
@@ -40,7 +43,7 @@ export function SlotActionSheet({ slot, action, onClose, onDeleted }: SlotAction
       case 'delete':
         return deleteMutation.mutate({ path }, { onSuccess });
       case 'release':
-        return releaseMutation.mutate({ path }, { onSuccess });
+        return releaseMutation.mutate({ path, query: { studentId } }, { onSuccess });
       case 'cancel':
         return cancelMutation.mutate({ path }, { onSuccess });
       case 'markDone':

@@ -17,6 +17,7 @@ import {
 } from '../../components/ui';
 import { useCreateAccessCodes } from '../../hooks/accessCodes';
 import { useApiForm } from '../../hooks/useApiForm';
+import { useClientId } from '../../hooks/useClientId';
 import { useToday } from '../../hooks/useToday';
 import { getItemAt } from '../../models/arrays';
 import { addMonthsToDate } from '../../models/calendar';
@@ -31,6 +32,7 @@ const DEFAULT_MONTH_COUNT = 12;
 export function NewAccessCodesScreen({ navigation }: ScreenProps<'NewAccessCodes'>) {
   const { t } = useTranslation();
   const today = useToday();
+  const clientId = useClientId();
   const creation = useCreateAccessCodes();
   const { control, setValue, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
     schema: zAccessCodeBatchCreate,
@@ -41,7 +43,7 @@ export function NewAccessCodesScreen({ navigation }: ScreenProps<'NewAccessCodes
       buyerNote: '',
     },
     onSubmit: async (body) => {
-      const { items } = await creation.mutateAsync({ body });
+      const { items } = await creation.mutateAsync({ body: { ...body, clientId } });
       playSuccessHaptic();
       navigation.replace('AccessCodeBatch', { createdAt: getItemAt(items, 0).createdAt });
     },

@@ -21,7 +21,7 @@ export function AcceptInvitationScreen({ navigation, route }: ScreenProps<'Accep
   const { locale } = useSettings().settings;
   const { code, invitation } = route.params;
   const { email, hasAccount } = invitation;
-  const acceptance = useAcceptInvitation();
+  const acceptance = useAcceptInvitation(email);
   const newAccountValues = hasAccount ? {} : { displayName: '', username: '' };
   const { control, setFocus, submit, isSubmitting } = useApiForm({
     schema: zInvitationAcceptance,

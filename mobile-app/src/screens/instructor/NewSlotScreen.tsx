@@ -16,13 +16,16 @@ import {
 } from '../../components/ui';
 import { useCreateSlotSeries, useSlotSeriesPreview } from '../../hooks/schedule';
 import { useApiForm } from '../../hooks/useApiForm';
+import { useClientId } from '../../hooks/useClientId';
 import { useSlotErrorMessage } from '../../hooks/useSlotErrorMessage';
 import { buildSlotSeries, slotFormSchema, type SlotFormValues } from '../../models/slotForm';
 import type { ScreenProps } from '../../navigation/routes';
+import { isOutcomeUnknown } from '../../services/api/errors';
 import { showBanner } from '../../services/banners';
 
 export function NewSlotScreen({ navigation, route }: ScreenProps<'NewSlot'>) {
   const { t } = useTranslation();
+  const clientId = useClientId();
   const creation = useCreateSlotSeries();
   const { control, setValue, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
     schema: slotFormSchema,
@@ -40,8 +43,15 @@ export function NewSlotScreen({ navigation, route }: ScreenProps<'NewSlot'>) {
 
   async function createSlots(values: SlotFormValues): Promise<void> {
     const { items } = await creation.mutateAsync(
-      { body: buildSlotSeries(values) },
-      { onError: () => previewQuery.refetch() },
+      { body: buildSlotSeries(values), query: { clientId } },
+      {
+        onError(error) {
+          // After a lost response, the preview would report the new slots as conflicts.
+          if (!isOutcomeUnknown(error)) {
+            void previewQuery.refetch();
+          }
+        },
+      },
     );
     showBanner('success', t('schedule.editor.created', { count: items.length }));
     navigation.popTo('StaffTabs', {

@@ -9,6 +9,11 @@ export function isConnectionError(error: unknown): boolean {
   return isAxiosError(error) && !error.response && !isCancel(error);
 }
 
+/** Whether a failed write may have taken effect. A 5xx can follow a commit. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  return isConnectionError(error) || (isAxiosError(error) && (error.response?.status ?? 0) >= 500);
+}
+
 /** The API's error body, or null for any other failure, such as a proxy's error page. */
 export function getErrorResponse(error: unknown): ErrorResponse | null {
   const body = isAxiosError<ErrorResponse | null>(error) ? error.response?.data : null;

@@ -20,6 +20,7 @@ import {
 import { useAccount } from '../../../context/AccountContext';
 import { useCreateThread } from '../../../hooks/forum';
 import { useApiForm } from '../../../hooks/useApiForm';
+import { useClientId } from '../../../hooks/useClientId';
 import { usePhotoUpload } from '../../../hooks/usePhotoUpload';
 import type { ScreenProps } from '../../../navigation/routes';
 import { zThreadCreate } from '../../../services/api/generated/zod.gen';
@@ -28,6 +29,7 @@ import type { PickedPhoto } from '../../../services/device';
 export function NewThreadScreen({ navigation, route }: ScreenProps<'NewThread'>) {
   const { t } = useTranslation();
   const { username } = useAccount();
+  const clientId = useClientId();
   const createThread = useCreateThread();
   const [photo, setPhoto] = useState<PickedPhoto | null>(null);
   const { uploadPhoto, uploadProgress } = usePhotoUpload();
@@ -36,7 +38,7 @@ export function NewThreadScreen({ navigation, route }: ScreenProps<'NewThread'>)
     defaultValues: { category: route.params.category, title: '', body: '' },
     onSubmit: async (draft) => {
       const photoRef = await uploadPhoto(photo);
-      const thread = await createThread.mutateAsync({ body: { ...draft, photoRef } });
+      const thread = await createThread.mutateAsync({ body: { ...draft, photoRef, clientId } });
       navigation.replace('Thread', { threadId: thread.id });
     },
   });
