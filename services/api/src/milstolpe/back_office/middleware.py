@@ -10,6 +10,7 @@ from milstolpe.back_office.editors.auth_provider import TOKEN_COOKIE
 from milstolpe.back_office.editors.service import find_editor_by_token
 from milstolpe.core.database import get_database
 from milstolpe.core.errors import ServiceUnavailableError
+from milstolpe.core.timeouts import extend_timeouts
 from milstolpe.modules.content.models import Chapter
 from milstolpe.modules.media.course_uploads import MAX_MEGABYTES_BY_KIND, MEGABYTE
 
@@ -61,6 +62,9 @@ async def run_in_transaction(request: Request, call_next: RequestResponseEndpoin
             select(Chapter.id, Chapter.title_sv).order_by(Chapter.order, Chapter.key)
         )
         request.state.chapter_choices = [(str(row.id), row.title_sv) for row in chapters]
+        if request.method == "POST":
+            # An import or an upload is slow, and other changes wait for its lock on the content.
+            await extend_timeouts(db_session)
         response = await call_next(request)
         if response.status_code >= 400:
             await db_session.rollback()

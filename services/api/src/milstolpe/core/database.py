@@ -9,7 +9,7 @@ from typing import Annotated, Any, cast
 from fastapi import Depends
 from psycopg.errors import ForeignKeyViolation
 from sqlalchemy import QueuePool, Result, Row, Select
-from sqlalchemy.exc import IntegrityError, InterfaceError, OperationalError
+from sqlalchemy.exc import DBAPIError, IntegrityError, InterfaceError, OperationalError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -18,18 +18,26 @@ from sqlalchemy.ext.asyncio import (
 from sqlalchemy.orm.exc import StaleDataError
 from starlette.requests import HTTPConnection
 
+from milstolpe.core.circuit_breaker import CircuitBreaker
 from milstolpe.core.engines import Engines, create_engines
 from milstolpe.core.errors import ServiceUnavailableError
 from milstolpe.core.events import EVENT_BUS_INFO_KEY, EventBus, PostgresEventBus
 from milstolpe.core.settings import DatabaseSettings
+from milstolpe.core.timeouts import BULK_TIMEOUTS
 
 logger = logging.getLogger(__name__)
 
-POOL_TIMEOUT_SEC = 10
+# With the response timeout, this stays below the app's 15 s.
+POOL_TIMEOUT_SEC = 8
 
 ColumnSelect = Select[*tuple[Any, ...]]
 ColumnResult = Result[*tuple[Any, ...]]
 ColumnRow = Row[*tuple[Any, ...]]
+
+
+def is_unavailable(error: DBAPIError) -> bool:
+    # The idle transaction timeout ends the connection with an InternalError.
+    return isinstance(error, OperationalError | InterfaceError) or error.connection_invalidated
 
 
 class PoolLimiter:
@@ -38,12 +46,14 @@ class PoolLimiter:
     Unlike the pool's own queue, a semaphore serves waiters in order, which bounds tail latency.
     """
 
-    def __init__(self, engine: AsyncEngine) -> None:
+    def __init__(self, engine: AsyncEngine, circuit_breaker: CircuitBreaker) -> None:
+        self._engine = engine
+        self._circuit_breaker = circuit_breaker
         self._semaphore = asyncio.Semaphore(cast(QueuePool, engine.pool).size())
 
     @asynccontextmanager
     async def reserve_connection(self) -> AsyncIterator[None]:
-        """Raise ServiceUnavailableError when the database is unreachable or overloaded."""
+        """Raise ServiceUnavailableError when the database is unreachable, stalled or overloaded."""
         try:
             async with asyncio.timeout(POOL_TIMEOUT_SEC):
                 await self._semaphore.acquire()
@@ -52,8 +62,12 @@ class PoolLimiter:
                 f"No database connection became free within {POOL_TIMEOUT_SEC} s"
             ) from error
         try:
+            self._circuit_breaker.check_closed()
             yield
-        except (OperationalError, InterfaceError) as error:
+        except DBAPIError as error:
+            if not is_unavailable(error):
+                raise
+            self._circuit_breaker.record_failure(self._engine, error)
             logger.warning("Database operation failed: %s", error.orig)
             raise ServiceUnavailableError("The database is unavailable") from error
         finally:
@@ -63,9 +77,9 @@ class PoolLimiter:
 class Reader:
     """Runs a select by itself: one round trip, where a transaction takes three."""
 
-    def __init__(self, engine: AsyncEngine) -> None:
+    def __init__(self, engine: AsyncEngine, circuit_breaker: CircuitBreaker) -> None:
         self._engine = engine
-        self._limiter = PoolLimiter(engine)
+        self._limiter = PoolLimiter(engine, circuit_breaker)
 
     async def execute(
         self, statement: ColumnSelect, parameters: Mapping[str, object]
@@ -81,8 +95,9 @@ class Database:
         self._session_factory = async_sessionmaker(
             engines.transactional, expire_on_commit=False, info={EVENT_BUS_INFO_KEY: event_bus}
         )
-        self._limiter = PoolLimiter(engines.transactional)
-        self.reader = Reader(engines.read_only)
+        circuit_breaker = CircuitBreaker()
+        self._limiter = PoolLimiter(engines.transactional, circuit_breaker)
+        self.reader = Reader(engines.read_only, circuit_breaker)
 
     @asynccontextmanager
     async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
@@ -109,7 +124,7 @@ class Database:
 @asynccontextmanager
 async def open_database(settings: DatabaseSettings) -> AsyncIterator[Database]:
     """Connect for the duration of a command-line task."""
-    engines = create_engines(settings)
+    engines = create_engines(settings, BULK_TIMEOUTS)
     try:
         yield Database(engines, PostgresEventBus(engines.url))
     finally:

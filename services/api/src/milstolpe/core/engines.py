@@ -8,6 +8,7 @@ from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
 from milstolpe.core.settings import DatabaseSettings
+from milstolpe.core.timeouts import REQUEST_TIMEOUTS, DeadlineConnection, Timeouts
 
 # With libpq's own defaults, a connection to an unreachable host blocks for minutes.
 DEFAULT_CONNECTION_PARAMETERS = {
@@ -48,37 +49,46 @@ def build_engine_url(database_url: str) -> URL:
     )
 
 
-def apply_session_settings(connection: DBAPIConnection, _record: object) -> None:
-    connection.cursor().execute(SESSION_SETTINGS_SQL)
-    connection.commit()
+async def open_connection(engine: AsyncEngine, timeouts: Timeouts) -> DeadlineConnection:
+    arguments, parameters = engine.dialect.create_connect_args(engine.url)
+    connection = await DeadlineConnection.connect(*arguments, **parameters)
+    connection.session_timeouts = timeouts
+    await connection.execute(f"{SESSION_SETTINGS_SQL}; {timeouts.build_sql(scope='SESSION')}")
+    await connection.commit()
+    return connection
 
 
 def forbid_writes(connection: DBAPIConnection, _record: object) -> None:
     connection.cursor().execute("SET default_transaction_read_only = on")
 
 
-def create_engine(database_url: str, *, pool_size: int, **options: object) -> AsyncEngine:
-    engine = create_async_engine(
+def create_engine(
+    database_url: str, *, pool_size: int, timeouts: Timeouts, **options: object
+) -> AsyncEngine:
+    engine: AsyncEngine = create_async_engine(
         build_engine_url(database_url),
+        async_creator=lambda: open_connection(engine, timeouts),
         pool_size=max(pool_size, 1),
         max_overflow=0,
         hide_parameters=True,
         json_deserializer=from_json,
         **options,
     )
-    event.listen(engine.sync_engine, "connect", apply_session_settings)
     return engine
 
 
-def create_engines(settings: DatabaseSettings) -> Engines:
+def create_engines(settings: DatabaseSettings, timeouts: Timeouts = REQUEST_TIMEOUTS) -> Engines:
     """Divide `database_pool_size` between the engines. Each gets at least one connection."""
     read_only_pool_size = round(settings.database_pool_size * READ_ONLY_POOL_SHARE)
     transactional_engine = create_engine(
-        settings.database_url, pool_size=settings.database_pool_size - read_only_pool_size
+        settings.database_url,
+        pool_size=settings.database_pool_size - read_only_pool_size,
+        timeouts=timeouts,
     )
     read_only_engine = create_engine(
         settings.database_url,
         pool_size=read_only_pool_size,
+        timeouts=timeouts,
         isolation_level="AUTOCOMMIT",
         skip_autocommit_rollback=True,
     )

@@ -13,6 +13,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from milstolpe.core.clock import get_now
 from milstolpe.core.database import Database
 from milstolpe.core.models import Base, CreatedAt, UuidPrimaryKey
+from milstolpe.core.timeouts import extend_timeouts
 
 logger = logging.getLogger(__name__)
 
@@ -119,6 +120,7 @@ async def deliver_due_mail(database: Database, mailer: Mailer) -> None:
 async def delete_undeliverable_mail(database: Database) -> None:
     cutoff = get_now() - UNDELIVERED_MAIL_RETENTION
     async with database.begin_transaction() as db_session:
+        await extend_timeouts(db_session)
         mail_ids = await db_session.scalars(
             delete(OutboxMail).where(OutboxMail.created_at < cutoff).returning(OutboxMail.id)
         )

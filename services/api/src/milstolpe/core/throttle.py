@@ -17,6 +17,7 @@ from milstolpe.core.clock import get_now
 from milstolpe.core.database import Database
 from milstolpe.core.errors import ThrottledError
 from milstolpe.core.models import Base
+from milstolpe.core.timeouts import extend_timeouts
 
 
 @dataclass(frozen=True)
@@ -114,6 +115,7 @@ async def delete_expired_counters(database: Database) -> None:
         .with_for_update(skip_locked=True)
     )
     async with database.begin_transaction() as db_session:
+        await extend_timeouts(db_session)
         await db_session.execute(
             delete(ThrottleCounter).where(ThrottleCounter.key_hash.in_(expired_key_hashes))
         )

@@ -11,6 +11,7 @@ from milstolpe.back_office.spreadsheets.service import TABLE_BY_NAME, import_fil
 from milstolpe.back_office.spreadsheets.tables import Cells, InvalidFileError, Problem, Table
 from milstolpe.back_office.spreadsheets.writer import WRITER_BY_SUFFIX
 from milstolpe.core.clock import get_today
+from milstolpe.core.timeouts import extend_timeouts
 
 CONTENT_TYPE_BY_SUFFIX = {
     ".csv": "text/csv",
@@ -58,7 +59,9 @@ class SpreadsheetPage(Page):
 
     @route("/export.{file_format}")
     async def download_export(self, request: Request) -> Response:
-        rows = await get_table(request).export_rows(get_db_session(request))
+        db_session = get_db_session(request)
+        await extend_timeouts(db_session)
+        rows = await get_table(request).export_rows(db_session)
         return await build_download(request, rows, name_ending=get_today().isoformat())
 
     @route("/preview", methods=["POST"])

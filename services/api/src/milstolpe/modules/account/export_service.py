@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from milstolpe.core.clock import get_now
 from milstolpe.core.throttle import RateLimit, count_attempt_in_transaction
+from milstolpe.core.timeouts import extend_timeouts
 from milstolpe.modules.account import service as account_service
 from milstolpe.modules.account.export_sections import EXPORT_SECTIONS
 from milstolpe.modules.account.schemas import AccountExport
@@ -15,6 +16,7 @@ from milstolpe.modules.users.models import User
 async def export_account(db_session: AsyncSession, *, user: User) -> AccountExport:
     limit = RateLimit(f"export:{user.id}", max_count=30, window=timedelta(hours=1))
     await count_attempt_in_transaction(db_session, [limit])
+    await extend_timeouts(db_session)
 
     records = {}
     for section in EXPORT_SECTIONS:

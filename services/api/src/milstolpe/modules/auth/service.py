@@ -10,6 +10,7 @@ from milstolpe.core.clock import get_now
 from milstolpe.core.database import Database, Reader
 from milstolpe.core.events import Event, publish_events
 from milstolpe.core.settings import Settings
+from milstolpe.core.timeouts import extend_timeouts
 from milstolpe.modules.auth.models import AuthSession, PasswordResetCode
 from milstolpe.modules.auth.tokens import InvalidTokenError, TokenClaims, encode_token
 from milstolpe.modules.users import service as user_service
@@ -96,6 +97,7 @@ async def revoke_all_auth_sessions(
 async def delete_expired_credentials(database: Database) -> None:
     now = get_now()
     async with database.begin_transaction() as db_session:
+        await extend_timeouts(db_session)
         await db_session.execute(
             delete(PasswordResetCode).where(PasswordResetCode.expires_at < now)
         )

@@ -5,6 +5,7 @@ from sqlalchemy import delete, exists
 
 from milstolpe.core.clock import get_now
 from milstolpe.core.database import Database
+from milstolpe.core.timeouts import extend_timeouts
 from milstolpe.modules.chat.models import ChatMessage
 from milstolpe.modules.forum.models import ForumThread
 from milstolpe.modules.media import storage
@@ -23,5 +24,6 @@ async def delete_unused_uploads(database: Database, media_directory: Path) -> No
         ~exists().where(ForumThread.photo_path == MediaAsset.path),
     )
     async with database.begin_transaction() as db_session:
+        await extend_timeouts(db_session)
         paths = list(await db_session.scalars(statement.returning(MediaAsset.path)))
     await storage.delete_files(media_directory, paths)

@@ -9,6 +9,7 @@ from milstolpe.core.clock import get_now
 from milstolpe.core.database import Database
 from milstolpe.core.events import Event, publish_events
 from milstolpe.core.pagination import PageQuery, fetch_page
+from milstolpe.core.timeouts import extend_timeouts
 from milstolpe.modules.notifications.models import Notification, NotificationKind
 from milstolpe.modules.notifications.schemas import (
     NotificationFrame,
@@ -138,4 +139,5 @@ async def load_notification_frame(
 async def delete_old_notifications(database: Database) -> None:
     cutoff = get_now() - NOTIFICATION_RETENTION
     async with database.begin_transaction() as db_session:
+        await extend_timeouts(db_session)
         await db_session.execute(delete(Notification).where(Notification.created_at < cutoff))
