@@ -19,7 +19,6 @@ from milstolpe.core.engines import create_engines
 from milstolpe.core.events import PostgresEventBus
 from milstolpe.core.mail import Mailer
 from milstolpe.core.settings import DatabaseSettings, Settings
-from milstolpe.core.timeouts import extend_timeouts
 from milstolpe.migrations import upgrade_database
 from milstolpe.modules.content.course.importer import import_course
 from milstolpe.modules.content.course.loader import load_course
@@ -44,7 +43,6 @@ async def load_development_data(app: FastAPI) -> None:
     except InvalidCourseError as error:
         raise SystemExit(f"The course in {CONTENT_DIRECTORY} is invalid:\n{error}") from None
     async with database.begin_transaction() as db_session:
-        await extend_timeouts(db_session)
         await import_course(
             db_session, course=course, media_directory=app.state.settings.media_directory
         )

@@ -3,6 +3,7 @@ from pathlib import Path
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from milstolpe.core.timeouts import extend_timeouts
 from milstolpe.modules.content.course import row_values
 from milstolpe.modules.content.course.course_format import Course
 from milstolpe.modules.content.course.media_references import get_film_file, list_media_references
@@ -25,6 +26,7 @@ async def import_course(
     db_session: AsyncSession, *, course: Course, media_directory: Path
 ) -> ImportResult:
     """Create, update and retire items to match `course`. An unchanged course writes nothing."""
+    await extend_timeouts(db_session)
     await lock_content(db_session)
     path_by_file = await store_course_files(
         db_session, files=read_media_files(course), media_directory=media_directory
