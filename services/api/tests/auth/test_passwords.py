@@ -4,6 +4,8 @@ import pytest
 
 from dev.api.factories import TEST_PASSWORD
 from milstolpe.core.clock import get_now
+from milstolpe.core.errors import ServiceUnavailableError
+from milstolpe.modules.auth import password_service
 from tests.helpers import extract_code, get_error
 
 NEW_PASSWORD = "a new password"
@@ -80,6 +82,20 @@ async def test_reset_for_an_unknown_address_succeeds_without_mail(anonymous_clie
 
     assert response.status_code == 204
     assert await list_sent_mail("x@example.com") == []
+
+
+async def test_failed_reset_requests_do_not_count_toward_the_limit(anonymous_client, monkeypatch):
+    body = {"email": "x@example.com"}
+
+    async def raise_timeout(_db_session, *, email):
+        raise ServiceUnavailableError("The lock timeout has expired")
+
+    with monkeypatch.context() as patch:
+        patch.setattr(password_service, "send_reset_code", raise_timeout)
+        for _ in range(5):
+            await anonymous_client.post("/auth/password-reset", json=body)
+
+    assert (await anonymous_client.post("/auth/password-reset", json=body)).status_code == 204
 
 
 async def test_change_sets_the_new_password(change_password, sign_in):

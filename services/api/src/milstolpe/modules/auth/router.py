@@ -3,7 +3,12 @@ from fastapi import APIRouter, Depends
 from milstolpe.core.database import AppDatabase, DbSession
 from milstolpe.core.errors import describe_errors
 from milstolpe.core.settings import AppSettings
-from milstolpe.core.throttle import ClientAddress, count_attempt, refund_attempt
+from milstolpe.core.throttle import (
+    ClientAddress,
+    count_attempt,
+    count_attempt_in_transaction,
+    refund_attempt,
+)
 from milstolpe.modules.auth import password_service, rate_limits
 from milstolpe.modules.auth import service as auth_service
 from milstolpe.modules.auth.dependencies import (
@@ -69,8 +74,8 @@ async def request_password_reset(
 ) -> None:
     """E-mail a six-digit code. The response is the same for an unknown address."""
     limits = rate_limits.build_reset_request_limits(body.email, client_address)
-    await count_attempt(database, limits)
     async with database.begin_transaction() as db_session:
+        await count_attempt_in_transaction(db_session, limits)
         await password_service.send_reset_code(db_session, email=body.email)
 
 
