@@ -67,6 +67,10 @@ export default defineConfig(
           name,
           message: 'Import the single module; Metro bundles everything that an index exports.',
         })),
+        ...['date-fns-tz/format', 'date-fns-tz/formatInTimeZone'].map((name) => ({
+          name,
+          message: 'Use models/time; this module imports all of date-fns.',
+        })),
       ],
     },
   },

@@ -2,8 +2,8 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 // An instant is a `Date` or an ISO 8601 string. A date is `YYYY-MM-DD` and a time is `HH:mm`,
 // both in Sweden, whatever the phone's time zone.
@@ -13,11 +13,11 @@ const TIME_ZONE = 'Europe/Stockholm';
 export type Instant = Date | string;
 
 export function getStockholmDate(instant: Instant): string {
-  return formatInTimeZone(instant, TIME_ZONE, 'yyyy-MM-dd');
+  return lightFormat(toZonedTime(instant, TIME_ZONE), 'yyyy-MM-dd');
 }
 
 export function getStockholmTime(instant: Instant): string {
-  return formatInTimeZone(instant, TIME_ZONE, 'HH:mm');
+  return lightFormat(toZonedTime(instant, TIME_ZONE), 'HH:mm');
 }
 
 export function getStockholmInstant(date: string, time: string): Date {
