@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import {
   type DefaultValues,
@@ -7,7 +7,7 @@ import {
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
-import type { $ZodType } from 'zod/v4/core';
+import { type GenericSchema, message } from 'valibot';
 
 import { i18n } from '../i18n';
 import { translateIssue } from '../i18n/translateIssue';
@@ -16,8 +16,8 @@ import type { ErrorReason } from '../services/api/generated';
 import { showBanner } from '../services/banners';
 
 interface ApiFormOptions<Values extends FieldValues, Body> {
-  /** A request body's schema from `generated/zod.gen`, so that the server declares each rule once. */
-  schema: $ZodType<Body, Values>;
+  /** A request body's schema from `generated/valibot.gen`, so that the server declares each rule once. */
+  schema: GenericSchema<Values, Body>;
   defaultValues: NoInfer<DefaultValues<Values>>;
   /** Its mutation needs `meta.isErrorHandled`, because the form shows what it throws. */
   onSubmit: (body: Body) => Promise<unknown>;
@@ -41,7 +41,7 @@ export function useApiForm<Values extends FieldValues, Body>({
   getMessage = getErrorMessage,
 }: ApiFormOptions<Values, Body>): ApiForm<Values, Body> {
   const form = useForm<Values, unknown, Body>({
-    resolver: zodResolver(schema, { error: translateIssue }),
+    resolver: standardSchemaResolver(message(schema, translateIssue)),
     defaultValues,
   });
   const { isDirty, isSubmitting } = form.formState;

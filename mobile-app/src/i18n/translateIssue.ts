@@ -1,27 +1,31 @@
-import type { $ZodRawIssue } from 'zod/v4/core';
+import type { GenericIssue } from 'valibot';
 
 import { i18n } from '.';
+import { getRequirement } from '../models/fieldRules';
+import { vSignInRequest } from '../services/api/generated/valibot.gen';
 
-/** The message beside a form field for one of zod's validation issues. */
-export function translateIssue(issue: $ZodRawIssue): string {
-  if (issue.input === '' || issue.input === undefined || issue.input === null) {
+// Valibot requests the message before it sets `issue.path`, so the pattern identifies the field.
+const EMAIL_PATTERN = String(getRequirement(vSignInRequest.entries.email, 'regex'));
+
+/** The message beside a form field for one of Valibot's validation issues. */
+export function translateIssue({ type, input, requirement }: GenericIssue): string {
+  if (input === '' || input === undefined || input === null) {
     return i18n.t('errors.fields.required');
   }
-  if (issue.code === 'too_small') {
-    return i18n.t(issue.origin === 'string' ? 'errors.minLength' : 'errors.minValue', {
-      limit: issue.minimum,
-    });
+  switch (type) {
+    case 'min_code_points':
+      return i18n.t('errors.minLength', { limit: requirement });
+    case 'max_code_points':
+      return i18n.t('errors.maxLength', { limit: requirement });
+    case 'min_value':
+    case 'min_length':
+      return i18n.t('errors.minValue', { limit: requirement });
+    case 'max_value':
+    case 'max_length':
+      return i18n.t('errors.maxValue', { limit: requirement });
+    case 'regex':
+      return i18n.t(String(requirement) === EMAIL_PATTERN ? 'errors.email' : 'errors.characters');
+    default:
+      return i18n.t('errors.fields.invalid');
   }
-  if (issue.code === 'too_big') {
-    return i18n.t(issue.origin === 'string' ? 'errors.maxLength' : 'errors.maxValue', {
-      limit: issue.maximum,
-    });
-  }
-  if (issue.code === 'invalid_format' && issue.path?.at(-1) === 'email') {
-    return i18n.t('errors.email');
-  }
-  if (issue.code === 'invalid_format' && issue.format === 'regex') {
-    return i18n.t('errors.characters');
-  }
-  return i18n.t('errors.fields.invalid');
 }

@@ -1,12 +1,12 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { iso, type output } from 'zod';
+import * as v from 'valibot';
 
 import { getLaterDate } from './calendar';
 import { formatTimeRange } from './lessons';
 import { listSlotsOnDate } from './schedule';
 import { getStockholmDate, getStockholmInstant, getStockholmTime, type Instant } from './time';
 import type { SlotConflict, SlotRead, SlotSeriesCreate } from '../services/api/generated';
-import { zSlotSeriesCreate } from '../services/api/generated/zod.gen';
+import { vSlotSeriesCreate } from '../services/api/generated/valibot.gen';
 
 const DEFAULT_START_TIME = '08:00';
 const DEFAULT_DURATION_MIN = 60;
@@ -14,12 +14,13 @@ const DEFAULT_BREAK_MIN = 15;
 const HOUR_MS = 3_600_000;
 
 /** The series request, with its start as a date and a time in Sweden. */
-export const slotFormSchema = zSlotSeriesCreate
-  .omit({ start: true })
-  .required()
-  .extend({ date: iso.date(), time: iso.time() });
+export const slotFormSchema = v.object({
+  ...v.required(v.omit(vSlotSeriesCreate, ['start'])).entries,
+  date: v.pipe(v.string(), v.isoDate()),
+  time: v.pipe(v.string(), v.isoTime()),
+});
 
-export type SlotFormValues = output<typeof slotFormSchema>;
+export type SlotFormValues = v.InferOutput<typeof slotFormSchema>;
 
 type SlotTemplate = Pick<SlotRead, 'durationMin' | 'place' | 'category' | 'instructorId'> & {
   start: Instant;

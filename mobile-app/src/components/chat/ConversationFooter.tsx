@@ -1,18 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { unwrap } from 'valibot';
 
 import { useTheme } from '../../context/ThemeContext';
 import { useMessageDraft } from '../../hooks/messages';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useChatConnection } from '../../hooks/useChatConnection';
+import { getRequirement } from '../../models/fieldRules';
 import type { ConversationRead } from '../../services/api/generated';
-import { zSendMessageFrame } from '../../services/api/generated/zod.gen';
+import { vSendMessageFrame } from '../../services/api/generated/valibot.gen';
 import { spacing } from '../../theme';
 import { AttachmentPreview } from '../photos/AttachmentPreview';
 import { AttachPhotoButton } from '../photos/AttachPhotoButton';
 import { Column, contentStyles, Icon, IconButton, Row, Text, TextInput } from '../ui';
 
-const MAX_TEXT_LENGTH = zSendMessageFrame.shape.text.unwrap().maxLength ?? undefined;
+const MAX_TEXT_LENGTH = getRequirement(unwrap(vSendMessageFrame.entries.text), 'max_code_points');
 
 export function ConversationFooter({ conversation }: { conversation: ConversationRead }) {
   const { t } = useTranslation();

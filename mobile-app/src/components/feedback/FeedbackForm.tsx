@@ -1,5 +1,6 @@
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { check, forward, pipe } from 'valibot';
 
 import { SentenceSuggestions } from './SentenceSuggestions';
 import { StepRatingsField } from './StepRatingsField';
@@ -8,7 +9,7 @@ import { useApiForm } from '../../hooks/useApiForm';
 import { useFormatters } from '../../hooks/useFormatters';
 import { appendSentence, hasFeedbackContent } from '../../models/feedback';
 import type { SlotDetail } from '../../services/api/generated';
-import { zFeedbackWrite } from '../../services/api/generated/zod.gen';
+import { vFeedbackWrite } from '../../services/api/generated/valibot.gen';
 import { showBanner } from '../../services/banners';
 import { playSuccessHaptic } from '../../services/haptics';
 import { FocusStepPicker } from '../training/FocusStepPicker';
@@ -30,10 +31,13 @@ export function FeedbackForm({ lesson, onSaved }: { lesson: SlotDetail; onSaved:
   const feedbackMutation = useSaveFeedback();
   const { category, feedback, plan, studentId } = lesson;
   const { control, setValue, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
-    schema: zFeedbackWrite.refine(hasFeedbackContent, {
-      path: ['text'],
-      error: t('feedback.emptyError'),
-    }),
+    schema: pipe(
+      vFeedbackWrite,
+      forward(
+        check((body) => hasFeedbackContent(body), t('feedback.emptyError')),
+        ['text'],
+      ),
+    ),
     defaultValues: {
       text: feedback?.text ?? '',
       focusStepIds: feedback?.focusStepIds ?? [],

@@ -2,11 +2,12 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { safeParse } from 'valibot';
 
 import { useCreateReply, useReplyDraft } from '../../hooks/forum';
 import { translateIssue } from '../../i18n/translateIssue';
 import { showErrorBanner } from '../../services/api/errors';
-import { zReplyCreate } from '../../services/api/generated/zod.gen';
+import { vReplyCreate } from '../../services/api/generated/valibot.gen';
 import { Column, Footer, IconButton, Row, Text, TextInput } from '../ui';
 
 interface ReplyComposerProps {
@@ -20,8 +21,8 @@ export function ReplyComposer({ threadId, onSent }: ReplyComposerProps) {
   const [clientId, setClientId] = useState(randomUUID);
   const createReply = useCreateReply();
   const body = draft.trim();
-  const validation = zReplyCreate.safeParse({ body }, { error: translateIssue });
-  const errorMessage = body === '' ? undefined : validation.error?.issues[0]?.message;
+  const validation = safeParse(vReplyCreate, { body }, { message: translateIssue });
+  const errorMessage = body === '' ? undefined : validation.issues?.[0].message;
 
   async function sendReply(): Promise<void> {
     const reply = await createReply.mutateAsync({

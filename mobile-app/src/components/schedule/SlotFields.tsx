@@ -1,12 +1,13 @@
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { unwrap } from 'valibot';
 
 import { CategoryField, InstructorField } from './ChoiceFields';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import type { SlotFormValues } from '../../models/slotForm';
-import { zSlotSeriesCreate } from '../../services/api/generated/zod.gen';
+import { vSlotSeriesCreate } from '../../services/api/generated/valibot.gen';
 import { Card, Divider, FormDateTimeField, FormStepper, FormTextField, Row } from '../ui';
 
 const COMMON_DURATIONS_MIN = [40, 45, 60, 80, 90, 120];
@@ -51,7 +52,7 @@ export function SlotFields({ control, hidesCategory = false }: SlotFieldsProps) 
         control={control}
         name="durationMin"
         label={t('schedule.editor.duration')}
-        limits={zSlotSeriesCreate.shape.durationMin}
+        limits={vSlotSeriesCreate.entries.durationMin}
         step={MINUTE_STEP}
         presets={COMMON_DURATIONS_MIN}
         formatValue={(minutes) => t('common.minutes', { minutes })}
@@ -66,7 +67,7 @@ export function RecurrenceFields({ control }: { control: SlotFormControl }) {
   const { t } = useTranslation();
   const { formatMinutes } = useFormatters();
   const hasConsecutiveSlots = useWatch({ control, name: 'consecutiveCount' }) > 1;
-  const { consecutiveCount, breakMin, weekCount } = zSlotSeriesCreate.shape;
+  const { consecutiveCount, breakMin, weekCount } = vSlotSeriesCreate.entries;
 
   return (
     <Card>
@@ -74,14 +75,14 @@ export function RecurrenceFields({ control }: { control: SlotFormControl }) {
         control={control}
         name="consecutiveCount"
         label={t('schedule.editor.consecutiveCount')}
-        limits={consecutiveCount.unwrap().unwrap()}
+        limits={unwrap(consecutiveCount)}
       />
       {hasConsecutiveSlots && (
         <FormStepper
           control={control}
           name="breakMin"
           label={t('schedule.editor.break')}
-          limits={breakMin.unwrap().unwrap()}
+          limits={unwrap(breakMin)}
           step={MINUTE_STEP}
           formatValue={formatMinutes}
         />

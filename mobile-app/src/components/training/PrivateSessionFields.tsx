@@ -1,6 +1,6 @@
 import { type Control, Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { input, output } from 'zod/v4/core';
+import type { InferInput, InferOutput } from 'valibot';
 
 import { FocusStepPicker } from './FocusStepPicker';
 import { useActiveCategory } from '../../hooks/account';
@@ -8,17 +8,17 @@ import { useLessonPlan } from '../../hooks/training';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { addMonthsToDate } from '../../models/calendar';
-import { zPrivateSessionWrite } from '../../services/api/generated/zod.gen';
+import { vPrivateSessionWrite } from '../../services/api/generated/valibot.gen';
 import { FormDateTimeField, FormStepper, FormTextField, ListCard, SwitchItem } from '../ui';
 
 const COMMON_DURATIONS_MIN = [30, 45, 60, 90, 120, 180];
 const DURATION_STEP_MIN = 5;
 const MAX_MONTHS_AHEAD = 12;
 
-type Schema = typeof zPrivateSessionWrite;
+type Schema = typeof vPrivateSessionWrite;
 
 interface PrivateSessionFieldsProps {
-  control: Control<input<Schema>, unknown, output<Schema>>;
+  control: Control<InferInput<Schema>, unknown, InferOutput<Schema>>;
 }
 
 export function PrivateSessionFields({ control }: PrivateSessionFieldsProps) {
@@ -41,7 +41,7 @@ export function PrivateSessionFields({ control }: PrivateSessionFieldsProps) {
         control={control}
         name="durationMin"
         label={t('training.private.fields.duration')}
-        limits={zPrivateSessionWrite.shape.durationMin}
+        limits={vPrivateSessionWrite.entries.durationMin}
         step={DURATION_STEP_MIN}
         presets={COMMON_DURATIONS_MIN}
         formatValue={formatMinutes}

@@ -4,6 +4,7 @@ import { ChipGroup, type Option } from './ChipGroup';
 import { DateTimeField } from './DateTimeField';
 import { FieldFrame } from './FieldFrame';
 import { Stepper } from './Stepper';
+import { type FieldSchema, getRequirement } from '../../models/fieldRules';
 
 // Like `FormTextField`, each of these is bound to a field of a form from `useApiForm`.
 
@@ -53,7 +54,7 @@ export function FormDateTimeField<Values extends FieldValues, Output>({
 
 interface FormStepperProps {
   /** The field's number schema. */
-  limits: { minValue: number | null; maxValue: number | null };
+  limits: FieldSchema;
   step?: number;
   /** Common values, shown as chips. */
   presets?: readonly number[];
@@ -78,8 +79,8 @@ export function FormStepper<Values extends FieldValues, Output>({
         label={label}
         value={field.value}
         valueText={formatValue(field.value)}
-        min={limits.minValue ?? -Infinity}
-        max={limits.maxValue ?? Infinity}
+        min={getRequirement(limits, 'min_value') ?? -Infinity}
+        max={getRequirement(limits, 'max_value') ?? Infinity}
         step={step}
         onChange={field.onChange}
       />

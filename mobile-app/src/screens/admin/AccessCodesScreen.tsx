@@ -16,7 +16,7 @@ import {
 } from '../../components/ui';
 import { useAccessCodes } from '../../hooks/accessCodes';
 import type { AccessCodeStatus } from '../../services/api/generated';
-import { zAccessCodeStatus } from '../../services/api/generated/zod.gen';
+import { vAccessCodeStatus } from '../../services/api/generated/valibot.gen';
 
 export function AccessCodesScreen() {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function AccessCodesScreen() {
   const [status, setStatus] = useState<AccessCodeStatus | null>(null);
   const codesQuery = useAccessCodes({ status, q: searchText });
   const emptyReason = status || searchText ? 'noMatch' : 'empty';
-  const statusOptions = zAccessCodeStatus.options.map((value) => ({
+  const statusOptions = vAccessCodeStatus.options.map((value) => ({
     value,
     label: t(`admin.codes.statuses.${value}`),
   }));

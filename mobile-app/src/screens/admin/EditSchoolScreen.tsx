@@ -14,7 +14,7 @@ import { useOwnSchool, useUpdateSchool } from '../../hooks/ownSchool';
 import { useApiForm } from '../../hooks/useApiForm';
 import type { ScreenProps } from '../../navigation/routes';
 import type { SchoolDetail } from '../../services/api/generated';
-import { zSchoolUpdate } from '../../services/api/generated/zod.gen';
+import { vSchoolUpdate } from '../../services/api/generated/valibot.gen';
 import { showBanner } from '../../services/banners';
 
 export function EditSchoolScreen({ navigation }: ScreenProps<'EditSchool'>) {
@@ -35,7 +35,7 @@ function SchoolForm({ school, onSaved }: { school: SchoolDetail; onSaved: () => 
   const schoolUpdate = useUpdateSchool();
   const { name, address, town, phone, email, openingHours } = school;
   const { control, setFocus, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
-    schema: zSchoolUpdate,
+    schema: vSchoolUpdate,
     defaultValues: { name, address, town, phone, email, openingHours },
     onSubmit: async (body) => {
       await schoolUpdate.mutateAsync({ path: { school_id: school.id }, body });

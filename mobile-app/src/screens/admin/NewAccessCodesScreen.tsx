@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { unwrap } from 'valibot';
 
 import { CategoryField } from '../../components/schedule/ChoiceFields';
 import {
@@ -22,7 +23,7 @@ import { useToday } from '../../hooks/useToday';
 import { getItemAt } from '../../models/arrays';
 import { addMonthsToDate } from '../../models/calendar';
 import type { ScreenProps } from '../../navigation/routes';
-import { zAccessCodeBatchCreate } from '../../services/api/generated/zod.gen';
+import { vAccessCodeBatchCreate } from '../../services/api/generated/valibot.gen';
 import { playSuccessHaptic } from '../../services/haptics';
 
 const COMMON_CODE_COUNTS = [1, 5, 10, 25, 50, 100, 200];
@@ -35,7 +36,7 @@ export function NewAccessCodesScreen({ navigation }: ScreenProps<'NewAccessCodes
   const clientId = useClientId();
   const creation = useCreateAccessCodes();
   const { control, setValue, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
-    schema: zAccessCodeBatchCreate,
+    schema: vAccessCodeBatchCreate,
     defaultValues: {
       category: 'car',
       codeCount: 1,
@@ -62,7 +63,7 @@ export function NewAccessCodesScreen({ navigation }: ScreenProps<'NewAccessCodes
           control={control}
           name="codeCount"
           label={t('admin.codes.codeCount')}
-          limits={zAccessCodeBatchCreate.shape.codeCount.unwrap().unwrap()}
+          limits={unwrap(vAccessCodeBatchCreate.entries.codeCount)}
           presets={COMMON_CODE_COUNTS}
         />
         <Column gap="sm">

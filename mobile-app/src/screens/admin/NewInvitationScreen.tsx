@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { unwrap } from 'valibot';
 
 import {
   Button,
@@ -15,16 +16,16 @@ import {
 import { useCreateInvitation } from '../../hooks/membership';
 import { useApiForm } from '../../hooks/useApiForm';
 import type { ScreenProps } from '../../navigation/routes';
-import { zInvitationCreate } from '../../services/api/generated/zod.gen';
+import { vInvitationCreate } from '../../services/api/generated/valibot.gen';
 import { showBanner } from '../../services/banners';
 
-const STAFF_ROLES = zInvitationCreate.shape.role.unwrap().options;
+const STAFF_ROLES = unwrap(vInvitationCreate.entries.role).options;
 
 export function NewInvitationScreen({ navigation }: ScreenProps<'NewInvitation'>) {
   const { t } = useTranslation();
   const creation = useCreateInvitation();
   const { control, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
-    schema: zInvitationCreate,
+    schema: vInvitationCreate,
     defaultValues: { email: '', role: 'instructor' },
     fieldByReason: { already_staff: 'email' },
     onSubmit: async (body) => {

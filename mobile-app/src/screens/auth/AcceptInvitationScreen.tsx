@@ -14,7 +14,7 @@ import { useSettings } from '../../context/SettingsContext';
 import { useAcceptInvitation } from '../../hooks/membership';
 import { useApiForm } from '../../hooks/useApiForm';
 import type { ScreenProps } from '../../navigation/routes';
-import { zInvitationAcceptance } from '../../services/api/generated/zod.gen';
+import { vInvitationAcceptance } from '../../services/api/generated/valibot.gen';
 
 export function AcceptInvitationScreen({ navigation, route }: ScreenProps<'AcceptInvitation'>) {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function AcceptInvitationScreen({ navigation, route }: ScreenProps<'Accep
   const acceptance = useAcceptInvitation(email);
   const newAccountValues = hasAccount ? {} : { displayName: '', username: '' };
   const { control, setFocus, submit, isSubmitting } = useApiForm({
-    schema: zInvitationAcceptance,
+    schema: vInvitationAcceptance,
     defaultValues: { code, locale, password: '', ...newAccountValues },
     fieldByReason: { username_taken: 'username', wrong_password: 'password' },
     onSubmit: (body) => acceptance.mutateAsync({ body }),

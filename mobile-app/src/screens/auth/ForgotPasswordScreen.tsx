@@ -12,13 +12,13 @@ import {
 import { useRequestPasswordReset } from '../../hooks/auth';
 import { useApiForm } from '../../hooks/useApiForm';
 import type { ScreenProps } from '../../navigation/routes';
-import { zPasswordResetRequest } from '../../services/api/generated/zod.gen';
+import { vPasswordResetRequest } from '../../services/api/generated/valibot.gen';
 
 export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotPassword'>) {
   const { t } = useTranslation();
   const requestReset = useRequestPasswordReset();
   const { control, submit, isSubmitting } = useApiForm({
-    schema: zPasswordResetRequest,
+    schema: vPasswordResetRequest,
     defaultValues: { email: route.params.email },
     onSubmit: async (body) => {
       await requestReset.mutateAsync({ body });

@@ -12,13 +12,13 @@ import {
 import { usePreviewInvitation } from '../../hooks/membership';
 import { useApiForm } from '../../hooks/useApiForm';
 import type { ScreenProps } from '../../navigation/routes';
-import { zInvitationCode } from '../../services/api/generated/zod.gen';
+import { vInvitationCode } from '../../services/api/generated/valibot.gen';
 
 export function InvitationScreen({ navigation }: ScreenProps<'Invitation'>) {
   const { t } = useTranslation();
   const previewMutation = usePreviewInvitation();
   const { control, submit, isSubmitting } = useApiForm({
-    schema: zInvitationCode,
+    schema: vInvitationCode,
     defaultValues: { code: '' },
     fieldByReason: { invalid_invitation: 'code' },
     onSubmit: async (body) => {

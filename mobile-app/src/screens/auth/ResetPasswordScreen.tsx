@@ -13,7 +13,7 @@ import { useConfirmPasswordReset, useRequestPasswordReset } from '../../hooks/au
 import { useApiForm } from '../../hooks/useApiForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { showErrorBanner } from '../../services/api/errors';
-import { zPasswordResetConfirmation } from '../../services/api/generated/zod.gen';
+import { vPasswordResetConfirmation } from '../../services/api/generated/valibot.gen';
 import { showBanner } from '../../services/banners';
 
 export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
@@ -22,7 +22,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
   const requestReset = useRequestPasswordReset();
   const confirmReset = useConfirmPasswordReset();
   const { control, setFocus, submit, isSubmitting } = useApiForm({
-    schema: zPasswordResetConfirmation,
+    schema: vPasswordResetConfirmation,
     defaultValues: { email, code: '', newPassword: '' },
     fieldByReason: { invalid_reset_code: 'code' },
     onSubmit: (body) => confirmReset.mutateAsync({ body }),

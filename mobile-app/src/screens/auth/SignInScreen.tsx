@@ -15,14 +15,14 @@ import { useAuth } from '../../context/AuthContext';
 import { useSignIn } from '../../hooks/auth';
 import { useApiForm } from '../../hooks/useApiForm';
 import type { ScreenProps } from '../../navigation/routes';
-import { zSignInRequest } from '../../services/api/generated/zod.gen';
+import { vSignInRequest } from '../../services/api/generated/valibot.gen';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const { endReason } = useAuth();
   const signIn = useSignIn();
   const { control, getValues, setFocus, submit, isSubmitting } = useApiForm({
-    schema: zSignInRequest,
+    schema: vSignInRequest,
     defaultValues: { email: '', password: '' },
     fieldByReason: { invalid_credentials: 'password' },
     onSubmit: (body) => signIn.mutateAsync({ body }),

@@ -12,14 +12,14 @@ import {
 import { useSettings } from '../../context/SettingsContext';
 import { useSignUp } from '../../hooks/auth';
 import { useApiForm } from '../../hooks/useApiForm';
-import { zSignUpRequest } from '../../services/api/generated/zod.gen';
+import { vSignUpRequest } from '../../services/api/generated/valibot.gen';
 
 export function SignUpScreen() {
   const { t } = useTranslation();
   const { locale } = useSettings().settings;
   const signUp = useSignUp();
   const { control, setFocus, submit, isSubmitting } = useApiForm({
-    schema: zSignUpRequest,
+    schema: vSignUpRequest,
     defaultValues: { displayName: '', username: '', email: '', password: '', locale },
     fieldByReason: { email_taken: 'email', username_taken: 'username' },
     onSubmit: (body) => signUp.mutateAsync({ body }),

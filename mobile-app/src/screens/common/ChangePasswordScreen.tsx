@@ -12,14 +12,14 @@ import {
 import { useChangePassword } from '../../hooks/auth';
 import { useApiForm } from '../../hooks/useApiForm';
 import type { ScreenProps } from '../../navigation/routes';
-import { zPasswordChange } from '../../services/api/generated/zod.gen';
+import { vPasswordChange } from '../../services/api/generated/valibot.gen';
 import { showBanner } from '../../services/banners';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
   const { t } = useTranslation();
   const changePassword = useChangePassword();
   const { control, setFocus, submit, isSubmitting } = useApiForm({
-    schema: zPasswordChange,
+    schema: vPasswordChange,
     defaultValues: { currentPassword: '', newPassword: '' },
     fieldByReason: { wrong_password: 'currentPassword' },
     onSubmit: async (body) => {

@@ -14,7 +14,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useUpdateAccount } from '../../hooks/account';
 import { useApiForm } from '../../hooks/useApiForm';
 import type { ScreenProps } from '../../navigation/routes';
-import { zAccountUpdate } from '../../services/api/generated/zod.gen';
+import { vAccountUpdate } from '../../services/api/generated/valibot.gen';
 import { showBanner } from '../../services/banners';
 
 export function EditAccountScreen({ navigation }: ScreenProps<'EditAccount'>) {
@@ -22,7 +22,7 @@ export function EditAccountScreen({ navigation }: ScreenProps<'EditAccount'>) {
   const { displayName, username, email } = useAccount();
   const updateAccount = useUpdateAccount({ isErrorHandled: true });
   const { control, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
-    schema: zAccountUpdate,
+    schema: vAccountUpdate,
     defaultValues: { displayName, username, email },
     fieldByReason: { email_taken: 'email', username_taken: 'username', wrong_password: 'password' },
     onSubmit: async (body) => {

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { parse } from 'valibot';
 
 import { SlotFields } from '../../components/schedule/SlotFields';
 import { SlotWarning } from '../../components/schedule/SlotWarning';
@@ -20,7 +21,7 @@ import { useSlotErrorMessage } from '../../hooks/useSlotErrorMessage';
 import { buildSlotFormValues, buildSlotSeries, slotFormSchema } from '../../models/slotForm';
 import type { ScreenProps } from '../../navigation/routes';
 import type { SlotRead } from '../../services/api/generated';
-import { zSlotUpdate } from '../../services/api/generated/zod.gen';
+import { vSlotUpdate } from '../../services/api/generated/valibot.gen';
 import { showBanner } from '../../services/banners';
 
 export function EditSlotScreen({ navigation, route }: ScreenProps<'EditSlot'>) {
@@ -45,7 +46,7 @@ function EditSlotForm({ slot, onSaved }: { slot: SlotRead; onSaved: () => void }
     defaultValues: buildSlotFormValues(slot),
     getMessage: useSlotErrorMessage(),
     onSubmit: async (values) => {
-      const body = zSlotUpdate.parse(buildSlotSeries(values));
+      const body = parse(vSlotUpdate, buildSlotSeries(values));
       await slotUpdate.mutateAsync({ path: { slot_id: slot.id }, body });
       showBanner('success', t('common.saved'));
       onSaved();

@@ -22,8 +22,9 @@ import { useCreateThread } from '../../../hooks/forum';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useClientId } from '../../../hooks/useClientId';
 import { usePhotoUpload } from '../../../hooks/usePhotoUpload';
+import { getRequirement } from '../../../models/fieldRules';
 import type { ScreenProps } from '../../../navigation/routes';
-import { zThreadCreate } from '../../../services/api/generated/zod.gen';
+import { vThreadCreate } from '../../../services/api/generated/valibot.gen';
 import type { PickedPhoto } from '../../../services/device';
 
 export function NewThreadScreen({ navigation, route }: ScreenProps<'NewThread'>) {
@@ -34,7 +35,7 @@ export function NewThreadScreen({ navigation, route }: ScreenProps<'NewThread'>)
   const [photo, setPhoto] = useState<PickedPhoto | null>(null);
   const { uploadPhoto, uploadProgress } = usePhotoUpload();
   const { control, setValue, setFocus, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
-    schema: zThreadCreate,
+    schema: vThreadCreate,
     defaultValues: { category: route.params.category, title: '', body: '' },
     onSubmit: async (draft) => {
       const photoRef = await uploadPhoto(photo);
@@ -65,7 +66,7 @@ export function NewThreadScreen({ navigation, route }: ScreenProps<'NewThread'>)
           label={t('forum.newThread.body')}
           hint={t('forum.newThread.length', {
             characterCount: body.length,
-            maxLength: zThreadCreate.shape.body.maxLength,
+            maxLength: getRequirement(vThreadCreate.entries.body, 'max_code_points'),
           })}
           style={styles.body}
         />

@@ -20,7 +20,7 @@ import { useApiForm } from '../../../hooks/useApiForm';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { ScreenProps } from '../../../navigation/routes';
 import { getErrorMessage, getErrorResponse } from '../../../services/api/errors';
-import { zRedeemRequest } from '../../../services/api/generated/zod.gen';
+import { vRedeemRequest } from '../../../services/api/generated/valibot.gen';
 
 export function RedeemCodeScreen({ navigation }: ScreenProps<'RedeemCode'>) {
   const { t } = useTranslation();
@@ -42,7 +42,7 @@ export function RedeemCodeScreen({ navigation }: ScreenProps<'RedeemCode'>) {
   }
 
   const { control, submit, isSubmitting } = useApiForm({
-    schema: zRedeemRequest,
+    schema: vRedeemRequest,
     defaultValues: { code: '' },
     fieldByReason: { expired: 'code', used: 'code', wrong_category: 'code', not_found: 'code' },
     getMessage: getRefusalMessage,

@@ -24,7 +24,7 @@ import { useClientId } from '../../../hooks/useClientId';
 import { useShareText } from '../../../hooks/useShareText';
 import { listRivalUsernames } from '../../../models/battles';
 import type { ScreenProps } from '../../../navigation/routes';
-import { zBattleCreate } from '../../../services/api/generated/zod.gen';
+import { vBattleCreate } from '../../../services/api/generated/valibot.gen';
 
 const MAX_SUGGESTION_COUNT = 6;
 
@@ -36,7 +36,7 @@ export function BattleInvitationScreen({ navigation }: ScreenProps<'BattleInvita
     .slice(0, MAX_SUGGESTION_COUNT)
     .map((value) => ({ value, label: value }));
   const { control, formState, setValue, submit, isSubmitting } = useApiForm({
-    schema: zBattleCreate,
+    schema: vBattleCreate,
     defaultValues: { username: '' },
     fieldByReason: {
       opponent_not_found: 'username',

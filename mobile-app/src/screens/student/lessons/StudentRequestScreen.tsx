@@ -19,7 +19,7 @@ import { useApiForm } from '../../../hooks/useApiForm';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { ScreenProps } from '../../../navigation/routes';
 import type { SlotDetail } from '../../../services/api/generated';
-import { zStudentRequestUpdate } from '../../../services/api/generated/zod.gen';
+import { vStudentRequestUpdate } from '../../../services/api/generated/valibot.gen';
 import { showBanner } from '../../../services/banners';
 
 export function StudentRequestScreen({ route }: ScreenProps<'StudentRequest'>) {
@@ -41,7 +41,7 @@ function StudentRequestForm({ lesson }: { lesson: SlotDetail }) {
   const { formatDateTime } = useFormatters();
   const updateRequest = useUpdateStudentRequest();
   const { control, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
-    schema: zStudentRequestUpdate,
+    schema: vStudentRequestUpdate,
     defaultValues: { studentRequest: lesson.studentRequest },
     onSubmit: async (body) => {
       await updateRequest.mutateAsync({ path: { slot_id: lesson.id }, body });

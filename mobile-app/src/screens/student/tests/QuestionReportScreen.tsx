@@ -14,7 +14,7 @@ import {
 import { useReportQuestion } from '../../../hooks/attempts';
 import { useApiForm } from '../../../hooks/useApiForm';
 import type { ScreenProps } from '../../../navigation/routes';
-import { zQuestionReportCreate } from '../../../services/api/generated/zod.gen';
+import { vQuestionReportCreate } from '../../../services/api/generated/valibot.gen';
 import { showBanner } from '../../../services/banners';
 
 export function QuestionReportScreen({ navigation, route }: ScreenProps<'QuestionReport'>) {
@@ -22,7 +22,7 @@ export function QuestionReportScreen({ navigation, route }: ScreenProps<'Questio
   const { questionId, questionText } = route.params;
   const reportQuestion = useReportQuestion();
   const { control, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
-    schema: zQuestionReportCreate,
+    schema: vQuestionReportCreate,
     defaultValues: { reason: '' },
     onSubmit: async (body) => {
       await reportQuestion.mutateAsync({ path: { question_id: questionId }, body });

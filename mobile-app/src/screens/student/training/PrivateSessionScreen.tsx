@@ -23,7 +23,7 @@ import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useToday } from '../../../hooks/useToday';
 import { createPrivateSessionDraft, getEditableFields } from '../../../models/privateSessions';
 import type { ScreenProps } from '../../../navigation/routes';
-import { zPrivateSessionWrite } from '../../../services/api/generated/zod.gen';
+import { vPrivateSessionWrite } from '../../../services/api/generated/valibot.gen';
 import { showBanner } from '../../../services/banners';
 
 /** Creates a private session, or edits one of the list from which the screen was opened. */
@@ -40,7 +40,7 @@ export function PrivateSessionScreen({ navigation, route }: ScreenProps<'Private
   const path = route.params && { private_session_id: route.params.privateSessionId };
 
   const { control, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
-    schema: zPrivateSessionWrite,
+    schema: vPrivateSessionWrite,
     defaultValues: privateSession
       ? getEditableFields(privateSession)
       : createPrivateSessionDraft(today, privateSessions),

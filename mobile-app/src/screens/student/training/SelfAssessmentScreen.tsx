@@ -25,7 +25,7 @@ import { useSelfAssessments, useUpdateSelfAssessment } from '../../../hooks/trai
 import { useApiForm } from '../../../hooks/useApiForm';
 import type { ScreenProps } from '../../../navigation/routes';
 import type { SelfAssessmentRead } from '../../../services/api/generated';
-import { zSelfAssessmentUpdate } from '../../../services/api/generated/zod.gen';
+import { vSelfAssessmentUpdate } from '../../../services/api/generated/valibot.gen';
 import { playSuccessHaptic } from '../../../services/haptics';
 
 export function SelfAssessmentScreen({ route }: ScreenProps<'SelfAssessment'>) {
@@ -51,7 +51,7 @@ function SelfAssessmentForm({ assessment }: { assessment: SelfAssessmentRead }) 
   const navigation = useNavigation();
   const updateAssessment = useUpdateSelfAssessment({ isErrorHandled: true });
   const { control, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
-    schema: zSelfAssessmentUpdate,
+    schema: vSelfAssessmentUpdate,
     defaultValues: { studentRating: assessment.studentRating, note: assessment.note },
     onSubmit: async (body) => {
       const path = { driving_step_id: assessment.drivingStepId };
