@@ -65,12 +65,23 @@ export default defineConfig(
         { name: 'react-native', importNames: ['Alert'], message: 'Use ConfirmationSheet.' },
         ...['date-fns', 'date-fns/locale', 'date-fns-tz', '@expo/vector-icons'].map((name) => ({
           name,
-          message: 'Import the single module; Metro bundles everything that an index exports.',
+          message:
+            'Import the single module; tree shaking does not remove all that an index exports.',
         })),
         ...['date-fns-tz/format', 'date-fns-tz/formatInTimeZone'].map((name) => ({
           name,
           message: 'Use models/time; this module imports all of date-fns.',
         })),
+        {
+          name: 'react-hook-form',
+          allowTypeImports: true,
+          message: 'Use hooks/reactHookForm; this import bundles a second copy.',
+        },
+        {
+          name: '@hookform/resolvers/valibot',
+          message: 'Use useApiForm; this resolver bundles a second copy of Valibot.',
+        },
+        { name: 'zod', message: 'Use Valibot; zod adds over 500 kB to the bundle.' },
       ],
     },
   },

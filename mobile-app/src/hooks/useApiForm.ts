@@ -1,14 +1,9 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
-import {
-  type DefaultValues,
-  type FieldPath,
-  type FieldValues,
-  useForm,
-  type UseFormReturn,
-} from 'react-hook-form';
+import type { DefaultValues, FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { type GenericSchema, message } from 'valibot';
 
+import { useForm } from './reactHookForm';
 import { i18n } from '../i18n';
 import { translateIssue } from '../i18n/translateIssue';
 import { getErrorMessage, getErrorResponse } from '../services/api/errors';

@@ -1,9 +1,9 @@
-import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { check, forward, pipe } from 'valibot';
 
 import { SentenceSuggestions } from './SentenceSuggestions';
 import { StepRatingsField } from './StepRatingsField';
+import { Controller, useWatch } from '../../hooks/reactHookForm';
 import { useSaveFeedback } from '../../hooks/schedule';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useFormatters } from '../../hooks/useFormatters';

@@ -1,9 +1,10 @@
-import { type Control, useWatch } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { unwrap } from 'valibot';
 
 import { CategoryField, InstructorField } from './ChoiceFields';
+import { useWatch } from '../../hooks/reactHookForm';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import type { SlotFormValues } from '../../models/slotForm';

@@ -1,9 +1,10 @@
-import { type Control, Controller } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { InferInput, InferOutput } from 'valibot';
 
 import { FocusStepPicker } from './FocusStepPicker';
 import { useActiveCategory } from '../../hooks/account';
+import { Controller } from '../../hooks/reactHookForm';
 import { useLessonPlan } from '../../hooks/training';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';

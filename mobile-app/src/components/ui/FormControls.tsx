@@ -1,9 +1,10 @@
-import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 
 import { ChipGroup, type Option } from './ChipGroup';
 import { DateTimeField } from './DateTimeField';
 import { FieldFrame } from './FieldFrame';
 import { Stepper } from './Stepper';
+import { useController } from '../../hooks/reactHookForm';
 import { type FieldSchema, getRequirement } from '../../models/fieldRules';
 
 // Like `FormTextField`, each of these is bound to a field of a form from `useApiForm`.

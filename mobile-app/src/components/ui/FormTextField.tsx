@@ -1,6 +1,7 @@
-import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from './TextField';
+import { useController } from '../../hooks/reactHookForm';
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;

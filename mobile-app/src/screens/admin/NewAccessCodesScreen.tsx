@@ -1,4 +1,3 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { unwrap } from 'valibot';
 
@@ -17,6 +16,7 @@ import {
   StackHeader,
 } from '../../components/ui';
 import { useCreateAccessCodes } from '../../hooks/accessCodes';
+import { useWatch } from '../../hooks/reactHookForm';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useClientId } from '../../hooks/useClientId';
 import { useToday } from '../../hooks/useToday';

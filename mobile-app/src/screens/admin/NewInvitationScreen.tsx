@@ -1,4 +1,3 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { unwrap } from 'valibot';
 
@@ -14,6 +13,7 @@ import {
   StackHeader,
 } from '../../components/ui';
 import { useCreateInvitation } from '../../hooks/membership';
+import { useWatch } from '../../hooks/reactHookForm';
 import { useApiForm } from '../../hooks/useApiForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { vInvitationCreate } from '../../services/api/generated/valibot.gen';

@@ -1,4 +1,3 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -12,6 +11,7 @@ import {
 } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import { useUpdateAccount } from '../../hooks/account';
+import { useWatch } from '../../hooks/reactHookForm';
 import { useApiForm } from '../../hooks/useApiForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { vAccountUpdate } from '../../services/api/generated/valibot.gen';

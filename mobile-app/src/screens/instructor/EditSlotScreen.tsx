@@ -1,4 +1,3 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { parse } from 'valibot';
 
@@ -15,6 +14,7 @@ import {
   StackHeader,
 } from '../../components/ui';
 import { useSlot } from '../../hooks/lessons';
+import { useWatch } from '../../hooks/reactHookForm';
 import { useSlotSeriesPreview, useUpdateSlot } from '../../hooks/schedule';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useSlotErrorMessage } from '../../hooks/useSlotErrorMessage';

@@ -1,4 +1,3 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SeriesPreview } from '../../components/schedule/SeriesPreview';
@@ -14,6 +13,7 @@ import {
   StackHeader,
   SwitchItem,
 } from '../../components/ui';
+import { useWatch } from '../../hooks/reactHookForm';
 import { useCreateSlotSeries, useSlotSeriesPreview } from '../../hooks/schedule';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useClientId } from '../../hooks/useClientId';

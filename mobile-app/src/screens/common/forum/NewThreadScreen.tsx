@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -19,6 +18,7 @@ import {
 } from '../../../components/ui';
 import { useAccount } from '../../../context/AccountContext';
 import { useCreateThread } from '../../../hooks/forum';
+import { useWatch } from '../../../hooks/reactHookForm';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useClientId } from '../../../hooks/useClientId';
 import { usePhotoUpload } from '../../../hooks/usePhotoUpload';

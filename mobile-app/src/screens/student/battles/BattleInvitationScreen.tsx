@@ -1,4 +1,3 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { BattleRules } from '../../../components/battles/BattleRules';
@@ -19,6 +18,7 @@ import {
 } from '../../../components/ui';
 import { useAccount } from '../../../context/AccountContext';
 import { useClosedBattles, useCreateBattle } from '../../../hooks/battles';
+import { useWatch } from '../../../hooks/reactHookForm';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useClientId } from '../../../hooks/useClientId';
 import { useShareText } from '../../../hooks/useShareText';

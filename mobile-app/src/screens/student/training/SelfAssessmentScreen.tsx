@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AudioButton } from '../../../components/audio/AudioButton';
@@ -21,6 +20,7 @@ import {
   StackHeader,
   Text,
 } from '../../../components/ui';
+import { Controller } from '../../../hooks/reactHookForm';
 import { useSelfAssessments, useUpdateSelfAssessment } from '../../../hooks/training';
 import { useApiForm } from '../../../hooks/useApiForm';
 import type { ScreenProps } from '../../../navigation/routes';
