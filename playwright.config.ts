@@ -33,7 +33,13 @@ export default defineConfig({
     },
     {
       command: `npm run preview:build && sirv dev/preview/dist --dev --etag --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
-      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: {
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        // As in `mobile-app/.env`, so that the tests run tree-shaken code.
+        EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+        EXPO_UNSTABLE_TREE_SHAKING: '1',
+      },
       url: PREVIEW_URL,
       reuseExistingServer: !process.env.CI,
       timeout: 600_000,
