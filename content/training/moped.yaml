@@ -6,7 +6,7 @@ checklist:
       en: Eye test
     help:
       sv: Testa synen hos en optiker eller på trafikskolan. Intyget behövs till ditt körkortstillstånd.
-      en: Have your eyesight tested by an optician or at your driving school. You need the certificate for your learner permit.
+      en: Have your eyesight tested by an optician or at your traffic school. You need the certificate for your learner permit.
   - key: learner-permit
     ownerRole: student
     title:
