@@ -100,6 +100,14 @@ async def test_token_expires_after_it_was_used(student_client, time_machine):
     assert get_error(await student_client.get("/me")) == (401, "unauthenticated")
 
 
+async def test_token_has_the_stored_role_of_an_outdated_user(admin_client, instructor, issue_token):
+    await admin_client.delete(f"/staff/{instructor.id}")
+
+    token = await issue_token(instructor)
+
+    assert jwt.decode(token, options={"verify_signature": False})["role"] == "student"
+
+
 async def test_token_signed_with_another_key_is_refused(anonymous_client, student, issue_token):
     payload = jwt.decode(await issue_token(student), options={"verify_signature": False})
     token = jwt.encode(payload, jwt.Key.load("x" * 32, "HS256"))

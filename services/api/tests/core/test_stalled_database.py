@@ -7,6 +7,7 @@ from dataclasses import replace
 import pytest
 from sqlalchemy import func, make_url, select, text
 
+from milstolpe.core import circuit_breaker
 from milstolpe.core.database import Database
 from milstolpe.core.engines import create_engines
 from milstolpe.core.errors import ServiceUnavailableError
@@ -22,6 +23,7 @@ class PausableProxy:
 
     def __init__(self, url):
         self.url = url
+        self.client_writers = []
         self.is_forwarding = asyncio.Event()
         self.is_forwarding.set()
 
@@ -32,6 +34,7 @@ class PausableProxy:
                 writer.write(chunk)
 
     async def handle_connection(self, client_reader, client_writer):
+        self.client_writers.append(client_writer)
         reader, writer = await asyncio.open_connection(
             self.url.host or "localhost", self.url.port or 5432
         )
@@ -117,6 +120,23 @@ async def test_database_is_used_again_when_it_answers(database, proxy):
     proxy.is_forwarding.set()
 
     assert await retry_select(database) == 1
+
+
+async def test_timeout_of_an_answering_database_refuses_no_other_work(database, monkeypatch):
+    monkeypatch.setattr(circuit_breaker, "PROBE_TIMEOUT_SEC", 30)
+    with pytest.raises(ServiceUnavailableError):
+        await database.reader.execute(select(func.pg_sleep(RESPONSE_TIMEOUT_SEC + 1)), {})
+
+    assert await select_one(database) == 1
+
+
+async def test_read_succeeds_after_its_pooled_connection_was_closed(database, proxy):
+    await select_one(database)
+
+    for client_writer in proxy.client_writers:
+        client_writer.close()
+
+    assert await select_one(database) == 1
 
 
 async def test_extended_response_timeout_ends_with_its_transaction(database):

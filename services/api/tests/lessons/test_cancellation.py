@@ -224,3 +224,15 @@ async def test_reversed_date_range_is_refused(instructor_client):
     )
 
     assert response.json()["fields"] == [{"field": "toDate", "reason": "too_small"}]
+
+
+async def test_repeated_cancellation_is_404_after_leaving_the_school(
+    student_client, create_booking, end_student_link
+):
+    lesson = await create_booking()
+    (await student_client.post(f"/slots/{lesson.id}/cancel")).raise_for_status()
+    await end_student_link()
+
+    response = await student_client.post(f"/slots/{lesson.id}/cancel")
+
+    assert get_error(response) == (404, "not_found")

@@ -2,6 +2,7 @@
 
 import asyncio
 import logging
+from time import monotonic
 
 from psycopg.errors import ConnectionTimeout
 from sqlalchemy import select
@@ -12,6 +13,8 @@ from milstolpe.core.errors import ServiceUnavailableError
 from milstolpe.core.timeouts import ResponseTimeoutError
 
 logger = logging.getLogger(__name__)
+
+PROBE_TIMEOUT_SEC = 1
 
 
 def is_unanswered(error: DBAPIError) -> bool:
@@ -34,19 +37,23 @@ async def wait_for_database(engine: AsyncEngine) -> None:
 
 
 class CircuitBreaker:
-    """Opens at the first timeout, and closes when its background probe gets an answer."""
+    """A timeout starts a probe. The breaker is open while that probe is overdue.
+
+    A timeout alone proves no stall: a long batch or a blocked event loop also causes one.
+    """
 
     def __init__(self) -> None:
         self._probe_task: asyncio.Task[None] | None = None
+        self._probe_deadline = 0.0
 
-    @property
-    def is_open(self) -> bool:
-        return self._probe_task is not None and not self._probe_task.done()
-
-    def check_closed(self) -> None:
-        if self.is_open:
+    async def check_closed(self) -> None:
+        if self._probe_task is None or self._probe_task.done():
+            return
+        await asyncio.wait([self._probe_task], timeout=max(self._probe_deadline - monotonic(), 0))
+        if not self._probe_task.done():
             raise ServiceUnavailableError("The database does not answer")
 
     def record_failure(self, engine: AsyncEngine, error: DBAPIError) -> None:
-        if is_unanswered(error) and not self.is_open:
+        if is_unanswered(error) and (self._probe_task is None or self._probe_task.done()):
             self._probe_task = asyncio.create_task(wait_for_database(engine))
+            self._probe_deadline = monotonic() + PROBE_TIMEOUT_SEC

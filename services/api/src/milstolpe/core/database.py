@@ -18,7 +18,7 @@ from sqlalchemy.ext.asyncio import (
 from sqlalchemy.orm.exc import StaleDataError
 from starlette.requests import HTTPConnection
 
-from milstolpe.core.circuit_breaker import CircuitBreaker
+from milstolpe.core.circuit_breaker import CircuitBreaker, is_unanswered
 from milstolpe.core.engines import Engines, create_engines
 from milstolpe.core.errors import ServiceUnavailableError
 from milstolpe.core.events import EVENT_BUS_INFO_KEY, EventBus, PostgresEventBus
@@ -62,7 +62,7 @@ class PoolLimiter:
                 f"No database connection became free within {POOL_TIMEOUT_SEC} s"
             ) from error
         try:
-            self._circuit_breaker.check_closed()
+            await self._circuit_breaker.check_closed()
             yield
         except DBAPIError as error:
             if not is_unavailable(error):
@@ -84,7 +84,19 @@ class Reader:
     async def execute(
         self, statement: ColumnSelect, parameters: Mapping[str, object]
     ) -> ColumnResult:
-        async with self._limiter.reserve_connection(), self._engine.connect() as connection:
+        async with self._limiter.reserve_connection():
+            try:
+                return await self._execute_once(statement, parameters)
+            except DBAPIError as error:
+                if is_unanswered(error) or not error.connection_invalidated:
+                    raise
+            # No job uses this pool, so it keeps connections that a database restart has closed.
+            return await self._execute_once(statement, parameters)
+
+    async def _execute_once(
+        self, statement: ColumnSelect, parameters: Mapping[str, object]
+    ) -> ColumnResult:
+        async with self._engine.connect() as connection:
             return await connection.execute(statement, parameters)
 
 

@@ -1,7 +1,7 @@
 """Limits on how long a database operation can take, on the server and in this process."""
 
 from dataclasses import dataclass
-from typing import Any, TypeVar
+from typing import Any, Literal, TypeVar
 
 from psycopg import AsyncConnection, OperationalError
 from psycopg.abc import PQGen
@@ -20,8 +20,7 @@ class Timeouts:
     response_sec: float
     idle_transaction_sec: float
 
-    def build_sql(self, *, scope: str) -> str:
-        """`scope` is SESSION or LOCAL."""
+    def build_sql(self, *, scope: Literal["SESSION", "LOCAL"]) -> str:
         return (
             f"SET {scope} lock_timeout = '{self.lock_sec}s'; "
             f"SET {scope} statement_timeout = '{self.statement_sec}s'; "

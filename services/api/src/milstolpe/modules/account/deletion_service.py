@@ -6,7 +6,6 @@ from sqlalchemy import delete, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from milstolpe.core.mail import OutboxMail
-from milstolpe.core.timeouts import extend_timeouts
 from milstolpe.modules.auth import service as auth_service
 from milstolpe.modules.battles import closing_service
 from milstolpe.modules.chat.models import ChatConversation
@@ -56,7 +55,6 @@ async def anonymize_school_records(db_session: AsyncSession, *, user_id: UUID) -
 
 async def delete_account(db_session: AsyncSession, *, user: User) -> list[str]:
     """Return the paths of the user's photos, whose files the caller deletes after the commit."""
-    await extend_timeouts(db_session)
     await user_service.lock_users(db_session, user_ids=[user.id])
     await end_shared_activities(db_session, user=user)
     await anonymize_school_records(db_session, user_id=user.id)

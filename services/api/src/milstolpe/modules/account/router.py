@@ -3,6 +3,7 @@ from fastapi import APIRouter
 from milstolpe.core.database import AppDatabase, DbSession
 from milstolpe.core.errors import FieldReason, InvalidFieldError, describe_errors
 from milstolpe.core.settings import AppSettings
+from milstolpe.core.timeouts import extend_timeouts
 from milstolpe.modules.account import deletion_service, export_service
 from milstolpe.modules.account import service as account_service
 from milstolpe.modules.account.schemas import (
@@ -70,6 +71,7 @@ async def delete_account(
         database, user=user, password=body.password, hasher=hasher
     )
     async with database.begin_transaction() as db_session:
+        await extend_timeouts(db_session)
         await auth_service.lock_authenticated_user(db_session, claims=claims)
         photo_paths = await deletion_service.delete_account(db_session, user=user)
     await storage.delete_files(settings.media_directory, photo_paths)

@@ -36,9 +36,11 @@ async def issue_token(db_session: AsyncSession, *, user: User, settings: Setting
     auth_session = AuthSession(user_id=user.id, expires_at=get_now() + AUTH_SESSION_LIFETIME)
     db_session.add(auth_session)
     await db_session.flush()
+    # `user` can have been loaded before a concurrent change of role.
+    roles = await db_session.scalars(select(User.role).where(User.id == user.id))
     claims = TokenClaims(
         user_id=user.id,
-        role=user.role,
+        role=roles.one(),
         auth_session_id=auth_session.id,
         expires_at=auth_session.expires_at,
     )

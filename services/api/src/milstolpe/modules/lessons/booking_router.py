@@ -82,8 +82,7 @@ async def cancel_lesson(slot_id: UUID, caller: CurrentCaller, db_session: DbSess
         staff = require_staff(caller)
         await cancellation_service.cancel_lesson(db_session, slot_id=slot_id, staff=staff)
     else:
-        student = caller.user
-        await cancellation_service.cancel_own_booking(db_session, slot_id=slot_id, student=student)
+        await cancellation_service.cancel_own_booking(db_session, slot_id=slot_id, caller=caller)
     return await query_service.load_slot(db_session, slot_id=slot_id)
 
 

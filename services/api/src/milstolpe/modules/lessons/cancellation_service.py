@@ -18,7 +18,7 @@ from milstolpe.modules.lessons.models import (
 )
 from milstolpe.modules.lessons.schemas import DateRangeCancellation, DateRangeCancellationResult
 from milstolpe.modules.schools import service as school_service
-from milstolpe.modules.schools.dependencies import StaffCaller
+from milstolpe.modules.schools.dependencies import Caller, StaffCaller
 from milstolpe.modules.users.models import User
 
 
@@ -57,22 +57,25 @@ async def cancel_locked_slot(db_session: AsyncSession, *, slot: LessonSlot, acto
     slot.status = SlotStatus.CANCELLED
 
 
-async def is_reopened_booking(db_session: AsyncSession, *, slot: LessonSlot, student: User) -> bool:
-    if slot.status is not SlotStatus.OPEN:
+async def is_reopened_booking(
+    db_session: AsyncSession, *, slot: LessonSlot, caller: Caller
+) -> bool:
+    if slot.status is not SlotStatus.OPEN or slot.school_id != caller.school_id:
         return False
     cancellation_exists = exists().where(
-        LessonCancellation.slot_id == slot.id, LessonCancellation.student_id == student.id
+        LessonCancellation.slot_id == slot.id, LessonCancellation.student_id == caller.user.id
     )
     return bool(await db_session.scalar(select(cancellation_exists)))
 
 
-async def cancel_own_booking(db_session: AsyncSession, *, slot_id: UUID, student: User) -> None:
+async def cancel_own_booking(db_session: AsyncSession, *, slot_id: UUID, caller: Caller) -> None:
     """Reopen the slot. Raise LateCancellationError after its cancellation deadline.
 
-    A repeat succeeds only while the slot is open, because the response names the slot's student.
+    A repeat succeeds only while the caller may see the slot, because the response shows it.
     """
+    student = caller.user
     slot = await access.lock_slot(db_session, slot_id=slot_id)
-    if slot is not None and await is_reopened_booking(db_session, slot=slot, student=student):
+    if slot is not None and await is_reopened_booking(db_session, slot=slot, caller=caller):
         return
     slot = access.require_own_booking(slot, slot_id=slot_id, student=student)
     await check_cancellation_deadline(db_session, slot=slot)

@@ -1,7 +1,7 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import Connection, ForeignKey, Index, event, select, text, update
+from sqlalchemy import Connection, ForeignKey, Index, event, or_, select, text, update
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from milstolpe.core.models import Base, CreatedAt, UuidPrimaryKey
@@ -92,5 +92,8 @@ def copy_search_columns_to_links(_mapper: object, connection: Connection, user: 
     connection.execute(
         update(SchoolLink)
         .where(SchoolLink.user_id == User.id, User.id == user.id)
+        .where(
+            or_(SchoolLink.search_text != User.search_text, SchoolLink.sort_key != User.sort_key)
+        )
         .values(search_text=User.search_text, sort_key=User.sort_key)
     )
