@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../context/AccountContext';
 import { useDeleteAccount } from '../../hooks/accountData';
 import { useApiForm } from '../../hooks/useApiForm';
-import { vAccountDeletion } from '../../services/api/generated/valibot.gen';
+import { zAccountDeletion } from '../../services/api/generated/zod.gen';
+import { showBanner } from '../../services/banners';
 import { ConfirmationSheet, FormTextField } from '../ui';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
@@ -11,10 +12,13 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const { email } = useAccount();
   const deleteAccount = useDeleteAccount();
   const { control, submit, isSubmitting } = useApiForm({
-    schema: vAccountDeletion,
+    schema: zAccountDeletion,
     defaultValues: { password: '' },
     fieldByReason: { wrong_password: 'password' },
-    onSubmit: (body) => deleteAccount.mutateAsync({ body }),
+    onSubmit: async (body) => {
+      await deleteAccount.mutateAsync({ body });
+      showBanner('success', t('accountData.deletion.done'));
+    },
   });
 
   return (
