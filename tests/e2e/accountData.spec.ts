@@ -63,14 +63,14 @@ test('deletion leaves nothing about the student on the device', async ({ page, a
   expect(identifiers.filter((identifier) => storedData.includes(identifier))).toEqual([]);
 });
 
-test('a deletion whose response is lost is confirmed', async ({ page, api }) => {
+test('a deletion whose response is lost signs the student out', async ({ page, api }) => {
   const student = await api.createStudent();
   await openApp(page, student);
   await loseNextResponse(page, '/me');
 
   await submitDeletion(page, student.password);
 
-  await expectBanner(page, 'Your account has been deleted.');
+  await expect(getText(page, 'You have been signed out.')).toBeVisible();
 });
 
 test('a deleted instructor can no longer sign in', async ({ page, api }) => {

@@ -19,9 +19,10 @@ function renderGame() {
 }
 
 test('the clock waits for the picture', () => {
-  const { result } = renderGame();
+  const { result, rerender } = renderGame();
 
   advanceTime(5000);
+  rerender(true);
 
   expect(result.current.state.remainingMs).toBe(60_000);
 });
@@ -57,11 +58,12 @@ test('the time runs out without an answer', () => {
 });
 
 test('the clock is stopped while a wrong answer is explained', () => {
-  const { result } = renderGame();
+  const { result, rerender } = renderGame();
   act(() => result.current.markPictureLoaded());
 
   act(() => result.current.submitAnswer('Wrong'));
   advanceTime(5000);
+  rerender(true);
 
   expect(result.current.state.remainingMs).toBe(57_000);
 });

@@ -17,6 +17,7 @@ export function translateIssue({ type, input, requirement }: GenericIssue): stri
       return i18n.t('errors.minLength', { limit: requirement });
     case 'max_code_points':
       return i18n.t('errors.maxLength', { limit: requirement });
+    // Only arrays have `min_length` and `max_length`.
     case 'min_value':
     case 'min_length':
       return i18n.t('errors.minValue', { limit: requirement });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../context/AccountContext';
 import { useDeleteAccount } from '../../hooks/accountData';
 import { useApiForm } from '../../hooks/useApiForm';
-import { zAccountDeletion } from '../../services/api/generated/zod.gen';
+import { vAccountDeletion } from '../../services/api/generated/valibot.gen';
 import { showBanner } from '../../services/banners';
 import { ConfirmationSheet, FormTextField } from '../ui';
 
@@ -12,7 +12,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const { email } = useAccount();
   const deleteAccount = useDeleteAccount();
   const { control, submit, isSubmitting } = useApiForm({
-    schema: zAccountDeletion,
+    schema: vAccountDeletion,
     defaultValues: { password: '' },
     fieldByReason: { wrong_password: 'password' },
     onSubmit: async (body) => {

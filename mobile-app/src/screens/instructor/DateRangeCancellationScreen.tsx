@@ -64,8 +64,8 @@ export function DateRangeCancellationScreen({
       t('schedule.rangeCancellation.lessonsCancelled', { count: cancelledLessonCount }),
       t('schedule.rangeCancellation.slotsDeleted', { count: deletedSlotCount }),
     ];
-    const isRepeat = cancelledLessonCount + deletedSlotCount === 0;
-    showBanner('success', isRepeat ? t('schedule.rangeCancellation.empty') : sentences.join(' '));
+    const isEmpty = cancelledLessonCount + deletedSlotCount === 0;
+    showBanner('success', isEmpty ? t('schedule.rangeCancellation.empty') : sentences.join(' '));
     sheet.close();
     navigation.goBack();
   }
