@@ -3,7 +3,7 @@
 import asyncio
 import logging
 from collections.abc import AsyncIterator, Mapping
-from contextlib import asynccontextmanager
+from contextlib import aclosing, asynccontextmanager
 from typing import Annotated, Any, cast
 
 from fastapi import Depends
@@ -96,7 +96,8 @@ class Reader:
     async def _execute_once(
         self, statement: ColumnSelect, parameters: Mapping[str, object]
     ) -> ColumnResult:
-        async with self._engine.connect() as connection:
+        # `async with engine.connect()` would close in a new task, although no I/O is needed.
+        async with aclosing(await self._engine.connect()) as connection:
             return await connection.execute(statement, parameters)
 
 

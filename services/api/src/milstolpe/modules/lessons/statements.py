@@ -1,14 +1,17 @@
 """Column selects for `SlotRead`. They are constructed once; each request adds its filters."""
 
-from sqlalchemy import and_, case, exists, func, select, type_coerce
+from sqlalchemy import DateTime, Text, and_, case, exists, func, select, type_coerce
 from sqlalchemy.orm import aliased
 
-from milstolpe.core.models import JSON_DOCUMENT, inline_enum
+from milstolpe.core.models import JSON_DOCUMENT, UtcDateTime, inline_enum
 from milstolpe.modules.lessons.models import LessonFeedback, LessonSlot, SlotStatus
 from milstolpe.modules.users.models import User
 
 # With plain values, `in_` would rewrite the SQL text on every execution.
 LESSON_STATUSES = (inline_enum(SlotStatus.BOOKED), inline_enum(SlotStatus.COMPLETED))
+
+# PostgreSQL connections return instants in UTC.
+UNCONVERTED_INSTANT = UtcDateTime().with_variant(DateTime(timezone=True), "postgresql")
 
 Instructor = aliased(User, name="instructor")
 Student = aliased(User, name="student")
@@ -43,16 +46,17 @@ PLANNED_FOCUS_STEP_IDS = (
 )
 
 # An open slot has no student, so it needs none of the columns that SLOT_STATEMENT adds.
+# `type_coerce` saves converting values in Python that go straight into JSON.
 OPEN_SLOT_STATEMENT = select(
     LessonSlot.id,
     LessonSlot.school_id,
     LessonSlot.instructor_id,
     Instructor.display_name.label("instructor_name"),
-    LessonSlot.category,
-    LessonSlot.starts_at,
-    LessonSlot.ends_at,
+    type_coerce(LessonSlot.category, Text).label("category"),
+    type_coerce(LessonSlot.starts_at, UNCONVERTED_INSTANT).label("starts_at"),
+    type_coerce(LessonSlot.ends_at, UNCONVERTED_INSTANT).label("ends_at"),
     LessonSlot.place,
-    LessonSlot.status,
+    type_coerce(LessonSlot.status, Text).label("status"),
 ).outerjoin_from(LessonSlot, Instructor, Instructor.id == LessonSlot.instructor_id)
 
 SLOT_STATEMENT = OPEN_SLOT_STATEMENT.add_columns(

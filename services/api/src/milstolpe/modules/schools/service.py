@@ -20,11 +20,13 @@ from milstolpe.modules.schools.schemas import (
 )
 from milstolpe.modules.users.models import User
 
+MEMBER_SCHOOL_STATEMENT = select(
+    School.id, School.name, School.town, School.address, School.sort_key
+).where(School.is_member)
+
 
 async def list_member_schools(reader: Reader, *, query: SchoolQuery) -> SchoolPage:
-    statement = select(School.id, School.name, School.town, School.address, School.sort_key).where(
-        School.is_member, match_search_terms(School.search_text, query.q)
-    )
+    statement = MEMBER_SCHOOL_STATEMENT.where(match_search_terms(School.search_text, query.q))
     page = await fetch_page(reader, statement, query=query, order_by=[School.sort_key, School.id])
     return SchoolPage.model_validate(page)
 
