@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SlotItem } from '../../components/schedule/SlotItem';
+import { StaffLessonList } from '../../components/schedule/StaffLessonList';
 import {
   Button,
   ChipGroup,
@@ -17,7 +17,6 @@ import {
   Screen,
   Section,
   StackHeader,
-  VirtualList,
 } from '../../components/ui';
 import { useInstructorOptions, useIsSchoolAdmin } from '../../hooks/ownSchool';
 import { useCancelDateRange, useSchedule } from '../../hooks/schedule';
@@ -116,20 +115,7 @@ export function DateRangeCancellationScreen({
 
   return (
     <Screen header={<StackHeader title={t('schedule.rangeCancellation.action')} />}>
-      <VirtualList
-        items={lessons}
-        getKey={(lesson) => lesson.id}
-        renderItem={(lesson) => (
-          <SlotItem
-            showsDate
-            slot={lesson}
-            now={now}
-            onPress={() => navigation.navigate('SlotDetail', { slotId: lesson.id })}
-          />
-        )}
-        header={listHeader}
-        onRefresh={slotsQuery.refetch}
-      />
+      <StaffLessonList lessons={lessons} header={listHeader} onRefresh={slotsQuery.refetch} />
       <Footer>
         <Button
           label={t('schedule.rangeCancellation.submit')}
