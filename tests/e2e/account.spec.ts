@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { fillPasswordResetForm } from './support/account';
 import { API_URL } from './support/addresses';
 import {
   expectBanner,
@@ -92,15 +93,8 @@ test('sign-in with a wrong password explains the refusal', async ({ page, api })
 test('an e-mailed code resets the password and signs in', async ({ page, api }) => {
   const student = await api.createStudent({ displayName: 'Nora Ahl' });
   await openApp(page);
-  await getButton(page, 'Sign in').click();
-  await getButton(page, 'Forgot your password?').click();
-  await getField(page, 'E-mail').fill(student.email);
-  await getButton(page, 'Send code').click();
-  await expect(getHeading(page, 'Check your e-mail')).toBeVisible();
-  const [mail] = await api.listMail(student.email);
 
-  await getField(page, 'Code').fill(mail.body.match(/\b\d{6}\b/)![0]);
-  await getField(page, 'New password').fill('another password');
+  await fillPasswordResetForm(page, api, student.email);
   await getButton(page, 'Save and sign in').click();
 
   await expect(getHeading(page, 'Hi, Nora')).toBeVisible();

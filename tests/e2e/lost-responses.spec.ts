@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import type { AccessCodePage } from 'mobile-app/src/services/api/generated';
 
+import { fillPasswordResetForm, submitInvitationCode } from './support/account';
 import {
   expectBanner,
   getButton,
@@ -16,6 +17,7 @@ import { loseNextResponse } from './support/network';
 import {
   createAccessCodes,
   getNextMondayStart,
+  openSchoolSection,
   readInvitationCode,
   selectNextMonday,
 } from './support/staff';
@@ -31,9 +33,7 @@ async function submitTwice(page: Page, pathname: string, button: Locator) {
 
 test('a repeated batch of codes is generated once', async ({ page, api }) => {
   const { admin } = await api.createSchool();
-  await openApp(page, admin);
-  await openTab(page, 'School');
-  await getItem(page, 'Generate codes').click();
+  await openSchoolSection(page, admin, 'Generate codes');
 
   await submitTwice(page, '/grants', getButton(page, 'Generate 1 code'));
 
@@ -96,14 +96,7 @@ test('a repeated sign-up signs in', async ({ page }) => {
 test('a repeated password reset signs in', async ({ page, api }) => {
   const student = await api.createStudent({ displayName: 'Nora Ahl' });
   await openApp(page);
-  await getButton(page, 'Sign in').click();
-  await getButton(page, 'Forgot your password?').click();
-  await getField(page, 'E-mail').fill(student.email);
-  await getButton(page, 'Send code').click();
-  await expect(getHeading(page, 'Check your e-mail')).toBeVisible();
-  const [mail] = await api.listMail(student.email);
-  await getField(page, 'Code').fill(mail.body.match(/\b\d{6}\b/)![0]);
-  await getField(page, 'New password').fill('another password');
+  await fillPasswordResetForm(page, api, student.email);
 
   await submitTwice(page, '/auth/password-reset/confirm', getButton(page, 'Save and sign in'));
 
@@ -128,9 +121,7 @@ test('a repeated acceptance of an invitation signs in', async ({ page, api }) =>
   const { email, password } = await api.createStudent();
   await api.post(admin, '/invitations', { email });
   await openApp(page);
-  await getButton(page, 'I have an invitation').click();
-  await getField(page, 'Invitation code').fill(await readInvitationCode(api, email));
-  await getButton(page, 'Continue').click();
+  await submitInvitationCode(page, await readInvitationCode(api, email));
   await getField(page, 'Current password').fill(password);
 
   await submitTwice(page, '/invitations/accept', getButton(page, 'Accept invitation'));

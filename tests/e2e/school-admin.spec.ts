@@ -1,6 +1,4 @@
-import type { Page } from '@playwright/test';
-
-import type { Login } from './support/api';
+import { submitInvitationCode } from './support/account';
 import {
   expectBanner,
   getButton,
@@ -17,21 +15,10 @@ import {
   createAccessCodes,
   createEmailAddress,
   createLinkRequest,
+  openSchoolSection,
   readInvitationCode,
 } from './support/staff';
 import { expect, test } from './support/test';
-
-async function openSchoolSection(page: Page, admin: Login, name: string) {
-  await openApp(page, admin);
-  await openTab(page, 'School');
-  await getItem(page, name).click();
-}
-
-async function submitInvitationCode(page: Page, code: string) {
-  await getButton(page, 'I have an invitation').click();
-  await getField(page, 'Invitation code').fill(code);
-  await getButton(page, 'Continue').click();
-}
 
 test('approving a link adds the student to the school', async ({ page, api }) => {
   const { admin, student } = await createLinkRequest(api);

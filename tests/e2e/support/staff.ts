@@ -3,7 +3,7 @@ import { getStockholmDate } from 'mobile-app/src/models/time';
 import type { AccessCodePage, SlotPage } from 'mobile-app/src/services/api/generated';
 
 import type { Api, Login } from './api';
-import { getButton, getItem, getSheet } from './app';
+import { getButton, getItem, getSheet, openApp, openTab } from './app';
 import { createBookedLesson, getStartInDays, moveSlot } from './lessons';
 
 /** As `createBookedLesson`, with the lesson yesterday at 10:00. */
@@ -58,4 +58,10 @@ export async function selectNextMonday(page: Page, nextWeekLabel = 'Next week') 
 export function getNextMondayStart(time = '10:00', weekOffset = 0) {
   const weekday = new Date(getStockholmDate(new Date())).getUTCDay() || 7;
   return getStartInDays(8 - weekday + 7 * weekOffset, time);
+}
+
+export async function openSchoolSection(page: Page, admin: Login, name: string) {
+  await openApp(page, admin);
+  await openTab(page, 'School');
+  await getItem(page, name).click();
 }
